@@ -1,0 +1,3 @@
+export * from './formatNumber';
+export * from './parseInput';
+export * from './units';

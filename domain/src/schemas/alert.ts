@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { isoDateSchema, revisionSchema, timestampSchema, uuidSchema } from './common';
+
+export const ALERT_TYPES = ['irrigation', 'pest', 'nutrition', 'weather'] as const;
+export const alertTypeSchema = z.enum(ALERT_TYPES);
+export type AlertType = z.infer<typeof alertTypeSchema>;
+
+/** In the order in which the state advances. */
+export const ALERT_STATES = ['new', 'read', 'dismissed', 'done'] as const;
+export const alertStateSchema = z.enum(ALERT_STATES);
+export type AlertState = z.infer<typeof alertStateSchema>;
+
+export const alertSeveritySchema = z.enum(['info', 'warn', 'critical']);
+export type AlertSeverity = z.infer<typeof alertSeveritySchema>;
+
+export const alertDataSourceSchema = z.enum(['sensor', 'forecast', 'calendar']);
+export type AlertDataSource = z.infer<typeof alertDataSourceSchema>;
+
+export const alertSchema = z.object({
+  id: uuidSchema,
+  farmId: uuidSchema,
+  plotId: uuidSchema,
+  type: alertTypeSchema,
+  /** With `plotId` and `type`, the alert's unique key. */
+  date: isoDateSchema,
+  severity: alertSeveritySchema,
+  dataSource: alertDataSourceSchema,
+  calculationInputs: z.unknown(),
+  /** Worded from `calculationInputs` in the user's language at the time of the request. */
+  reason: z.string(),
+  action: z.string(),
+  quantity: z.number().nullable(),
+  unit: z.string().nullable(),
+  state: alertStateSchema,
+  createdAt: timestampSchema,
+  resolvedAt: timestampSchema.nullable(),
+  revision: revisionSchema,
+});
+export type Alert = z.infer<typeof alertSchema>;
+
+export const alertPatchSchema = z.object({ state: alertStateSchema });
