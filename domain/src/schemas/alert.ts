@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { isoDateSchema, revisionSchema, timestampSchema, uuidSchema } from './common';
+import { calculationInputsSchema } from './calculationInputs';
+import {
+  isoDateSchema,
+  pageQuerySchema,
+  revisionSchema,
+  timestampSchema,
+  uuidSchema,
+} from './common';
 
 export const ALERT_TYPES = ['irrigation', 'pest', 'nutrition', 'weather'] as const;
 export const alertTypeSchema = z.enum(ALERT_TYPES);
@@ -25,10 +32,11 @@ export const alertSchema = z.object({
   date: isoDateSchema,
   severity: alertSeveritySchema,
   dataSource: alertDataSourceSchema,
-  calculationInputs: z.unknown(),
+  calculationInputs: calculationInputsSchema,
   /** Worded from `calculationInputs` in the user's language at the time of the request. */
   reason: z.string(),
   action: z.string(),
+  /** Whole litres (`L`) for irrigation; kilograms (`kg`) of N, P2O5 and K2O for nutrition. */
   quantity: z.number().nullable(),
   unit: z.string().nullable(),
   state: alertStateSchema,
@@ -39,3 +47,9 @@ export const alertSchema = z.object({
 export type Alert = z.infer<typeof alertSchema>;
 
 export const alertPatchSchema = z.object({ state: alertStateSchema });
+
+export const alertQuerySchema = pageQuerySchema.extend({
+  plotId: uuidSchema.optional(),
+  type: alertTypeSchema.optional(),
+});
+export type AlertQuery = z.infer<typeof alertQuerySchema>;

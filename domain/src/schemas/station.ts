@@ -1,5 +1,7 @@
+import castArray from 'lodash/castArray.js';
 import { z } from 'zod';
-import { timestampSchema } from './common';
+import { normalizeDigits } from '../numbers';
+import { pageQuerySchema, timestampSchema, uuidSchema } from './common';
 
 export const SENSOR_FIELDS = [
   'soilMoistureVwc',
@@ -41,3 +43,86 @@ export const linkedStationSchema = z.object({
   rainTodayMm: z.number().nullable(),
 });
 export type LinkedStation = z.infer<typeof linkedStationSchema>;
+
+export const MAX_SERIAL_LENGTH = 40;
+
+/** Returns `text` trimmed and in upper case, with Latin digits and plain hyphens. */
+export function normalizeSerial(text: string): string {
+  return normalizeDigits(text)
+    .replace(/[\u2010-\u2015]/g, '-')
+    .toUpperCase();
+}
+
+/** A serial as typed. The result is normalised. */
+export const serialSchema = z
+  .string()
+  .overwrite(normalizeSerial)
+  .max(MAX_SERIAL_LENGTH)
+  .regex(/^[A-Z0-9][A-Z0-9._:-]*$/, 'expected letters, digits, "-", "_", "." or ":"');
+
+/** The body of `PUT /farms/:id/station` and `POST /admin/stations`, and the `:serial` parameter. */
+export const stationSerialSchema = z.object({ serial: serialSchema });
+
+export const MAX_READINGS_PER_REQUEST = 2500;
+
+const readingInputSchema = sensorReadingSchema.partial().extend({ ts: timestampSchema.nullish() });
+export type ReadingInput = z.infer<typeof readingInputSchema>;
+
+/** The body of `POST /stations/:serial/readings`. */
+export const readingBatchSchema = z.preprocess(
+  (body) => castArray(body),
+  z
+    .array(readingInputSchema)
+    .max(MAX_READINGS_PER_REQUEST)
+    .describe('An array of readings, or one reading without the array.'),
+);
+
+/** An impossible sensor value, or with `field: 'ts'` a whole reading whose time is impossible. */
+export const discardedValueSchema = z.object({
+  ts: timestampSchema,
+  field: z.enum([...SENSOR_FIELDS, 'ts']),
+  value: z.union([z.number(), z.string()]),
+});
+export type DiscardedValue = z.infer<typeof discardedValueSchema>;
+
+export const ingestResultSchema = z.object({
+  /** Includes repeats of stored readings, so a retry gets the same result. */
+  acceptedCount: z.int(),
+  discardedValues: z.array(discardedValueSchema),
+});
+export type IngestResult = z.infer<typeof ingestResultSchema>;
+
+const chartRangeSchema = z.enum(['24h', '7d']);
+export type ChartRange = z.infer<typeof chartRangeSchema>;
+
+export const readingSeriesQuerySchema = z.object({ range: chartRangeSchema.default('24h') });
+
+/** The result of `GET /farms/:id/station/readings`. */
+export const readingSeriesSchema = z.object({
+  range: chartRangeSchema,
+  intervalMinutes: z.int(),
+  /** One item per interval, ascending; `ts` is its start. An interval with no value holds null. */
+  items: z.array(sensorReadingSchema),
+});
+export type ReadingSeries = z.infer<typeof readingSeriesSchema>;
+
+/** The result of `POST /admin/stations` and `POST /admin/stations/:serial/key`. */
+export const stationCredentialsSchema = z.object({ serial: z.string(), stationKey: z.string() });
+export type StationCredentials = z.infer<typeof stationCredentialsSchema>;
+
+/** An item of `GET /admin/stations`, and the result of `GET /admin/stations/:serial`. */
+export const registeredStationSchema = z.object({
+  id: z.string(),
+  serial: z.string(),
+  status: stationStatusSchema,
+  lastSeen: timestampSchema.nullable(),
+  farmId: uuidSchema.nullable(),
+  farmName: z.string().nullable(),
+});
+export type RegisteredStation = z.infer<typeof registeredStationSchema>;
+
+export const stationQuerySchema = pageQuerySchema.extend({
+  /** A part of the serial. */
+  search: z.string().overwrite(normalizeSerial).max(MAX_SERIAL_LENGTH).optional(),
+});
+export type StationQuery = z.infer<typeof stationQuerySchema>;
