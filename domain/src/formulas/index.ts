@@ -1,1 +1,2 @@
-export {};
+export * from './evaluateFormula';
+export * from './validateRule';

@@ -20,6 +20,8 @@ export const IRRIGATION_CAUSES = [
   /** This and the following causes come with `none_needed`. */
   'not_sown',
   'dry_off',
+  /** The probe reads moist, but there is no weather to estimate the next watering from. */
+  'no_forecast',
   /** There is neither a probe value nor stored weather, so the need is unknown. */
   'no_data',
 ] as const;

@@ -1,1 +1,3 @@
+export * from './cleanReadings';
+export * from './readingSeries';
 export * from './stationStatus';

@@ -1,0 +1,72 @@
+import { MINUTE_MS } from '../dates';
+import type { DiscardedValue, ReadingInput, SensorField, SensorReading } from '../schemas/station';
+
+const TEMPERATURE_RANGE = { min: -30, max: 70 };
+
+export const SENSOR_RANGES: Record<SensorField, { min: number; max: number }> = {
+  soilMoistureVwc: { min: 0, max: 100 },
+  soilTempC: TEMPERATURE_RANGE,
+  leafWetness: { min: 0, max: 15 },
+  leafTempC: TEMPERATURE_RANGE,
+  rainMm: { min: 0, max: 500 },
+  airTempC: TEMPERATURE_RANGE,
+  rhPct: { min: 0, max: 100 },
+};
+
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
+/** An earlier time comes from a station whose clock was never set. */
+const MIN_READING_TIME_MS = Date.UTC(2001, 0, 1);
+
+const RAIN_STEP_MM = 0.25;
+/** Keeps a float such as 0.74999994 from being floored to 0.5. */
+const RAIN_TOLERANCE_MM = 1e-5;
+
+export interface CleanedReadings {
+  readings: SensorReading[];
+  discardedValues: DiscardedValue[];
+}
+
+/** Replaces each impossible value with null, and drops each reading with an impossible time. */
+export function cleanReadings(inputs: ReadingInput[], now: Date): CleanedReadings {
+  const readings: SensorReading[] = [];
+  const discardedValues: DiscardedValue[] = [];
+
+  for (const input of inputs) {
+    const time = input.ts ? new Date(input.ts) : now;
+    if (input.ts && !isPossibleTime(time, now)) {
+      discardedValues.push({ ts: input.ts, field: 'ts', value: input.ts });
+      continue;
+    }
+
+    const ts = time.toISOString();
+    const cleanValue = (field: SensorField): number | null => {
+      const value = input[field] ?? null;
+      const { min, max } = SENSOR_RANGES[field];
+      if (value === null || (value >= min && value <= max)) return value;
+      discardedValues.push({ ts, field, value });
+      return null;
+    };
+    readings.push({
+      ts,
+      soilMoistureVwc: cleanValue('soilMoistureVwc'),
+      soilTempC: cleanValue('soilTempC'),
+      leafWetness: cleanValue('leafWetness'),
+      leafTempC: cleanValue('leafTempC'),
+      rainMm: floorRain(cleanValue('rainMm')),
+      airTempC: cleanValue('airTempC'),
+      rhPct: cleanValue('rhPct'),
+    });
+  }
+  return { readings, discardedValues };
+}
+
+function isPossibleTime(time: Date, now: Date): boolean {
+  return (
+    time.getTime() >= MIN_READING_TIME_MS && time.getTime() <= now.getTime() + MAX_CLOCK_SKEW_MS
+  );
+}
+
+function floorRain(rainMm: number | null): number | null {
+  if (rainMm === null) return null;
+  return Math.floor((rainMm + RAIN_TOLERANCE_MM) / RAIN_STEP_MM) * RAIN_STEP_MM;
+}

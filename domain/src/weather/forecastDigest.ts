@@ -1,0 +1,24 @@
+import { DAY_MS } from '../dates';
+import type { WeatherHazard } from '../schemas/calculationInputs';
+import type { HourlyWeather } from '../schemas/weather';
+import { findWeatherHazards } from './hazards';
+import { LOOKAHEAD_MS, selectHours, sumRain, sumRainSoFarToday } from './hourlyValues';
+
+/** What the advice rules need of an hourly forecast. Farms that share a forecast share a digest. */
+export interface ForecastDigest {
+  rainNext48hMm: number | null;
+  rainTodayMm: number | null;
+  hazards: WeatherHazard[];
+  last24Hours: HourlyWeather[];
+}
+
+export function digestForecast(hourly: HourlyWeather[], now: Date): ForecastDigest {
+  const nowMs = now.getTime();
+  const last24Hours = selectHours(hourly, nowMs - DAY_MS, nowMs);
+  return {
+    rainNext48hMm: sumRain(selectHours(hourly, nowMs, nowMs + LOOKAHEAD_MS)),
+    rainTodayMm: sumRainSoFarToday(last24Hours, now),
+    hazards: findWeatherHazards(hourly, now),
+    last24Hours,
+  };
+}
