@@ -1,0 +1,93 @@
+import {
+  BASAL_DOSE_TIP,
+  GROWTH_IRRIGATION_TIP,
+  RIPENING_IRRIGATION_TIP,
+  SEEDLING_IRRIGATION_TIP,
+  WATERLOGGING_IRRIGATION_TIP,
+} from '../../common/alertTips';
+import { FIRST_WEEDING } from '../../common/interculturalTasks';
+import { DRY_OFF } from '../../common/irrigationTasks';
+import { LEGUME_BASAL_DOSE } from '../../common/nutrientTasks';
+import { SEEDLING_ROT } from '../../common/pests';
+import { STAGE_NAMES } from '../../common/stageNames';
+import { createScoutingTask } from '../../createScoutingTask';
+import type { CropDefinition } from '../../definitions';
+
+export const CHICKPEA: CropDefinition = {
+  id: 'chickpea',
+  names: { en: 'Chickpea', hi: 'चना', mr: 'हरभरा', te: 'శనగ', gu: 'ચણા', kn: 'ಕಡಲೆ' },
+  isTransplanted: false,
+  hasRepeatedHarvests: false,
+  refillPointPct: 22,
+  // FAO-56 has no period lengths for chickpea; these are soybean's.
+  waterUse: {
+    initialDays: 15,
+    developmentDays: 15,
+    midDays: 40,
+    lateDays: 15,
+    kcInitial: 0.4,
+    kcMid: 1,
+    kcEnd: 0.35,
+    maxRootDepthM: 0.6,
+    dryOffDays: 15,
+    isPonded: false,
+  },
+  stages: [
+    {
+      key: 'sowing',
+      startDay: 0,
+      endDay: 14,
+      names: STAGE_NAMES.sowing,
+      illustration: 'sowing',
+      irrigationTip: SEEDLING_IRRIGATION_TIP,
+      dose: {
+        irrigatedKgPerHectare: { nitrogen: 20, phosphorus: 40, potassium: 20 },
+        rainfedKgPerHectare: { nitrogen: 12.5, phosphorus: 25, potassium: 12.5 },
+        tip: BASAL_DOSE_TIP,
+        task: LEGUME_BASAL_DOSE,
+      },
+      pests: [SEEDLING_ROT],
+      schedule: [{ day: 12, task: createScoutingTask(SEEDLING_ROT) }],
+    },
+    {
+      key: 'growth',
+      startDay: 15,
+      endDay: 44,
+      names: STAGE_NAMES.growth,
+      illustration: 'growth',
+      irrigationTip: GROWTH_IRRIGATION_TIP,
+      pests: [],
+      schedule: [{ day: 25, task: FIRST_WEEDING }],
+    },
+    {
+      key: 'flowering',
+      startDay: 45,
+      endDay: 64,
+      names: STAGE_NAMES.flowering,
+      illustration: 'flowering',
+      irrigationTip: WATERLOGGING_IRRIGATION_TIP,
+      pests: [],
+      schedule: [],
+    },
+    {
+      key: 'pods',
+      startDay: 65,
+      endDay: 89,
+      names: STAGE_NAMES.chickpeaPods,
+      illustration: 'fruiting',
+      irrigationTip: WATERLOGGING_IRRIGATION_TIP,
+      pests: [],
+      schedule: [],
+    },
+    {
+      key: 'ripening',
+      startDay: 90,
+      endDay: 110,
+      names: STAGE_NAMES.ripening,
+      illustration: 'harvest',
+      irrigationTip: RIPENING_IRRIGATION_TIP,
+      pests: [],
+      schedule: [{ day: 95, task: DRY_OFF }],
+    },
+  ],
+};

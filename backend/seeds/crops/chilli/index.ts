@@ -1,0 +1,119 @@
+import {
+  BASAL_DOSE_TIP,
+  FILLING_IRRIGATION_TIP,
+  FLOWERING_IRRIGATION_TIP,
+  PICKING_IRRIGATION_TIP,
+  SEEDLING_IRRIGATION_TIP,
+  TOP_DRESSING_TIP,
+  WATERLOGGING_IRRIGATION_TIP,
+} from '../../common/alertTips';
+import {
+  FIRST_WEEDING,
+  SECOND_WEEDING,
+  SEEDLING_REPLACEMENT,
+} from '../../common/interculturalTasks';
+import { ESTABLISHMENT_IRRIGATION } from '../../common/irrigationTasks';
+import { LAST_TOP_DRESSING, TOP_DRESSING, TRANSPLANT_BASAL_DOSE } from '../../common/nutrientTasks';
+import { SEEDLING_ROT } from '../../common/pests';
+import { STAGE_NAMES } from '../../common/stageNames';
+import type { CropDefinition } from '../../definitions';
+
+export const CHILLI: CropDefinition = {
+  id: 'chilli',
+  names: { en: 'Chilli', hi: 'मिर्च', mr: 'मिरची', te: 'మిరప', gu: 'મરચી', kn: 'ಮೆಣಸಿನಕಾಯಿ' },
+  isTransplanted: true,
+  hasRepeatedHarvests: true,
+  refillPointPct: 24.5,
+  // FAO-56 (1998) does not list chilli; these are bell pepper's parameters.
+  waterUse: {
+    initialDays: 30,
+    developmentDays: 40,
+    midDays: 110,
+    lateDays: 30,
+    kcInitial: 0.6,
+    kcMid: 1.05,
+    kcEnd: 0.9,
+    maxRootDepthM: 0.5,
+    dryOffDays: 0,
+    isPonded: false,
+  },
+  stages: [
+    {
+      key: 'planting',
+      startDay: 0,
+      endDay: 10,
+      names: STAGE_NAMES.planting,
+      illustration: 'sowing',
+      irrigationTip: SEEDLING_IRRIGATION_TIP,
+      dose: {
+        irrigatedKgPerHectare: { nitrogen: 30, phosphorus: 60, potassium: 30 },
+        rainfedKgPerHectare: { nitrogen: 30, phosphorus: 60, potassium: 30 },
+        tip: BASAL_DOSE_TIP,
+        task: TRANSPLANT_BASAL_DOSE,
+      },
+      pests: [SEEDLING_ROT],
+      schedule: [
+        { day: 3, task: ESTABLISHMENT_IRRIGATION },
+        { day: 8, task: SEEDLING_REPLACEMENT },
+      ],
+    },
+    {
+      key: 'growth',
+      startDay: 11,
+      endDay: 29,
+      names: STAGE_NAMES.growth,
+      illustration: 'growth',
+      irrigationTip: WATERLOGGING_IRRIGATION_TIP,
+      pests: [],
+      schedule: [{ day: 27, task: FIRST_WEEDING }],
+    },
+    {
+      key: 'flowering',
+      startDay: 30,
+      endDay: 59,
+      names: STAGE_NAMES.flowering,
+      illustration: 'flowering',
+      irrigationTip: FLOWERING_IRRIGATION_TIP,
+      dose: {
+        irrigatedKgPerHectare: { nitrogen: 30 },
+        rainfedKgPerHectare: { nitrogen: 30 },
+        tip: TOP_DRESSING_TIP,
+        task: TOP_DRESSING,
+      },
+      pests: [],
+      schedule: [{ day: 57, task: SECOND_WEEDING }],
+    },
+    {
+      key: 'fruit',
+      startDay: 60,
+      endDay: 89,
+      names: STAGE_NAMES.fruit,
+      illustration: 'fruiting',
+      irrigationTip: FILLING_IRRIGATION_TIP,
+      dose: {
+        irrigatedKgPerHectare: { nitrogen: 30 },
+        rainfedKgPerHectare: { nitrogen: 30 },
+        tip: TOP_DRESSING_TIP,
+        task: TOP_DRESSING,
+      },
+      pests: [],
+      schedule: [],
+    },
+    {
+      key: 'picking',
+      startDay: 90,
+      endDay: 150,
+      names: STAGE_NAMES.picking,
+      illustration: 'harvest',
+      irrigationTip: PICKING_IRRIGATION_TIP,
+      dose: {
+        irrigatedKgPerHectare: { nitrogen: 30 },
+        rainfedKgPerHectare: { nitrogen: 30 },
+        tip: TOP_DRESSING_TIP,
+        task: LAST_TOP_DRESSING,
+      },
+      pests: [],
+      schedule: [],
+    },
+  ],
+};

@@ -1,0 +1,99 @@
+import {
+  BASAL_DOSE_TIP,
+  FILLING_IRRIGATION_TIP,
+  FLOWERING_IRRIGATION_TIP,
+  RIPENING_IRRIGATION_TIP,
+  SEEDLING_IRRIGATION_TIP,
+  WATERLOGGING_IRRIGATION_TIP,
+} from '../../common/alertTips';
+import { FIRST_WEEDING, GAP_FILLING, SECOND_WEEDING } from '../../common/interculturalTasks';
+import { DRAINAGE, DRY_OFF } from '../../common/irrigationTasks';
+import { LEGUME_BASAL_DOSE } from '../../common/nutrientTasks';
+import { SEEDLING_ROT } from '../../common/pests';
+import { STAGE_NAMES } from '../../common/stageNames';
+import type { CropDefinition } from '../../definitions';
+
+export const PIGEON_PEA: CropDefinition = {
+  id: 'pigeon_pea',
+  names: { en: 'Pigeon pea', hi: 'अरहर', mr: 'तूर', te: 'కంది', gu: 'તુવેર', kn: 'ತೊಗರಿ' },
+  isTransplanted: false,
+  hasRepeatedHarvests: false,
+  refillPointPct: 22,
+  // FAO-56 does not list pigeon pea; these are soybean's parameters.
+  waterUse: {
+    initialDays: 15,
+    developmentDays: 15,
+    midDays: 40,
+    lateDays: 15,
+    kcInitial: 0.5,
+    kcMid: 1.15,
+    kcEnd: 0.5,
+    maxRootDepthM: 0.6,
+    dryOffDays: 15,
+    isPonded: false,
+  },
+  stages: [
+    {
+      key: 'sowing',
+      startDay: 0,
+      endDay: 19,
+      names: STAGE_NAMES.sowing,
+      illustration: 'sowing',
+      irrigationTip: SEEDLING_IRRIGATION_TIP,
+      dose: {
+        irrigatedKgPerHectare: { nitrogen: 25, phosphorus: 50, potassium: 25 },
+        rainfedKgPerHectare: { nitrogen: 12.5, phosphorus: 25, potassium: 12.5 },
+        tip: BASAL_DOSE_TIP,
+        task: LEGUME_BASAL_DOSE,
+      },
+      pests: [SEEDLING_ROT],
+      schedule: [
+        { day: 5, task: DRAINAGE },
+        { day: 10, task: GAP_FILLING },
+      ],
+    },
+    {
+      key: 'growth',
+      startDay: 20,
+      endDay: 99,
+      names: STAGE_NAMES.growth,
+      illustration: 'growth',
+      irrigationTip: WATERLOGGING_IRRIGATION_TIP,
+      pests: [],
+      schedule: [
+        { day: 25, task: FIRST_WEEDING },
+        { day: 55, task: SECOND_WEEDING },
+      ],
+    },
+    {
+      key: 'flowering',
+      startDay: 100,
+      endDay: 124,
+      names: STAGE_NAMES.flowering,
+      illustration: 'flowering',
+      irrigationTip: FLOWERING_IRRIGATION_TIP,
+      pests: [],
+      schedule: [],
+    },
+    {
+      key: 'pods',
+      startDay: 125,
+      endDay: 154,
+      names: STAGE_NAMES.pods,
+      illustration: 'fruiting',
+      irrigationTip: FILLING_IRRIGATION_TIP,
+      pests: [],
+      schedule: [],
+    },
+    {
+      key: 'ripening',
+      startDay: 155,
+      endDay: 175,
+      names: STAGE_NAMES.ripening,
+      illustration: 'harvest',
+      irrigationTip: RIPENING_IRRIGATION_TIP,
+      pests: [],
+      schedule: [{ day: 160, task: DRY_OFF }],
+    },
+  ],
+};

@@ -1,0 +1,102 @@
+import {
+  BASAL_DOSE_TIP,
+  FLOWERING_IRRIGATION_TIP,
+  GROWTH_IRRIGATION_TIP,
+  PICKING_IRRIGATION_TIP,
+  SEEDLING_IRRIGATION_TIP,
+  STEADY_IRRIGATION_TIP,
+  TOP_DRESSING_TIP,
+} from '../../common/alertTips';
+import { EARTHING_UP, FIRST_WEEDING, SEEDLING_REPLACEMENT } from '../../common/interculturalTasks';
+import { ESTABLISHMENT_IRRIGATION } from '../../common/irrigationTasks';
+import { TOP_DRESSING, TRANSPLANT_BASAL_DOSE } from '../../common/nutrientTasks';
+import { SEEDLING_ROT } from '../../common/pests';
+import { STAGE_NAMES } from '../../common/stageNames';
+import type { CropDefinition } from '../../definitions';
+
+export const TOMATO: CropDefinition = {
+  id: 'tomato',
+  names: { en: 'Tomato', hi: 'टमाटर', mr: 'टोमॅटो', te: 'టమాటా', gu: 'ટામેટાં', kn: 'ಟೊಮೆಟೊ' },
+  isTransplanted: true,
+  hasRepeatedHarvests: true,
+  refillPointPct: 24.5,
+  waterUse: {
+    initialDays: 30,
+    developmentDays: 40,
+    midDays: 40,
+    lateDays: 25,
+    kcInitial: 0.6,
+    kcMid: 1.15,
+    kcEnd: 0.8,
+    maxRootDepthM: 0.7,
+    dryOffDays: 0,
+    isPonded: false,
+  },
+  stages: [
+    {
+      key: 'planting',
+      startDay: 0,
+      endDay: 10,
+      names: STAGE_NAMES.planting,
+      illustration: 'sowing',
+      irrigationTip: SEEDLING_IRRIGATION_TIP,
+      dose: {
+        irrigatedKgPerHectare: { nitrogen: 75, phosphorus: 100, potassium: 50 },
+        rainfedKgPerHectare: { nitrogen: 75, phosphorus: 100, potassium: 50 },
+        tip: BASAL_DOSE_TIP,
+        task: TRANSPLANT_BASAL_DOSE,
+      },
+      pests: [SEEDLING_ROT],
+      schedule: [
+        { day: 3, task: ESTABLISHMENT_IRRIGATION },
+        { day: 8, task: SEEDLING_REPLACEMENT },
+      ],
+    },
+    {
+      key: 'growth',
+      startDay: 11,
+      endDay: 29,
+      names: STAGE_NAMES.growth,
+      illustration: 'growth',
+      irrigationTip: GROWTH_IRRIGATION_TIP,
+      pests: [],
+      schedule: [{ day: 22, task: FIRST_WEEDING }],
+    },
+    {
+      key: 'flowering',
+      startDay: 30,
+      endDay: 49,
+      names: STAGE_NAMES.flowering,
+      illustration: 'flowering',
+      irrigationTip: FLOWERING_IRRIGATION_TIP,
+      dose: {
+        irrigatedKgPerHectare: { nitrogen: 75 },
+        rainfedKgPerHectare: { nitrogen: 75 },
+        tip: TOP_DRESSING_TIP,
+        task: TOP_DRESSING,
+      },
+      pests: [],
+      schedule: [{ day: 32, task: EARTHING_UP }],
+    },
+    {
+      key: 'fruit',
+      startDay: 50,
+      endDay: 70,
+      names: STAGE_NAMES.fruit,
+      illustration: 'fruiting',
+      irrigationTip: STEADY_IRRIGATION_TIP,
+      pests: [],
+      schedule: [],
+    },
+    {
+      key: 'picking',
+      startDay: 71,
+      endDay: 150,
+      names: STAGE_NAMES.picking,
+      illustration: 'harvest',
+      irrigationTip: PICKING_IRRIGATION_TIP,
+      pests: [],
+      schedule: [],
+    },
+  ],
+};
