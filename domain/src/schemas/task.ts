@@ -8,7 +8,6 @@ export const taskInputSchema = z.object({
   stageKey: z.string().max(80).nullish(),
   title: z.string().trim().min(1).max(120),
   dueDate: isoDateSchema,
-  source: z.enum(['template', 'user']).default('user'),
   done: z.boolean().default(false),
   updatedAt: timestampSchema.optional(),
 });
@@ -17,6 +16,7 @@ export type TaskInput = z.infer<typeof taskInputSchema>;
 export const calendarTaskSchema = taskInputSchema.extend({
   id: uuidSchema,
   stageKey: z.string(),
+  source: z.enum(['template', 'user']),
   /** Null for a user's own task. The app shows the template's title in the current language. */
   templateId: slugSchema.nullable(),
   /** The `translationGroupId` of the task's guidance content. */
