@@ -1,9 +1,25 @@
 import { defineConfig } from 'vitest/config';
 
+const API_TESTS = ['backend/src/**/*.test.ts'];
+
+// Test files share their worker's modules, and with them one migrated database per worker.
+const sharedOptions = { isolate: false, testTimeout: 60_000, hookTimeout: 60_000 };
+
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'unit', include: ['{domain,backend/seeds}/**/*.test.ts'], isolate: false } },
+      {
+        test: { ...sharedOptions, name: 'unit', include: ['{domain,backend/seeds}/**/*.test.ts'] },
+      },
+      {
+        test: {
+          ...sharedOptions,
+          name: 'mysql',
+          include: [...API_TESTS, 'dev/server/**/*.test.ts'],
+          globalSetup: 'backend/src/__tests__/support/mysqlGlobalSetup.ts',
+        },
+      },
+      { test: { ...sharedOptions, name: 'memory', include: API_TESTS } },
     ],
   },
 });

@@ -1,0 +1,5 @@
+export * from './records';
+export * from './sockets';
+export * from './stubHttpServer';
+export * from './testDatabase';
+export * from './testServer';

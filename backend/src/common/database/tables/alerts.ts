@@ -1,0 +1,5 @@
+import type { SyncColumns } from './columns';
+
+export interface AlertTables {
+  alerts: SyncColumns & { plotId: string };
+}

@@ -1,0 +1,48 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ApiError } from '../apiError';
+import { isConnectionError, isDuplicateKeyError } from '../database';
+
+const MAX_REPORTED_ISSUES = 10;
+
+export function handleError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { statusCode, code, message } = toApiError(error, request);
+  if (statusCode >= 500)
+    request.log.error({ err: error, route: request.routeOptions.url }, message);
+  reply.status(statusCode).send({ code, message });
+}
+
+function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.validation) return new ApiError('validation_failed', describeValidationError(error));
+  if (error.statusCode === 413) {
+    return new ApiError(
+      'payload_too_large',
+      `body exceeds the limit of ${request.routeOptions.bodyLimit} bytes`,
+    );
+  }
+  if (error.statusCode === 415) return new ApiError('unsupported_media_type', error.message);
+  if (error.statusCode !== undefined && error.statusCode < 500) {
+    return new ApiError('validation_failed', error.message);
+  }
+  if (isDuplicateKeyError(error)) {
+    return new ApiError('already_exists', 'a record with this key already exists');
+  }
+  if (isConnectionError(error))
+    return new ApiError('service_unavailable', 'the database is unreachable');
+  return new ApiError('internal_error', 'the request failed on the server');
+}
+
+/** Returns `field: cause` for each invalid field. */
+function describeValidationError({ validation = [], validationContext }: FastifyError): string {
+  return validation
+    .slice(0, MAX_REPORTED_ISSUES)
+    .map(({ instancePath, message }) => {
+      const fieldPath = instancePath.slice(1).replaceAll('/', '.');
+      return `${fieldPath || validationContext}: ${message}`;
+    })
+    .join('; ');
+}

@@ -1,0 +1,5 @@
+import type { PushPayload } from '@ritumitra/domain';
+
+export interface PushSender {
+  send(userId: string, payload: PushPayload): Promise<void>;
+}

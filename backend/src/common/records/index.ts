@@ -1,0 +1,4 @@
+export * from './ownership';
+export * from './recordRoutes';
+export * from './recordService';
+export * from './tombstones';

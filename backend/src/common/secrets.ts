@@ -1,0 +1,10 @@
+import { hash, randomBytes } from 'node:crypto';
+
+/** Returns 256 random bits, for a session token or a station key. */
+export function generateSecret(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+export function hashSecret(secret: string): string {
+  return hash('sha256', secret, 'hex');
+}

@@ -1,0 +1,7 @@
+import type { Feature } from '../../common/feature';
+import { registerRoutes } from './routes';
+
+export { seedCatalog } from './seedCatalog';
+export { type Catalog, loadCatalog, requireCrop } from './service';
+
+export const catalogFeature: Feature = { registerRoutes };

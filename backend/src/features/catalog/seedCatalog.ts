@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { LANGUAGES } from '@ritumitra/domain';
+import { SEED_CROPS, SEED_GUIDANCE } from '../../../seeds';
+import { type Database, isDuplicateKeyError, runTransaction } from '../../common/database';
+import { insertCatalogCrops } from './repository';
+
+/** Loads the seeds once per database, so a restart never overwrites an admin's edits. */
+export function seedCatalog(database: Database, now: Date): Promise<void> {
+  return runTransaction(database, async (transaction) => {
+    if (!(await insertFirstVersion(transaction))) return;
+    await insertCatalogCrops(transaction, SEED_CROPS);
+    await insertGuidance(transaction, now);
+  });
+}
+
+/** Returns false when the database is seeded, or another process is seeding it. */
+async function insertFirstVersion(transaction: Database): Promise<boolean> {
+  try {
+    await transaction
+      .insertInto('configValues')
+      .values({ name: 'catalogVersion', value: randomUUID() })
+      .execute();
+    return true;
+  } catch (error) {
+    if (isDuplicateKeyError(error)) return false;
+    throw error;
+  }
+}
+
+async function insertGuidance(transaction: Database, publishedAt: Date): Promise<void> {
+  const rows = SEED_GUIDANCE.flatMap((guidance) =>
+    LANGUAGES.map((lang) => ({
+      id: randomUUID(),
+      kind: 'guidance' as const,
+      translationGroupId: guidance.id,
+      lang,
+      cropIds: JSON.stringify(guidance.cropIds),
+      title: guidance.titles[lang],
+      body: guidance.bodies[lang],
+      publishedAt,
+    })),
+  );
+  await transaction.insertInto('contentItems').values(rows).execute();
+}

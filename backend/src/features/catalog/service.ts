@@ -1,0 +1,39 @@
+import type { CatalogCrop, PublishedCrop } from '@ritumitra/domain';
+import { LRUCache } from 'lru-cache';
+import { ApiError } from '../../common/apiError';
+import type { Database } from '../../common/database';
+import { findConfigValue } from '../config';
+import { findCatalogCrops } from './repository';
+
+export interface Catalog {
+  /** A random value that every edit of a crop, template or rule replaces in its transaction. */
+  version: string;
+  cropsById: Map<string, CatalogCrop>;
+}
+
+const catalogsByVersion = new LRUCache<string, Catalog>({ max: 2 });
+
+/** Returns the current catalogue. Costs one primary-key read unless it was edited. */
+export async function loadCatalog(database: Database): Promise<Catalog> {
+  const version = await findConfigValue(database, 'catalogVersion');
+  if (version === null) throw new Error('catalogVersion is not set: call prepareDatabase first');
+
+  const cachedCatalog = catalogsByVersion.get(version);
+  if (cachedCatalog) return cachedCatalog;
+
+  const crops = await findCatalogCrops(database);
+  const catalog = { version, cropsById: new Map(crops.map((crop) => [crop.id, crop])) };
+  catalogsByVersion.set(version, catalog);
+  return catalog;
+}
+
+/** Returns the crop `cropId`, or throws `unknown_crop`. */
+export async function requireCrop(database: Database, cropId: string): Promise<CatalogCrop> {
+  const crop = (await loadCatalog(database)).cropsById.get(cropId);
+  if (!crop) throw new ApiError('unknown_crop', `cropId: no crop has the id "${cropId}"`);
+  return crop;
+}
+
+export function toPublishedCrop({ rules, ...crop }: CatalogCrop): PublishedCrop {
+  return { ...crop, nutritionRules: rules.filter((rule) => rule.type === 'nutrition') };
+}

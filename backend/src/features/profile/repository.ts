@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import type { AlertToggles, User } from '@ritumitra/domain';
+import type { Database, Row, UserWrite } from '../../common/database';
+
+const DEFAULT_ALERT_TOGGLES: AlertToggles = {
+  irrigation: true,
+  pest: true,
+  nutrition: true,
+  weather: true,
+};
+
+export type UserChanges = Partial<
+  Pick<User, 'name' | 'district' | 'language' | 'role' | 'alertToggles'>
+>;
+
+export function toUser({ createdAt, latestRevision, ...columns }: Row<'users'>): User {
+  return { ...columns, createdAt: createdAt.toISOString() };
+}
+
+export async function getUser(database: Database, id: string): Promise<User> {
+  return toUser(
+    await database.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow(),
+  );
+}
+
+export async function findUserByPhone(
+  database: Database,
+  phone: string,
+): Promise<User | undefined> {
+  const row = await database
+    .selectFrom('users')
+    .selectAll()
+    .where('phone', '=', phone)
+    .executeTakeFirst();
+  return row && toUser(row);
+}
+
+export async function insertUser(
+  database: Database,
+  fields: Pick<User, 'phone' | 'name' | 'language' | 'role'>,
+  createdAt: Date,
+): Promise<User> {
+  const id = randomUUID();
+  const alertToggles = JSON.stringify(DEFAULT_ALERT_TOGGLES);
+  await database
+    .insertInto('users')
+    .values({ ...fields, id, alertToggles, createdAt, revision: 1, latestRevision: 1 })
+    .execute();
+  return getUser(database, id);
+}
+
+export async function updateUser(
+  { transaction, userId, revision }: UserWrite,
+  { alertToggles, ...changes }: UserChanges,
+): Promise<User> {
+  await transaction
+    .updateTable('users')
+    .set({ ...changes, alertToggles: alertToggles && JSON.stringify(alertToggles), revision })
+    .where('id', '=', userId)
+    .execute();
+  return getUser(transaction, userId);
+}
+
+/** Foreign keys remove the user's sessions and records, and unlink their stations. */
+export async function deleteUser(transaction: Database, id: string): Promise<void> {
+  await transaction.deleteFrom('users').where('id', '=', id).execute();
+}

@@ -1,0 +1,23 @@
+// What another entry point needs to assemble the server on its own adapters.
+export { createDirectoryPhotoStore } from './adapters/directoryPhotoStore';
+export { createMysqlDatabase } from './adapters/mysqlDatabase';
+export { createSocketPushSender } from './adapters/socketPushSender';
+export { systemClock } from './adapters/systemClock';
+export { buildServer, type BuiltServer, type ServerOptions } from './buildServer';
+export type { ServerContext } from './common/context';
+export { createDatabase, type Database, type Tables } from './common/database';
+export { exitWithError } from './common/exitWithError';
+export type { ApiServer } from './common/http/apiServer';
+export { startScheduler } from './common/jobs/scheduler';
+export { createLogger } from './common/logger';
+export type * from './common/ports/clock';
+export type * from './common/ports/forecastFeed';
+export type * from './common/ports/photoStore';
+export type * from './common/ports/pushSender';
+export type * from './common/ports/smsSender';
+export type { SocketHub } from './common/socketHub';
+export { SCHEDULED_JOBS } from './features';
+export { createSession } from './features/auth';
+export { evaluateFarms } from './features/evaluation';
+export { appointUser } from './features/profile';
+export { prepareDatabase } from './prepareDatabase';
