@@ -1,1 +1,8 @@
-export {};
+export * from './alertActivity';
+export * from './alertIds';
+export * from './alertState';
+export * from './applyRules';
+export * from './notificationPolicy';
+export * from './reconcileAlerts';
+export * from './sampleAlert';
+export type { AlertCandidate, AlertCause, PlotConditions, TrackedAlert } from './types';

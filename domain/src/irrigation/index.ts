@@ -1,1 +1,12 @@
-export {};
+export * from './assessIrrigation';
+export type * from './conditions';
+export * from './irrigationStatus';
+export { OUTLOOK_PAST_DAYS } from './outlook';
+export { classifySoilMoisture } from './probe';
+export {
+  DRUM_LITRES,
+  IRRIGATION_EFFICIENCIES,
+  calculateDrumFlowLpm,
+  calculatePumpMinutes,
+} from './pump';
+export { WEATHER_HISTORY_DAYS, findLastWatering, getBalanceStartDate } from './waterBalance';

@@ -1,1 +1,5 @@
+export type { AlertReason, CalculationStep, ThreatDescription } from './alertWording';
+export * from './describeAlert';
+export * from './notificationTexts';
+export { describeNutrientDose } from './nutritionWording';
 export * from './signInSms';

@@ -1,0 +1,61 @@
+import maxBy from 'lodash/maxBy.js';
+import {
+  HOUR_MS,
+  addDays,
+  countDaysBetween,
+  getIndiaDayStart,
+  toIndiaDate,
+  toIndiaHour,
+} from '../dates';
+import type { IsoDate } from '../schemas/common';
+import type { AlertCandidate, TrackedAlert } from './types';
+
+const QUIET_START_HOUR = 21;
+const QUIET_END_HOUR = 6;
+const REPEAT_DAYS = 3;
+
+export interface NotificationPlan {
+  /** Null when the alert sends no notification. */
+  deliverAt: Date | null;
+  /** True for a rise to critical, which quiet hours do not delay. */
+  isUrgent: boolean;
+  /** Carried over from the alert that this one continues. */
+  lastNotifiedDate: IsoDate | null;
+}
+
+/** Returns `now`, or the next 06:00 when `now` is within quiet hours. */
+export function deferPastQuietHours(now: Date): Date {
+  const hour = toIndiaHour(now);
+  if (hour >= QUIET_END_HOUR && hour < QUIET_START_HOUR) return now;
+  const morningDate = addDays(toIndiaDate(now), hour < QUIET_END_HOUR ? 0 : 1);
+  return new Date(getIndiaDayStart(morningDate).getTime() + QUIET_END_HOUR * HOUR_MS);
+}
+
+/** Decides whether and when saving `candidate` notifies, given the alerts that came before it. */
+export function planNotification(
+  candidate: AlertCandidate,
+  history: TrackedAlert[],
+  now: Date,
+): NotificationPlan {
+  const today = toIndiaDate(now);
+  const continuedAlerts = history.filter((alert) => isContinuedBy(alert, candidate, today));
+  const lastNotifiedDate = maxBy(continuedAlerts, 'lastNotifiedDate')?.lastNotifiedDate ?? null;
+  const isUrgent =
+    candidate.severity === 'critical' && maxBy(continuedAlerts, 'date')?.severity !== 'critical';
+  if (isUrgent) return { deliverAt: now, isUrgent, lastNotifiedDate };
+
+  const isDue =
+    candidate.calculationInputs.kind !== 'probe_check' &&
+    candidate.date === today &&
+    (lastNotifiedDate === null || countDaysBetween(lastNotifiedDate, today) >= REPEAT_DAYS);
+  return { deliverAt: isDue ? deferPastQuietHours(now) : null, isUrgent, lastNotifiedDate };
+}
+
+/** A cause continues through a short lapse, unless the farmer acted on it and so ended it. */
+function isContinuedBy(alert: TrackedAlert, candidate: AlertCandidate, today: IsoDate): boolean {
+  const ageDays = countDaysBetween(alert.date, today);
+  const isRecent = !alert.isResolved || (ageDays <= 1 && alert.state !== 'done');
+  return (
+    isRecent && candidate.causes.every(({ key }) => alert.causes.some((cause) => cause.key === key))
+  );
+}

@@ -1,0 +1,101 @@
+import sortBy from 'lodash/sortBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+import { countDaysBetween } from '../../dates';
+import { findInfectionRisk } from '../../disease';
+import type { PestThreat } from '../../schemas/calculationInputs';
+import type { PestRule } from '../../schemas/rule';
+import type { AlertCandidate, RuleContext, RuleResult } from '../types';
+
+const FORECAST_REPEAT_DAYS = 5;
+/** From the strongest evidence. */
+const SOURCES = ['sensor', 'forecast', 'calendar'];
+
+interface Finding {
+  key: string;
+  rule: PestRule;
+  evidence: PestThreat['evidence'];
+}
+
+export function applyPestRules(context: RuleContext): RuleResult {
+  const findings = listFindings(context, (rule) => findEvidence(context, rule));
+  const ongoingCauseKeys = findings.map(({ key }) => key);
+  const dueFindings = findings.filter((finding) => isDue(context, finding));
+  if (dueFindings.length === 0) return { candidate: null, ongoingCauseKeys };
+
+  // What today's alert already names stays in it, so that a second disease joins the first.
+  const namedCauses = context.history.find(({ date }) => date === context.today)?.causes ?? [];
+  const namedFindings = listFindings(
+    context,
+    (rule) => namedCauses.find(({ key }) => key === getCauseKey(rule))?.evidence ?? null,
+  );
+  const rankedFindings = sortBy([...namedFindings, ...dueFindings], ({ evidence }) =>
+    SOURCES.indexOf(evidence.source),
+  );
+  return { candidate: buildCandidate(context, uniqBy(rankedFindings, 'key')), ongoingCauseKeys };
+}
+
+/** A disease is one cause across stages; an insect is a new cause in each stage that it attacks. */
+function getCauseKey({ cropId, stageKey, condition }: PestRule): string {
+  const pestKey = `${cropId}:${condition.pestKey}`;
+  return condition.trigger === 'stage_start' ? `${pestKey}:${stageKey}` : pestKey;
+}
+
+function listFindings(
+  { conditions, snapshot }: RuleContext,
+  getEvidence: (rule: PestRule) => Finding['evidence'] | null,
+): Finding[] {
+  const findings: Finding[] = [];
+  for (const rule of conditions.crop.rules) {
+    if (rule.type !== 'pest' || rule.stageKey !== snapshot.stageKey) continue;
+    const evidence = getEvidence(rule);
+    if (evidence) findings.push({ key: getCauseKey(rule), rule, evidence });
+  }
+  return findings;
+}
+
+function findEvidence(
+  { conditions, isStageStart, now }: RuleContext,
+  { condition }: PestRule,
+): Finding['evidence'] | null {
+  if (condition.trigger === 'stage_start') return isStageStart ? { source: 'calendar' } : null;
+  return findInfectionRisk(
+    condition,
+    conditions.canopyReadings,
+    conditions.forecast?.last24Hours ?? [],
+    now,
+  );
+}
+
+function isDue({ history, today }: RuleContext, { key, evidence }: Finding): boolean {
+  if (evidence.source === 'sensor') return true;
+  const earlierAlerts = history.filter(
+    ({ date, causes }) => date < today && causes.some((cause) => cause.key === key),
+  );
+  return evidence.source === 'forecast'
+    ? earlierAlerts.every(({ date }) => countDaysBetween(date, today) >= FORECAST_REPEAT_DAYS)
+    : earlierAlerts.length === 0;
+}
+
+function buildCandidate({ snapshot, today }: RuleContext, findings: Finding[]): AlertCandidate {
+  const dataSource = findings[0]?.evidence.source ?? 'calendar';
+  const threats = findings.map(({ rule: { condition, actionText }, evidence }) => ({
+    pestKey: condition.pestKey,
+    names: condition.names,
+    symptoms: condition.symptoms,
+    actionText,
+    evidence,
+  }));
+  return {
+    date: today,
+    severity: dataSource === 'calendar' ? 'info' : 'warn',
+    dataSource,
+    calculationInputs: { kind: 'pest', ...snapshot, threats },
+    quantity: null,
+    unit: null,
+    causes: findings.map(({ key, evidence }) => ({ key, evidence })),
+    fingerprint: findings
+      .map(({ key, evidence }) => `${key}=${evidence.source}`)
+      .sort()
+      .join(),
+  };
+}
