@@ -1,11 +1,12 @@
 import { findStage } from '../crops';
 import { countDaysBetween } from '../dates';
 import type { AlertType } from '../schemas/alert';
+import type { SensorReading } from '../schemas/station';
 import { applyIrrigationRule } from './rules/irrigationRule';
 import { applyNutritionRule } from './rules/nutritionRule';
 import { applyPestRules } from './rules/pestRule';
 import { applyWeatherRule } from './rules/weatherRule';
-import { NO_ALERT, type RuleContext, type RuleResult } from './types';
+import { NO_ALERT, type PlotConditions, type RuleContext, type RuleResult } from './types';
 
 const STAGE_START_DAYS = 7;
 
@@ -45,4 +46,23 @@ export function applyRules({ type, conditions, history, today, now }: RuleInput)
   };
   const isStageStart = cropDay - stage.startDay <= STAGE_START_DAYS;
   return CROP_RULES[type]({ conditions, history, snapshot, isStageStart, today, now });
+}
+
+/** Returns the types of alert that `readings` can raise or change on a plot. */
+export function listAffectedAlertTypes(
+  { plot, crop }: Pick<PlotConditions, 'plot' | 'crop'>,
+  readings: SensorReading[],
+): AlertType[] {
+  const hasVwc = readings.some(({ soilMoistureVwc }) => soilMoistureVwc !== null);
+  const maxLeafWetness = Math.max(...readings.map(({ leafWetness }) => leafWetness ?? 0));
+  const hasWetLeaves = crop.rules.some(
+    (rule) =>
+      rule.type === 'pest' &&
+      rule.condition.trigger === 'leaf_wetness' &&
+      maxLeafWetness > rule.condition.leafWetnessThreshold,
+  );
+  const types: AlertType[] = [];
+  if (hasVwc && plot.usesSoilMoistureSensor) types.push('irrigation');
+  if (hasWetLeaves) types.push('pest');
+  return types;
 }

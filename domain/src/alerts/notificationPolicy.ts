@@ -7,7 +7,10 @@ import {
   toIndiaDate,
   toIndiaHour,
 } from '../dates';
+import type { Alert } from '../schemas/alert';
 import type { IsoDate } from '../schemas/common';
+import type { AlertToggles } from '../schemas/user';
+import { isAlertActive } from './alertState';
 import type { AlertCandidate, TrackedAlert } from './types';
 
 const QUIET_START_HOUR = 21;
@@ -17,8 +20,6 @@ const REPEAT_DAYS = 3;
 export interface NotificationPlan {
   /** Null when the alert sends no notification. */
   deliverAt: Date | null;
-  /** True for a rise to critical, which quiet hours do not delay. */
-  isUrgent: boolean;
   /** Carried over from the alert that this one continues. */
   lastNotifiedDate: IsoDate | null;
 }
@@ -40,15 +41,25 @@ export function planNotification(
   const today = toIndiaDate(now);
   const continuedAlerts = history.filter((alert) => isContinuedBy(alert, candidate, today));
   const lastNotifiedDate = maxBy(continuedAlerts, 'lastNotifiedDate')?.lastNotifiedDate ?? null;
-  const isUrgent =
+  const isRiseToCritical =
     candidate.severity === 'critical' && maxBy(continuedAlerts, 'date')?.severity !== 'critical';
-  if (isUrgent) return { deliverAt: now, isUrgent, lastNotifiedDate };
+  if (isRiseToCritical) return { deliverAt: now, lastNotifiedDate };
 
   const isDue =
     candidate.calculationInputs.kind !== 'probe_check' &&
     candidate.date === today &&
     (lastNotifiedDate === null || countDaysBetween(lastNotifiedDate, today) >= REPEAT_DAYS);
-  return { deliverAt: isDue ? deferPastQuietHours(now) : null, isUrgent, lastNotifiedDate };
+  return { deliverAt: isDue ? deferPastQuietHours(now) : null, lastNotifiedDate };
+}
+
+/** Returns whether a notification that has come due is still sent. */
+export function shouldDeliverAlert(
+  alert: Pick<Alert, 'type' | 'state' | 'resolvedAt' | 'calculationInputs'>,
+  toggles: AlertToggles,
+): boolean {
+  return (
+    toggles[alert.type] && isAlertActive(alert) && alert.calculationInputs.kind !== 'probe_check'
+  );
 }
 
 /** A cause continues through a short lapse, unless the farmer acted on it and so ended it. */

@@ -65,7 +65,9 @@ export const stationSerialSchema = z.object({ serial: serialSchema });
 
 export const MAX_READINGS_PER_REQUEST = 2500;
 
-const readingInputSchema = sensorReadingSchema.partial().extend({ ts: timestampSchema.nullish() });
+const readingInputSchema = sensorReadingSchema
+  .partial()
+  .extend({ ts: timestampSchema.max(40).nullish() });
 export type ReadingInput = z.infer<typeof readingInputSchema>;
 
 /** The body of `POST /stations/:serial/readings`. */

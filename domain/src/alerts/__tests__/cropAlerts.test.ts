@@ -1,0 +1,137 @@
+import { describe, expect, it } from 'vitest';
+import { buildSampleAlert } from '..';
+import {
+  CROP,
+  NOW,
+  NUTRITION_RULE,
+  TODAY,
+  buildCanopyReadings,
+  buildPestRule,
+  buildRule,
+} from '../../irrigation/__tests__/fixtures';
+import { buildHours } from '../../weather/__tests__/fixtures';
+import { addDaysToNow, createAlertStore } from './alertStore';
+
+const RUST = buildPestRule('rust');
+const BLIGHT = buildPestRule('blight', { minTempC: 10, maxTempC: 20 });
+const THRIPS = buildPestRule('thrips', { trigger: 'stage_start' });
+const HUMID_FORECAST = { last24Hours: buildHours(10, () => ({ rhPct: 95 })) };
+const HEAVY_RAIN = { kind: 'heavy_rain', date: '2026-07-16', value: 80 };
+
+const listPestKeys = (alert) => alert.calculationInputs.threats.map(({ pestKey }) => pestKey);
+
+describe('pest alerts', () => {
+  it("adds a second disease to the day's alert", () => {
+    const { alerts, evaluate } = createAlertStore('pest', { rules: [BLIGHT, RUST] });
+    evaluate({ canopyReadings: buildCanopyReadings(7, { airTempC: 18 }) });
+    evaluate({ canopyReadings: buildCanopyReadings(7, { airTempC: 22 }) });
+    expect(alerts.map(listPestKeys)).toEqual([['blight', 'rust']]);
+  });
+
+  it('replaces forecast evidence with sensor evidence', () => {
+    const { alerts, evaluate } = createAlertStore('pest', {
+      rules: [RUST],
+      forecast: HUMID_FORECAST,
+    });
+    evaluate();
+    evaluate({ canopyReadings: buildCanopyReadings(7) });
+    expect(alerts).toMatchObject([{ dataSource: 'sensor' }]);
+  });
+
+  it('repeats a forecast-based disease every 5 days', () => {
+    const { alerts, evaluate } = createAlertStore('pest', {
+      rules: [RUST],
+      forecast: HUMID_FORECAST,
+    });
+    for (const dayCount of [0, 1, 4, 5, 6]) evaluate({ now: addDaysToNow(dayCount) });
+    expect(alerts).toMatchObject([
+      { date: TODAY, isResolved: true },
+      { date: '2026-07-20', isResolved: false },
+    ]);
+  });
+
+  it('raises one info alert for an insect at the start of its stage', () => {
+    const { alerts, evaluate } = createAlertStore('pest', { rules: [THRIPS], cropDay: 0 });
+    for (const dayCount of [0, 1, 6]) evaluate({ now: addDaysToNow(dayCount) });
+    expect(alerts).toMatchObject([{ severity: 'info', dataSource: 'calendar', isResolved: false }]);
+  });
+
+  it('keeps an insect alert active beside a later disease alert', () => {
+    const { alerts, evaluate } = createAlertStore('pest', { rules: [THRIPS, RUST], cropDay: 0 });
+    evaluate();
+    evaluate({ now: addDaysToNow(1), forecast: HUMID_FORECAST });
+    expect(alerts.filter(({ isResolved }) => !isResolved).map(listPestKeys)).toEqual([
+      ['thrips'],
+      ['rust'],
+    ]);
+  });
+
+  it('ignores the rules of another stage', () => {
+    expect(
+      createAlertStore('pest').evaluate({ rules: [RUST], cropDay: 50, forecast: HUMID_FORECAST }),
+    ).toBeUndefined();
+  });
+});
+
+describe('nutrition alerts', () => {
+  const createStore = () => createAlertStore('nutrition', { rules: [NUTRITION_RULE], cropDay: 0 });
+
+  it.each([
+    [-1, 0],
+    [0, 1],
+    [7, 1],
+    [8, 0],
+  ])('on day %i of the stage raises %i', (cropDay, expectedCount) => {
+    const { alerts, evaluate } = createStore();
+    evaluate({ cropDay });
+    expect(alerts).toHaveLength(expectedCount);
+  });
+
+  it('fires and notifies once per stage', () => {
+    const { alerts, deliveryTimes, evaluate } = createStore();
+    for (const dayCount of [0, 1, 5])
+      evaluate({ now: addDaysToNow(dayCount), plot: { areaAcres: 1 + dayCount } });
+    expect([alerts.length, deliveryTimes.length]).toEqual([1, 1]);
+  });
+
+  it('says to wait only until the heavy rain has passed', () => {
+    const { evaluate } = createStore();
+    expect(
+      evaluate({ forecast: { hazards: [HEAVY_RAIN] } }).calculationInputs.isHeavyRainAhead,
+    ).toBe(true);
+    expect(evaluate({ now: addDaysToNow(3) }).calculationInputs.isHeavyRainAhead).toBe(false);
+  });
+
+  it('resolves when the stage ends', () => {
+    const { evaluate } = createStore();
+    evaluate();
+    expect(evaluate({ now: addDaysToNow(50) }).isResolved).toBe(true);
+  });
+});
+
+describe('weather alerts', () => {
+  it('notifies a new kind of hazard while another continues', () => {
+    const { deliveryTimes, evaluate } = createAlertStore('weather');
+    evaluate({ forecast: { hazards: [HEAVY_RAIN] } });
+    evaluate({
+      now: addDaysToNow(1),
+      forecast: { hazards: [HEAVY_RAIN, { ...HEAVY_RAIN, kind: 'wind' }] },
+    });
+    expect(deliveryTimes).toHaveLength(2);
+  });
+});
+
+describe('buildSampleAlert', () => {
+  it.each([
+    ['soil_sensor', buildRule('irrigation')],
+    ['pest', BLIGHT],
+    ['pest', THRIPS],
+    ['nutrition', NUTRITION_RULE],
+  ])('previews a %s alert', (expectedKind, rule) => {
+    expect(buildSampleAlert(rule, CROP, NOW).calculationInputs.kind).toBe(expectedKind);
+  });
+
+  it('returns null for an invalid rule', () => {
+    expect(buildSampleAlert({ ...NUTRITION_RULE, quantityFormula: '1 +' }, CROP, NOW)).toBeNull();
+  });
+});

@@ -1,0 +1,143 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { deferPastQuietHours } from '..';
+import { NOW, buildIrrigation } from '../../irrigation/__tests__/fixtures';
+import { addDaysToNow, createAlertStore } from './alertStore';
+
+let alerts, deliveryTimes, evaluate;
+beforeEach(() => {
+  ({ alerts, deliveryTimes, evaluate } = createAlertStore('irrigation'));
+});
+
+describe('irrigation alerts', () => {
+  it.each([
+    ['2026-07-15T18:29Z', '2026-07-15T18:31Z', 2],
+    ['2026-07-15T23:59Z', '2026-07-16T00:01Z', 1],
+  ])('counts runs at %s and %s as %i days', (firstTime, secondTime, expectedCount) => {
+    evaluate({ vwcPct: 18, now: new Date(firstTime) });
+    evaluate({ vwcPct: 18, now: new Date(secondTime) });
+    expect(alerts).toHaveLength(expectedCount);
+  });
+
+  it.each([
+    [15.6, 'warn'],
+    [15.5, 'critical'],
+  ])('rates %d%% as %s', (vwcPct, expected) => {
+    expect(evaluate({ vwcPct }).severity).toBe(expected);
+  });
+
+  it('rates a forecast-based alert critical only from its second day', () => {
+    evaluate({ cropDay: 25 });
+    evaluate({ cropDay: 25, now: addDaysToNow(1) });
+    expect(alerts.map(({ severity }) => severity)).toEqual(['warn', 'critical']);
+  });
+
+  it.each([
+    [17.2, 18],
+    [17.1, 17.1],
+  ])('after a further reading of %d%% shows %d%%', (vwcPct, expected) => {
+    evaluate({ vwcPct: 18 });
+    expect(evaluate({ vwcPct }).calculationInputs.vwcPct).toBe(expected);
+  });
+
+  it('recomputes when a plot setting changes, whatever the quantity does', () => {
+    evaluate({ vwcPct: 18, plot: { irrigation: 'drip' } });
+    expect(
+      evaluate({ vwcPct: 18, plot: { irrigation: 'drip', wettedAreaPct: 100 } }).calculationInputs
+        .wettedAreaPct,
+    ).toBe(100);
+  });
+
+  it('replaces a forecast-based result with a sensor result in place', () => {
+    evaluate();
+    evaluate({ vwcPct: 18 });
+    expect(alerts).toMatchObject([{ dataSource: 'sensor', quantity: 206_397 }]);
+  });
+
+  it("keeps today's sensor result when the station stops reporting", () => {
+    evaluate({ vwcPct: 18 });
+    expect(evaluate({ vwcPct: 18, probeAgeHours: 3 })).toMatchObject({
+      dataSource: 'sensor',
+      isResolved: false,
+    });
+  });
+
+  it.each([
+    [23.9, false],
+    [24, true],
+  ])('at %d%% is resolved: %s', (vwcPct, expected) => {
+    evaluate({ vwcPct: 18 });
+    expect(evaluate({ vwcPct }).isResolved).toBe(expected);
+  });
+
+  it('keeps the value and time that it was raised with when resolved', () => {
+    evaluate({ vwcPct: 18 });
+    expect(evaluate({ vwcPct: 30, now: addDaysToNow(0.1) }).calculationInputs).toMatchObject({
+      vwcPct: 18,
+      readingTs: NOW.toISOString(),
+    });
+  });
+
+  it.each([
+    ['rain is forecast', { forecast: { rainNext48hMm: 20 } }],
+    ['the plot is harvested', { plot: { status: 'harvested' } }],
+    ["the next day's alert replaces it", { now: addDaysToNow(1) }],
+  ])('resolves when %s', (_name, options) => {
+    evaluate({ vwcPct: 18 });
+    evaluate({ vwcPct: 18, ...options });
+    expect(alerts[0].isResolved).toBe(true);
+  });
+
+  it.each([
+    ['read', false],
+    ['dismissed', true],
+    ['done', true],
+  ])('when the cause returns, a %s alert stays resolved: %s', (state, expected) => {
+    evaluate({ vwcPct: 18 }).state = state;
+    evaluate({ vwcPct: 30 });
+    expect(evaluate({ vwcPct: 18 }).isResolved).toBe(expected);
+  });
+
+  it('asks to check a dry probe after watering, without a notification', () => {
+    const alert = evaluate({ vwcPct: 12, irrigations: [buildIrrigation(-1)] });
+    expect(alert).toMatchObject({ quantity: null, calculationInputs: { kind: 'probe_check' } });
+    expect(deliveryTimes).toEqual([]);
+  });
+});
+
+describe('notification policy', () => {
+  const NIGHT = new Date('2026-07-15T22:00+05:30');
+
+  it('notifies a continuing cause every third day', () => {
+    for (const dayCount of [0, 1, 2, 3, 4]) evaluate({ vwcPct: 18, now: addDaysToNow(dayCount) });
+    expect(deliveryTimes).toEqual([NOW, addDaysToNow(3)]);
+  });
+
+  it('notifies again when soil that was watered dries by the next day', () => {
+    evaluate({ vwcPct: 18 }).state = 'done';
+    evaluate({ vwcPct: 30 });
+    evaluate({ vwcPct: 18, now: addDaysToNow(1) });
+    expect(deliveryTimes).toHaveLength(2);
+  });
+
+  it('notifies a rise to critical at night', () => {
+    evaluate({ vwcPct: 18 });
+    evaluate({ vwcPct: 12, now: NIGHT });
+    expect(deliveryTimes).toEqual([NOW, NIGHT]);
+  });
+
+  it('holds a warning at night until morning', () => {
+    evaluate({ vwcPct: 18, now: NIGHT });
+    expect(deliveryTimes).toEqual([new Date('2026-07-16T06:00+05:30')]);
+  });
+
+  it.each([
+    ['15T20:59', '15T20:59'],
+    ['15T21:00', '16T06:00'],
+    ['16T05:59', '16T06:00'],
+    ['16T06:01', '16T06:01'],
+  ])('defers %s to %s', (time, expected) => {
+    expect(deferPastQuietHours(new Date(`2026-07-${time}+05:30`))).toEqual(
+      new Date(`2026-07-${expected}+05:30`),
+    );
+  });
+});
