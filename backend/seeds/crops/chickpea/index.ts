@@ -5,10 +5,12 @@ import {
   SEEDLING_IRRIGATION_TIP,
   WATERLOGGING_IRRIGATION_TIP,
 } from '../../common/alertTips';
+import { GRAIN_STORAGE } from '../../common/harvestTasks';
 import { FIRST_WEEDING } from '../../common/interculturalTasks';
 import { DRY_OFF } from '../../common/irrigationTasks';
 import { LEGUME_BASAL_DOSE } from '../../common/nutrientTasks';
 import { SEEDLING_ROT } from '../../common/pests';
+import { BIRD_PERCHES, PULSE_WILT_CHECK } from '../../common/protectionTasks';
 import { STAGE_NAMES } from '../../common/stageNames';
 import { createScoutingTask } from '../../createScoutingTask';
 import type { CropDefinition } from '../../definitions';
@@ -57,7 +59,10 @@ export const CHICKPEA: CropDefinition = {
       illustration: 'growth',
       irrigationTip: GROWTH_IRRIGATION_TIP,
       pests: [],
-      schedule: [{ day: 25, task: FIRST_WEEDING }],
+      schedule: [
+        { day: 25, task: FIRST_WEEDING },
+        { day: 35, task: PULSE_WILT_CHECK },
+      ],
     },
     {
       key: 'flowering',
@@ -67,7 +72,7 @@ export const CHICKPEA: CropDefinition = {
       illustration: 'flowering',
       irrigationTip: WATERLOGGING_IRRIGATION_TIP,
       pests: [],
-      schedule: [],
+      schedule: [{ day: 45, task: BIRD_PERCHES }],
     },
     {
       key: 'pods',
@@ -87,7 +92,10 @@ export const CHICKPEA: CropDefinition = {
       illustration: 'harvest',
       irrigationTip: RIPENING_IRRIGATION_TIP,
       pests: [],
-      schedule: [{ day: 95, task: DRY_OFF }],
+      schedule: [
+        { day: 95, task: DRY_OFF },
+        { day: 102, task: GRAIN_STORAGE },
+      ],
     },
   ],
 };

@@ -7,6 +7,7 @@ import {
   TOP_DRESSING_TIP,
   WATERLOGGING_IRRIGATION_TIP,
 } from '../../common/alertTips';
+import { VEGETABLE_RESIDUE_REMOVAL } from '../../common/harvestTasks';
 import {
   FIRST_WEEDING,
   SECOND_WEEDING,
@@ -14,8 +15,9 @@ import {
 } from '../../common/interculturalTasks';
 import { ESTABLISHMENT_IRRIGATION } from '../../common/irrigationTasks';
 import { LAST_TOP_DRESSING, TOP_DRESSING, TRANSPLANT_BASAL_DOSE } from '../../common/nutrientTasks';
-import { SEEDLING_ROT } from '../../common/pests';
+import { FRUIT_BORER, SEEDLING_ROT } from '../../common/pests';
 import { STAGE_NAMES } from '../../common/stageNames';
+import { createScoutingTask } from '../../createScoutingTask';
 import type { CropDefinition } from '../../definitions';
 
 export const CHILLI: CropDefinition = {
@@ -96,8 +98,8 @@ export const CHILLI: CropDefinition = {
         tip: TOP_DRESSING_TIP,
         task: TOP_DRESSING,
       },
-      pests: [],
-      schedule: [],
+      pests: [FRUIT_BORER],
+      schedule: [{ day: 66, task: createScoutingTask(FRUIT_BORER) }],
     },
     {
       key: 'picking',
@@ -113,7 +115,7 @@ export const CHILLI: CropDefinition = {
         task: LAST_TOP_DRESSING,
       },
       pests: [],
-      schedule: [],
+      schedule: [{ day: 150, task: VEGETABLE_RESIDUE_REMOVAL }],
     },
   ],
 };

@@ -6,6 +6,7 @@ import {
   RIPENING_IRRIGATION_TIP,
   SEEDLING_IRRIGATION_TIP,
 } from '../../common/alertTips';
+import { GRAIN_STORAGE } from '../../common/harvestTasks';
 import { FIRST_WEEDING, GAP_FILLING } from '../../common/interculturalTasks';
 import { DRY_OFF } from '../../common/irrigationTasks';
 import { LEGUME_BASAL_DOSE } from '../../common/nutrientTasks';
@@ -90,7 +91,10 @@ export const GROUNDNUT: CropDefinition = {
       illustration: 'harvest',
       irrigationTip: RIPENING_IRRIGATION_TIP,
       pests: [],
-      schedule: [{ day: 90, task: DRY_OFF }],
+      schedule: [
+        { day: 90, task: DRY_OFF },
+        { day: 97, task: GRAIN_STORAGE },
+      ],
     },
   ],
 };

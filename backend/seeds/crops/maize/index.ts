@@ -7,12 +7,16 @@ import {
   SEEDLING_IRRIGATION_TIP,
   TOP_DRESSING_TIP,
 } from '../../common/alertTips';
+import { GRAIN_STORAGE } from '../../common/harvestTasks';
 import { EARTHING_UP, FIRST_WEEDING, GAP_FILLING } from '../../common/interculturalTasks';
 import { DRAINAGE, DRY_OFF } from '../../common/irrigationTasks';
 import { BASAL_DOSE, LAST_TOP_DRESSING, TOP_DRESSING } from '../../common/nutrientTasks';
 import { SEEDLING_ROT } from '../../common/pests';
 import { STAGE_NAMES } from '../../common/stageNames';
+import { createScoutingTask } from '../../createScoutingTask';
 import type { CropDefinition } from '../../definitions';
+import { COB_ROT, FALL_ARMYWORM, MAIZE_LEAF_BLIGHT } from './pests';
+import { MAIZE_BIRD_PROTECTION, MAIZE_HARVEST, MAIZE_IRRIGATION, MAIZE_SOWING } from './tasks';
 
 export const MAIZE: CropDefinition = {
   id: 'maize',
@@ -48,8 +52,10 @@ export const MAIZE: CropDefinition = {
       },
       pests: [SEEDLING_ROT],
       schedule: [
+        { day: 0, task: MAIZE_SOWING },
         { day: 4, task: DRAINAGE },
         { day: 9, task: GAP_FILLING },
+        { day: 14, task: createScoutingTask(FALL_ARMYWORM) },
         { day: 21, task: FIRST_WEEDING },
       ],
     },
@@ -66,8 +72,11 @@ export const MAIZE: CropDefinition = {
         tip: TOP_DRESSING_TIP,
         task: TOP_DRESSING,
       },
-      pests: [],
-      schedule: [{ day: 28, task: EARTHING_UP }],
+      pests: [MAIZE_LEAF_BLIGHT, FALL_ARMYWORM],
+      schedule: [
+        { day: 28, task: EARTHING_UP },
+        { day: 35, task: createScoutingTask(FALL_ARMYWORM) },
+      ],
     },
     {
       key: 'flowering',
@@ -82,8 +91,11 @@ export const MAIZE: CropDefinition = {
         tip: TOP_DRESSING_TIP,
         task: LAST_TOP_DRESSING,
       },
-      pests: [],
-      schedule: [],
+      pests: [MAIZE_LEAF_BLIGHT],
+      schedule: [
+        { day: 48, task: MAIZE_IRRIGATION },
+        { day: 56, task: createScoutingTask(MAIZE_LEAF_BLIGHT) },
+      ],
     },
     {
       key: 'cobs',
@@ -92,8 +104,11 @@ export const MAIZE: CropDefinition = {
       names: STAGE_NAMES.cobs,
       illustration: 'fruiting',
       irrigationTip: FILLING_IRRIGATION_TIP,
-      pests: [],
-      schedule: [],
+      pests: [MAIZE_LEAF_BLIGHT],
+      schedule: [
+        { day: 68, task: MAIZE_BIRD_PROTECTION },
+        { day: 77, task: createScoutingTask(COB_ROT) },
+      ],
     },
     {
       key: 'ripening',
@@ -102,8 +117,12 @@ export const MAIZE: CropDefinition = {
       names: STAGE_NAMES.ripening,
       illustration: 'harvest',
       irrigationTip: RIPENING_IRRIGATION_TIP,
-      pests: [],
-      schedule: [{ day: 80, task: DRY_OFF }],
+      pests: [COB_ROT],
+      schedule: [
+        { day: 80, task: DRY_OFF },
+        { day: 87, task: GRAIN_STORAGE },
+        { day: 95, task: MAIZE_HARVEST },
+      ],
     },
   ],
 };

@@ -6,10 +6,12 @@ import {
   SEEDLING_IRRIGATION_TIP,
   WATERLOGGING_IRRIGATION_TIP,
 } from '../../common/alertTips';
+import { GRAIN_STORAGE } from '../../common/harvestTasks';
 import { FIRST_WEEDING, GAP_FILLING, SECOND_WEEDING } from '../../common/interculturalTasks';
 import { DRAINAGE, DRY_OFF } from '../../common/irrigationTasks';
 import { LEGUME_BASAL_DOSE } from '../../common/nutrientTasks';
 import { SEEDLING_ROT } from '../../common/pests';
+import { BIRD_PERCHES, PULSE_WILT_CHECK } from '../../common/protectionTasks';
 import { STAGE_NAMES } from '../../common/stageNames';
 import type { CropDefinition } from '../../definitions';
 
@@ -63,6 +65,7 @@ export const PIGEON_PEA: CropDefinition = {
       schedule: [
         { day: 25, task: FIRST_WEEDING },
         { day: 55, task: SECOND_WEEDING },
+        { day: 80, task: PULSE_WILT_CHECK },
       ],
     },
     {
@@ -73,7 +76,7 @@ export const PIGEON_PEA: CropDefinition = {
       illustration: 'flowering',
       irrigationTip: FLOWERING_IRRIGATION_TIP,
       pests: [],
-      schedule: [],
+      schedule: [{ day: 105, task: BIRD_PERCHES }],
     },
     {
       key: 'pods',
@@ -93,7 +96,10 @@ export const PIGEON_PEA: CropDefinition = {
       illustration: 'harvest',
       irrigationTip: RIPENING_IRRIGATION_TIP,
       pests: [],
-      schedule: [{ day: 160, task: DRY_OFF }],
+      schedule: [
+        { day: 160, task: DRY_OFF },
+        { day: 167, task: GRAIN_STORAGE },
+      ],
     },
   ],
 };

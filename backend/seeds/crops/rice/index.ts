@@ -3,10 +3,27 @@ import {
   PONDED_IRRIGATION_TIP,
   RIPENING_IRRIGATION_TIP,
 } from '../../common/alertTips';
+import { GRAIN_STORAGE } from '../../common/harvestTasks';
 import { SEEDLING_REPLACEMENT } from '../../common/interculturalTasks';
-import { BASAL_DOSE, TOP_DRESSING } from '../../common/nutrientTasks';
 import { STAGE_NAMES } from '../../common/stageNames';
+import { createScoutingTask } from '../../createScoutingTask';
 import type { CropDefinition } from '../../definitions';
+import {
+  BROWN_PLANTHOPPER,
+  RICE_BLAST,
+  RICE_BROWN_SPOT,
+  RICE_STEM_BORER,
+  SHEATH_BLIGHT,
+} from './pests';
+import {
+  RICE_BASAL_DOSE,
+  RICE_DRAINING,
+  RICE_HARVEST,
+  RICE_IRRIGATION,
+  RICE_TOP_DRESSING,
+  RICE_TRANSPLANTING,
+  RICE_WEEDING,
+} from './tasks';
 
 export const RICE: CropDefinition = {
   id: 'rice',
@@ -38,10 +55,14 @@ export const RICE: CropDefinition = {
         irrigatedKgPerHectare: { nitrogen: 20, phosphorus: 40, potassium: 30 },
         rainfedKgPerHectare: { nitrogen: 20, phosphorus: 40, potassium: 30 },
         tip: PONDED_DOSE_TIP,
-        task: BASAL_DOSE,
+        task: RICE_BASAL_DOSE,
       },
-      pests: [],
-      schedule: [{ day: 8, task: SEEDLING_REPLACEMENT }],
+      pests: [RICE_BLAST],
+      schedule: [
+        { day: 0, task: RICE_TRANSPLANTING },
+        { day: 3, task: RICE_IRRIGATION },
+        { day: 8, task: SEEDLING_REPLACEMENT },
+      ],
     },
     {
       key: 'tillering',
@@ -54,10 +75,14 @@ export const RICE: CropDefinition = {
         irrigatedKgPerHectare: { nitrogen: 40 },
         rainfedKgPerHectare: { nitrogen: 40 },
         tip: PONDED_DOSE_TIP,
-        task: TOP_DRESSING,
+        task: RICE_TOP_DRESSING,
       },
-      pests: [],
-      schedule: [],
+      pests: [RICE_BLAST, RICE_STEM_BORER],
+      schedule: [
+        { day: 20, task: RICE_WEEDING },
+        { day: 28, task: createScoutingTask(RICE_STEM_BORER) },
+        { day: 35, task: createScoutingTask(RICE_BLAST) },
+      ],
     },
     {
       key: 'heading',
@@ -70,10 +95,13 @@ export const RICE: CropDefinition = {
         irrigatedKgPerHectare: { nitrogen: 20, potassium: 10 },
         rainfedKgPerHectare: { nitrogen: 20, potassium: 10 },
         tip: PONDED_DOSE_TIP,
-        task: TOP_DRESSING,
+        task: RICE_TOP_DRESSING,
       },
-      pests: [],
-      schedule: [],
+      pests: [RICE_BLAST, SHEATH_BLIGHT, BROWN_PLANTHOPPER],
+      schedule: [
+        { day: 52, task: createScoutingTask(BROWN_PLANTHOPPER) },
+        { day: 62, task: createScoutingTask(SHEATH_BLIGHT) },
+      ],
     },
     {
       key: 'grain',
@@ -82,8 +110,11 @@ export const RICE: CropDefinition = {
       names: STAGE_NAMES.grain,
       illustration: 'fruiting',
       irrigationTip: PONDED_IRRIGATION_TIP,
-      pests: [],
-      schedule: [],
+      pests: [RICE_BLAST, SHEATH_BLIGHT],
+      schedule: [
+        { day: 76, task: createScoutingTask(RICE_BROWN_SPOT) },
+        { day: 82, task: createScoutingTask(BROWN_PLANTHOPPER) },
+      ],
     },
     {
       key: 'ripening',
@@ -92,8 +123,12 @@ export const RICE: CropDefinition = {
       names: STAGE_NAMES.ripening,
       illustration: 'harvest',
       irrigationTip: RIPENING_IRRIGATION_TIP,
-      pests: [],
-      schedule: [],
+      pests: [RICE_BROWN_SPOT],
+      schedule: [
+        { day: 90, task: RICE_DRAINING },
+        { day: 97, task: GRAIN_STORAGE },
+        { day: 105, task: RICE_HARVEST },
+      ],
     },
   ],
 };

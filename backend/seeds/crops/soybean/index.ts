@@ -6,13 +6,17 @@ import {
   RIPENING_IRRIGATION_TIP,
   SEEDLING_IRRIGATION_TIP,
 } from '../../common/alertTips';
+import { GRAIN_STORAGE } from '../../common/harvestTasks';
 import { FIRST_WEEDING, SECOND_WEEDING } from '../../common/interculturalTasks';
 import { DRAINAGE, DRY_OFF } from '../../common/irrigationTasks';
 import { LEGUME_BASAL_DOSE } from '../../common/nutrientTasks';
 import { SEEDLING_ROT } from '../../common/pests';
+import { BIRD_PERCHES } from '../../common/protectionTasks';
 import { STAGE_NAMES } from '../../common/stageNames';
 import { createScoutingTask } from '../../createScoutingTask';
 import type { CropDefinition } from '../../definitions';
+import { GIRDLE_BEETLE, SOYBEAN_ANTHRACNOSE, SOYBEAN_CATERPILLARS, SOYBEAN_RUST } from './pests';
+import { SOYBEAN_HARVEST, SOYBEAN_IRRIGATION, SOYBEAN_SOWING } from './tasks';
 
 export const SOYBEAN: CropDefinition = {
   id: 'soybean',
@@ -48,6 +52,7 @@ export const SOYBEAN: CropDefinition = {
       },
       pests: [SEEDLING_ROT],
       schedule: [
+        { day: 0, task: SOYBEAN_SOWING },
         { day: 5, task: DRAINAGE },
         { day: 12, task: createScoutingTask(SEEDLING_ROT) },
       ],
@@ -59,9 +64,10 @@ export const SOYBEAN: CropDefinition = {
       names: STAGE_NAMES.growth,
       illustration: 'growth',
       irrigationTip: GROWTH_IRRIGATION_TIP,
-      pests: [],
+      pests: [SOYBEAN_RUST, GIRDLE_BEETLE],
       schedule: [
         { day: 18, task: FIRST_WEEDING },
+        { day: 28, task: createScoutingTask(GIRDLE_BEETLE) },
         { day: 33, task: SECOND_WEEDING },
       ],
     },
@@ -72,8 +78,12 @@ export const SOYBEAN: CropDefinition = {
       names: STAGE_NAMES.flowering,
       illustration: 'flowering',
       irrigationTip: FLOWERING_IRRIGATION_TIP,
-      pests: [],
-      schedule: [],
+      pests: [SOYBEAN_RUST, SOYBEAN_CATERPILLARS],
+      schedule: [
+        { day: 36, task: BIRD_PERCHES },
+        { day: 42, task: createScoutingTask(SOYBEAN_CATERPILLARS) },
+        { day: 50, task: createScoutingTask(SOYBEAN_RUST) },
+      ],
     },
     {
       key: 'pods',
@@ -82,8 +92,11 @@ export const SOYBEAN: CropDefinition = {
       names: STAGE_NAMES.pods,
       illustration: 'fruiting',
       irrigationTip: FILLING_IRRIGATION_TIP,
-      pests: [],
-      schedule: [],
+      pests: [SOYBEAN_RUST, SOYBEAN_ANTHRACNOSE],
+      schedule: [
+        { day: 60, task: SOYBEAN_IRRIGATION },
+        { day: 70, task: createScoutingTask(SOYBEAN_ANTHRACNOSE) },
+      ],
     },
     {
       key: 'ripening',
@@ -92,8 +105,12 @@ export const SOYBEAN: CropDefinition = {
       names: STAGE_NAMES.ripening,
       illustration: 'harvest',
       irrigationTip: RIPENING_IRRIGATION_TIP,
-      pests: [],
-      schedule: [{ day: 85, task: DRY_OFF }],
+      pests: [SOYBEAN_RUST, SOYBEAN_ANTHRACNOSE],
+      schedule: [
+        { day: 85, task: DRY_OFF },
+        { day: 92, task: GRAIN_STORAGE },
+        { day: 100, task: SOYBEAN_HARVEST },
+      ],
     },
   ],
 };

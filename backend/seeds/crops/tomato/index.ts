@@ -7,11 +7,13 @@ import {
   STEADY_IRRIGATION_TIP,
   TOP_DRESSING_TIP,
 } from '../../common/alertTips';
+import { VEGETABLE_RESIDUE_REMOVAL } from '../../common/harvestTasks';
 import { EARTHING_UP, FIRST_WEEDING, SEEDLING_REPLACEMENT } from '../../common/interculturalTasks';
 import { ESTABLISHMENT_IRRIGATION } from '../../common/irrigationTasks';
 import { TOP_DRESSING, TRANSPLANT_BASAL_DOSE } from '../../common/nutrientTasks';
-import { SEEDLING_ROT } from '../../common/pests';
+import { FRUIT_BORER, SEEDLING_ROT } from '../../common/pests';
 import { STAGE_NAMES } from '../../common/stageNames';
+import { createScoutingTask } from '../../createScoutingTask';
 import type { CropDefinition } from '../../definitions';
 
 export const TOMATO: CropDefinition = {
@@ -75,8 +77,11 @@ export const TOMATO: CropDefinition = {
         tip: TOP_DRESSING_TIP,
         task: TOP_DRESSING,
       },
-      pests: [],
-      schedule: [{ day: 32, task: EARTHING_UP }],
+      pests: [FRUIT_BORER],
+      schedule: [
+        { day: 32, task: EARTHING_UP },
+        { day: 46, task: createScoutingTask(FRUIT_BORER) },
+      ],
     },
     {
       key: 'fruit',
@@ -96,7 +101,10 @@ export const TOMATO: CropDefinition = {
       illustration: 'harvest',
       irrigationTip: PICKING_IRRIGATION_TIP,
       pests: [],
-      schedule: [],
+      schedule: [
+        { day: 95, task: createScoutingTask(FRUIT_BORER) },
+        { day: 150, task: VEGETABLE_RESIDUE_REMOVAL },
+      ],
     },
   ],
 };

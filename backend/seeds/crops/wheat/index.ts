@@ -7,6 +7,7 @@ import {
   TILLERING_IRRIGATION_TIP,
   TOP_DRESSING_TIP,
 } from '../../common/alertTips';
+import { GRAIN_STORAGE } from '../../common/harvestTasks';
 import { FIRST_WEEDING } from '../../common/interculturalTasks';
 import { DRY_OFF } from '../../common/irrigationTasks';
 import { BASAL_DOSE, BROADCAST_TOP_DRESSING } from '../../common/nutrientTasks';
@@ -14,6 +15,14 @@ import { SEEDLING_ROT } from '../../common/pests';
 import { STAGE_NAMES } from '../../common/stageNames';
 import { createScoutingTask } from '../../createScoutingTask';
 import type { CropDefinition } from '../../definitions';
+import { BROWN_RUST, WHEAT_APHID, WHEAT_LEAF_BLIGHT, YELLOW_RUST } from './pests';
+import {
+  WHEAT_CROWN_ROOT_IRRIGATION,
+  WHEAT_GRAIN_IRRIGATION,
+  WHEAT_HARVEST,
+  WHEAT_ROGUING,
+  WHEAT_SOWING,
+} from './tasks';
 
 export const WHEAT: CropDefinition = {
   id: 'wheat',
@@ -48,7 +57,10 @@ export const WHEAT: CropDefinition = {
         task: BASAL_DOSE,
       },
       pests: [SEEDLING_ROT],
-      schedule: [{ day: 12, task: createScoutingTask(SEEDLING_ROT) }],
+      schedule: [
+        { day: 0, task: WHEAT_SOWING },
+        { day: 12, task: createScoutingTask(SEEDLING_ROT) },
+      ],
     },
     {
       key: 'tillering',
@@ -63,8 +75,12 @@ export const WHEAT: CropDefinition = {
         tip: TOP_DRESSING_TIP,
         task: BROADCAST_TOP_DRESSING,
       },
-      pests: [],
-      schedule: [{ day: 30, task: FIRST_WEEDING }],
+      pests: [WHEAT_LEAF_BLIGHT, YELLOW_RUST],
+      schedule: [
+        { day: 21, task: WHEAT_CROWN_ROOT_IRRIGATION },
+        { day: 30, task: FIRST_WEEDING },
+        { day: 50, task: createScoutingTask(YELLOW_RUST) },
+      ],
     },
     {
       key: 'heading',
@@ -73,8 +89,12 @@ export const WHEAT: CropDefinition = {
       names: STAGE_NAMES.heading,
       illustration: 'flowering',
       irrigationTip: HEADING_IRRIGATION_TIP,
-      pests: [],
-      schedule: [],
+      pests: [WHEAT_LEAF_BLIGHT, YELLOW_RUST, BROWN_RUST, WHEAT_APHID],
+      schedule: [
+        { day: 65, task: createScoutingTask(WHEAT_LEAF_BLIGHT) },
+        { day: 75, task: createScoutingTask(WHEAT_APHID) },
+        { day: 85, task: createScoutingTask(BROWN_RUST) },
+      ],
     },
     {
       key: 'grain',
@@ -83,8 +103,11 @@ export const WHEAT: CropDefinition = {
       names: STAGE_NAMES.grain,
       illustration: 'fruiting',
       irrigationTip: FILLING_IRRIGATION_TIP,
-      pests: [],
-      schedule: [],
+      pests: [WHEAT_LEAF_BLIGHT, BROWN_RUST],
+      schedule: [
+        { day: 95, task: WHEAT_GRAIN_IRRIGATION },
+        { day: 102, task: WHEAT_ROGUING },
+      ],
     },
     {
       key: 'ripening',
@@ -93,8 +116,12 @@ export const WHEAT: CropDefinition = {
       names: STAGE_NAMES.ripening,
       illustration: 'harvest',
       irrigationTip: RIPENING_IRRIGATION_TIP,
-      pests: [],
-      schedule: [{ day: 120, task: DRY_OFF }],
+      pests: [WHEAT_LEAF_BLIGHT],
+      schedule: [
+        { day: 120, task: DRY_OFF },
+        { day: 127, task: GRAIN_STORAGE },
+        { day: 135, task: WHEAT_HARVEST },
+      ],
     },
   ],
 };
