@@ -1,4 +1,4 @@
-import type { TaskDefinition } from '../definitions';
+import type { TaskDefinition, Translations } from '../definitions';
 
 export const GRAIN_STORAGE: TaskDefinition = {
   guidanceId: 'grain-storage',
@@ -78,4 +78,13 @@ export const VEGETABLE_RESIDUE_REMOVAL: TaskDefinition = {
       kn: 'ಮುಂದೆ ಇಲ್ಲಿ ಧಾನ್ಯ ಅಥವಾ ಬೇಳೆಕಾಳು ಬೆಳೆಯಿರಿ. ಟೊಮೆಟೊ, ಮೆಣಸಿನಕಾಯಿ, ಬದನೆ, ಆಲೂಗಡ್ಡೆಗೆ ಒಂದೇ ರೋಗಗಳು ಬರುತ್ತವೆ.',
     },
   ],
+};
+
+export const PRE_HARVEST_INTERVAL_STEP: Translations = {
+  en: 'After any spray, do not pick until the waiting days on its label have passed.',
+  hi: 'कोई भी दवा छिड़कने के बाद, उसके लेबल पर लिखे दिन पूरे होने तक तुड़ाई न करें।',
+  mr: 'कोणत्याही फवारणीनंतर, औषधाच्या लेबलवर दिलेले दिवस पूर्ण होईपर्यंत तोडणी करू नका.',
+  te: 'ఏ మందు కొట్టినా, దాని లేబుల్ మీద చెప్పిన రోజులు గడిచే వరకు కోయవద్దు.',
+  gu: 'કોઈ પણ દવા છાંટ્યા પછી, તેના લેબલ પર લખેલા દિવસ પૂરા થાય ત્યાં સુધી વીણી ન કરો.',
+  kn: 'ಯಾವುದೇ ಔಷಧಿ ಸಿಂಪಡಿಸಿದ ಮೇಲೆ, ಅದರ ಲೇಬಲಿನಲ್ಲಿ ಹೇಳಿದ ದಿನಗಳು ಕಳೆಯುವವರೆಗೆ ಕೊಯ್ಯಬೇಡಿ.',
 };

@@ -14,6 +14,8 @@ import { BIRD_PERCHES, PULSE_WILT_CHECK } from '../../common/protectionTasks';
 import { STAGE_NAMES } from '../../common/stageNames';
 import { createScoutingTask } from '../../createScoutingTask';
 import type { CropDefinition } from '../../definitions';
+import { ASCOCHYTA_BLIGHT, CHICKPEA_POD_BORER, GREY_MOULD } from './pests';
+import { CHICKPEA_HARVEST, CHICKPEA_IRRIGATION, CHICKPEA_NIPPING, CHICKPEA_SOWING } from './tasks';
 
 export const CHICKPEA: CropDefinition = {
   id: 'chickpea',
@@ -49,7 +51,10 @@ export const CHICKPEA: CropDefinition = {
         task: LEGUME_BASAL_DOSE,
       },
       pests: [SEEDLING_ROT],
-      schedule: [{ day: 12, task: createScoutingTask(SEEDLING_ROT) }],
+      schedule: [
+        { day: 0, task: CHICKPEA_SOWING },
+        { day: 12, task: createScoutingTask(SEEDLING_ROT) },
+      ],
     },
     {
       key: 'growth',
@@ -58,10 +63,12 @@ export const CHICKPEA: CropDefinition = {
       names: STAGE_NAMES.growth,
       illustration: 'growth',
       irrigationTip: GROWTH_IRRIGATION_TIP,
-      pests: [],
+      pests: [GREY_MOULD, ASCOCHYTA_BLIGHT],
       schedule: [
         { day: 25, task: FIRST_WEEDING },
+        { day: 30, task: CHICKPEA_NIPPING },
         { day: 35, task: PULSE_WILT_CHECK },
+        { day: 40, task: CHICKPEA_IRRIGATION },
       ],
     },
     {
@@ -71,8 +78,12 @@ export const CHICKPEA: CropDefinition = {
       names: STAGE_NAMES.flowering,
       illustration: 'flowering',
       irrigationTip: WATERLOGGING_IRRIGATION_TIP,
-      pests: [],
-      schedule: [{ day: 45, task: BIRD_PERCHES }],
+      pests: [GREY_MOULD, ASCOCHYTA_BLIGHT, CHICKPEA_POD_BORER],
+      schedule: [
+        { day: 45, task: BIRD_PERCHES },
+        { day: 50, task: createScoutingTask(CHICKPEA_POD_BORER) },
+        { day: 57, task: createScoutingTask(GREY_MOULD) },
+      ],
     },
     {
       key: 'pods',
@@ -81,8 +92,11 @@ export const CHICKPEA: CropDefinition = {
       names: STAGE_NAMES.chickpeaPods,
       illustration: 'fruiting',
       irrigationTip: WATERLOGGING_IRRIGATION_TIP,
-      pests: [],
-      schedule: [],
+      pests: [GREY_MOULD, ASCOCHYTA_BLIGHT],
+      schedule: [
+        { day: 70, task: CHICKPEA_IRRIGATION },
+        { day: 76, task: createScoutingTask(CHICKPEA_POD_BORER) },
+      ],
     },
     {
       key: 'ripening',
@@ -91,10 +105,11 @@ export const CHICKPEA: CropDefinition = {
       names: STAGE_NAMES.ripening,
       illustration: 'harvest',
       irrigationTip: RIPENING_IRRIGATION_TIP,
-      pests: [],
+      pests: [GREY_MOULD],
       schedule: [
         { day: 95, task: DRY_OFF },
         { day: 102, task: GRAIN_STORAGE },
+        { day: 110, task: CHICKPEA_HARVEST },
       ],
     },
   ],

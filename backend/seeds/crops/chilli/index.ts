@@ -19,6 +19,8 @@ import { FRUIT_BORER, SEEDLING_ROT } from '../../common/pests';
 import { STAGE_NAMES } from '../../common/stageNames';
 import { createScoutingTask } from '../../createScoutingTask';
 import type { CropDefinition } from '../../definitions';
+import { CHILLI_ANTHRACNOSE, CHILLI_LEAF_SPOT, CHILLI_THRIPS } from './pests';
+import { CHILLI_DRYING, CHILLI_IRRIGATION, CHILLI_PICKING, CHILLI_TRANSPLANTING } from './tasks';
 
 export const CHILLI: CropDefinition = {
   id: 'chilli',
@@ -55,6 +57,7 @@ export const CHILLI: CropDefinition = {
       },
       pests: [SEEDLING_ROT],
       schedule: [
+        { day: 0, task: CHILLI_TRANSPLANTING },
         { day: 3, task: ESTABLISHMENT_IRRIGATION },
         { day: 8, task: SEEDLING_REPLACEMENT },
       ],
@@ -66,8 +69,11 @@ export const CHILLI: CropDefinition = {
       names: STAGE_NAMES.growth,
       illustration: 'growth',
       irrigationTip: WATERLOGGING_IRRIGATION_TIP,
-      pests: [],
-      schedule: [{ day: 27, task: FIRST_WEEDING }],
+      pests: [CHILLI_LEAF_SPOT, CHILLI_THRIPS],
+      schedule: [
+        { day: 18, task: createScoutingTask(CHILLI_THRIPS) },
+        { day: 27, task: FIRST_WEEDING },
+      ],
     },
     {
       key: 'flowering',
@@ -82,8 +88,12 @@ export const CHILLI: CropDefinition = {
         tip: TOP_DRESSING_TIP,
         task: TOP_DRESSING,
       },
-      pests: [],
-      schedule: [{ day: 57, task: SECOND_WEEDING }],
+      pests: [CHILLI_LEAF_SPOT],
+      schedule: [
+        { day: 40, task: CHILLI_IRRIGATION },
+        { day: 48, task: createScoutingTask(CHILLI_LEAF_SPOT) },
+        { day: 57, task: SECOND_WEEDING },
+      ],
     },
     {
       key: 'fruit',
@@ -98,8 +108,11 @@ export const CHILLI: CropDefinition = {
         tip: TOP_DRESSING_TIP,
         task: TOP_DRESSING,
       },
-      pests: [FRUIT_BORER],
-      schedule: [{ day: 66, task: createScoutingTask(FRUIT_BORER) }],
+      pests: [CHILLI_LEAF_SPOT, CHILLI_ANTHRACNOSE, FRUIT_BORER],
+      schedule: [
+        { day: 66, task: createScoutingTask(FRUIT_BORER) },
+        { day: 78, task: createScoutingTask(CHILLI_ANTHRACNOSE) },
+      ],
     },
     {
       key: 'picking',
@@ -114,8 +127,12 @@ export const CHILLI: CropDefinition = {
         tip: TOP_DRESSING_TIP,
         task: LAST_TOP_DRESSING,
       },
-      pests: [],
-      schedule: [{ day: 150, task: VEGETABLE_RESIDUE_REMOVAL }],
+      pests: [CHILLI_LEAF_SPOT, CHILLI_ANTHRACNOSE],
+      schedule: [
+        { day: 90, task: CHILLI_PICKING },
+        { day: 115, task: CHILLI_DRYING },
+        { day: 150, task: VEGETABLE_RESIDUE_REMOVAL },
+      ],
     },
   ],
 };

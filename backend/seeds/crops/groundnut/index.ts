@@ -14,6 +14,14 @@ import { SEEDLING_ROT } from '../../common/pests';
 import { STAGE_NAMES } from '../../common/stageNames';
 import { createScoutingTask } from '../../createScoutingTask';
 import type { CropDefinition } from '../../definitions';
+import { GROUNDNUT_LEAF_MINER, GROUNDNUT_RUST, TIKKA_LEAF_SPOT } from './pests';
+import {
+  GROUNDNUT_GYPSUM,
+  GROUNDNUT_HARVEST,
+  GROUNDNUT_IRRIGATION,
+  GROUNDNUT_LAST_WEEDING,
+  GROUNDNUT_SOWING,
+} from './tasks';
 
 export const GROUNDNUT: CropDefinition = {
   id: 'groundnut',
@@ -49,6 +57,7 @@ export const GROUNDNUT: CropDefinition = {
       },
       pests: [SEEDLING_ROT],
       schedule: [
+        { day: 0, task: GROUNDNUT_SOWING },
         { day: 10, task: GAP_FILLING },
         { day: 14, task: createScoutingTask(SEEDLING_ROT) },
       ],
@@ -60,8 +69,11 @@ export const GROUNDNUT: CropDefinition = {
       names: STAGE_NAMES.growth,
       illustration: 'growth',
       irrigationTip: GROWTH_IRRIGATION_TIP,
-      pests: [],
-      schedule: [{ day: 20, task: FIRST_WEEDING }],
+      pests: [TIKKA_LEAF_SPOT, GROUNDNUT_LEAF_MINER],
+      schedule: [
+        { day: 20, task: FIRST_WEEDING },
+        { day: 24, task: createScoutingTask(GROUNDNUT_LEAF_MINER) },
+      ],
     },
     {
       key: 'flowering',
@@ -70,8 +82,13 @@ export const GROUNDNUT: CropDefinition = {
       names: STAGE_NAMES.flowering,
       illustration: 'flowering',
       irrigationTip: FLOWERING_IRRIGATION_TIP,
-      pests: [],
-      schedule: [],
+      pests: [TIKKA_LEAF_SPOT],
+      schedule: [
+        { day: 30, task: GROUNDNUT_IRRIGATION },
+        { day: 38, task: GROUNDNUT_LAST_WEEDING },
+        { day: 42, task: GROUNDNUT_GYPSUM },
+        { day: 50, task: createScoutingTask(TIKKA_LEAF_SPOT) },
+      ],
     },
     {
       key: 'pods',
@@ -80,8 +97,11 @@ export const GROUNDNUT: CropDefinition = {
       names: STAGE_NAMES.pods,
       illustration: 'fruiting',
       irrigationTip: FILLING_IRRIGATION_TIP,
-      pests: [],
-      schedule: [],
+      pests: [TIKKA_LEAF_SPOT, GROUNDNUT_RUST],
+      schedule: [
+        { day: 63, task: GROUNDNUT_IRRIGATION },
+        { day: 72, task: createScoutingTask(GROUNDNUT_RUST) },
+      ],
     },
     {
       key: 'ripening',
@@ -90,10 +110,11 @@ export const GROUNDNUT: CropDefinition = {
       names: STAGE_NAMES.ripening,
       illustration: 'harvest',
       irrigationTip: RIPENING_IRRIGATION_TIP,
-      pests: [],
+      pests: [GROUNDNUT_RUST],
       schedule: [
         { day: 90, task: DRY_OFF },
         { day: 97, task: GRAIN_STORAGE },
+        { day: 105, task: GROUNDNUT_HARVEST },
       ],
     },
   ],

@@ -11,7 +11,16 @@ import { DRY_OFF, ESTABLISHMENT_IRRIGATION } from '../../common/irrigationTasks'
 import { BROADCAST_TOP_DRESSING, TRANSPLANT_BASAL_DOSE } from '../../common/nutrientTasks';
 import { SEEDLING_ROT } from '../../common/pests';
 import { STAGE_NAMES } from '../../common/stageNames';
+import { createScoutingTask } from '../../createScoutingTask';
 import type { CropDefinition } from '../../definitions';
+import { ONION_THRIPS, PURPLE_BLOTCH } from './pests';
+import {
+  ONION_HARVEST,
+  ONION_IRRIGATION,
+  ONION_STORAGE,
+  ONION_TRANSPLANTING,
+  ONION_WEEDING,
+} from './tasks';
 
 export const ONION: CropDefinition = {
   id: 'onion',
@@ -47,8 +56,10 @@ export const ONION: CropDefinition = {
       },
       pests: [SEEDLING_ROT],
       schedule: [
+        { day: 0, task: ONION_TRANSPLANTING },
         { day: 3, task: ESTABLISHMENT_IRRIGATION },
         { day: 8, task: SEEDLING_REPLACEMENT },
+        { day: 25, task: ONION_WEEDING },
       ],
     },
     {
@@ -64,8 +75,11 @@ export const ONION: CropDefinition = {
         tip: TOP_DRESSING_TIP,
         task: BROADCAST_TOP_DRESSING,
       },
-      pests: [],
-      schedule: [],
+      pests: [PURPLE_BLOTCH, ONION_THRIPS],
+      schedule: [
+        { day: 34, task: createScoutingTask(ONION_THRIPS) },
+        { day: 43, task: ONION_WEEDING },
+      ],
     },
     {
       key: 'bulbs',
@@ -80,8 +94,12 @@ export const ONION: CropDefinition = {
         tip: TOP_DRESSING_TIP,
         task: BROADCAST_TOP_DRESSING,
       },
-      pests: [],
-      schedule: [],
+      pests: [PURPLE_BLOTCH],
+      schedule: [
+        { day: 52, task: createScoutingTask(PURPLE_BLOTCH) },
+        { day: 60, task: ONION_IRRIGATION },
+        { day: 72, task: createScoutingTask(ONION_THRIPS) },
+      ],
     },
     {
       key: 'ripening',
@@ -90,8 +108,12 @@ export const ONION: CropDefinition = {
       names: STAGE_NAMES.ripening,
       illustration: 'harvest',
       irrigationTip: RIPENING_IRRIGATION_TIP,
-      pests: [],
-      schedule: [{ day: 95, task: DRY_OFF }],
+      pests: [PURPLE_BLOTCH],
+      schedule: [
+        { day: 95, task: DRY_OFF },
+        { day: 102, task: ONION_STORAGE },
+        { day: 110, task: ONION_HARVEST },
+      ],
     },
   ],
 };

@@ -13,7 +13,15 @@ import { LEGUME_BASAL_DOSE } from '../../common/nutrientTasks';
 import { SEEDLING_ROT } from '../../common/pests';
 import { BIRD_PERCHES, PULSE_WILT_CHECK } from '../../common/protectionTasks';
 import { STAGE_NAMES } from '../../common/stageNames';
+import { createScoutingTask } from '../../createScoutingTask';
 import type { CropDefinition } from '../../definitions';
+import { PHYTOPHTHORA_BLIGHT, PIGEON_PEA_LEAF_SPOT, PIGEON_PEA_POD_BORER } from './pests';
+import {
+  PIGEON_PEA_HARVEST,
+  PIGEON_PEA_IRRIGATION,
+  PIGEON_PEA_NIPPING,
+  PIGEON_PEA_SOWING,
+} from './tasks';
 
 export const PIGEON_PEA: CropDefinition = {
   id: 'pigeon_pea',
@@ -48,8 +56,9 @@ export const PIGEON_PEA: CropDefinition = {
         tip: BASAL_DOSE_TIP,
         task: LEGUME_BASAL_DOSE,
       },
-      pests: [SEEDLING_ROT],
+      pests: [SEEDLING_ROT, PHYTOPHTHORA_BLIGHT],
       schedule: [
+        { day: 0, task: PIGEON_PEA_SOWING },
         { day: 5, task: DRAINAGE },
         { day: 10, task: GAP_FILLING },
       ],
@@ -61,9 +70,11 @@ export const PIGEON_PEA: CropDefinition = {
       names: STAGE_NAMES.growth,
       illustration: 'growth',
       irrigationTip: WATERLOGGING_IRRIGATION_TIP,
-      pests: [],
+      pests: [PIGEON_PEA_LEAF_SPOT, PHYTOPHTHORA_BLIGHT],
       schedule: [
         { day: 25, task: FIRST_WEEDING },
+        { day: 35, task: createScoutingTask(PHYTOPHTHORA_BLIGHT) },
+        { day: 48, task: PIGEON_PEA_NIPPING },
         { day: 55, task: SECOND_WEEDING },
         { day: 80, task: PULSE_WILT_CHECK },
       ],
@@ -75,8 +86,12 @@ export const PIGEON_PEA: CropDefinition = {
       names: STAGE_NAMES.flowering,
       illustration: 'flowering',
       irrigationTip: FLOWERING_IRRIGATION_TIP,
-      pests: [],
-      schedule: [{ day: 105, task: BIRD_PERCHES }],
+      pests: [PIGEON_PEA_LEAF_SPOT, PIGEON_PEA_POD_BORER],
+      schedule: [
+        { day: 100, task: PIGEON_PEA_IRRIGATION },
+        { day: 105, task: BIRD_PERCHES },
+        { day: 112, task: createScoutingTask(PIGEON_PEA_POD_BORER) },
+      ],
     },
     {
       key: 'pods',
@@ -85,8 +100,11 @@ export const PIGEON_PEA: CropDefinition = {
       names: STAGE_NAMES.pods,
       illustration: 'fruiting',
       irrigationTip: FILLING_IRRIGATION_TIP,
-      pests: [],
-      schedule: [],
+      pests: [PIGEON_PEA_LEAF_SPOT],
+      schedule: [
+        { day: 128, task: PIGEON_PEA_IRRIGATION },
+        { day: 136, task: createScoutingTask(PIGEON_PEA_POD_BORER) },
+      ],
     },
     {
       key: 'ripening',
@@ -95,10 +113,11 @@ export const PIGEON_PEA: CropDefinition = {
       names: STAGE_NAMES.ripening,
       illustration: 'harvest',
       irrigationTip: RIPENING_IRRIGATION_TIP,
-      pests: [],
+      pests: [PIGEON_PEA_LEAF_SPOT],
       schedule: [
         { day: 160, task: DRY_OFF },
         { day: 167, task: GRAIN_STORAGE },
+        { day: 175, task: PIGEON_PEA_HARVEST },
       ],
     },
   ],

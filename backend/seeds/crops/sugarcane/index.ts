@@ -8,9 +8,18 @@ import {
 } from '../../common/alertTips';
 import { EARTHING_UP, FIRST_WEEDING } from '../../common/interculturalTasks';
 import { DRAINAGE, DRY_OFF } from '../../common/irrigationTasks';
-import { BASAL_DOSE, LAST_TOP_DRESSING, TOP_DRESSING } from '../../common/nutrientTasks';
+import { LAST_TOP_DRESSING, TOP_DRESSING } from '../../common/nutrientTasks';
 import { STAGE_NAMES } from '../../common/stageNames';
+import { createScoutingTask } from '../../createScoutingTask';
 import type { CropDefinition } from '../../definitions';
+import { EARLY_SHOOT_BORER, RED_ROT, SETT_ROT, SUGARCANE_RUST } from './pests';
+import {
+  SUGARCANE_BASAL_DOSE,
+  SUGARCANE_HARVEST,
+  SUGARCANE_IRRIGATION,
+  SUGARCANE_PLANTING,
+  SUGARCANE_PROPPING,
+} from './tasks';
 
 export const SUGARCANE: CropDefinition = {
   id: 'sugarcane',
@@ -42,10 +51,14 @@ export const SUGARCANE: CropDefinition = {
         irrigatedKgPerHectare: { phosphorus: 75 },
         rainfedKgPerHectare: { phosphorus: 75 },
         tip: BASAL_DOSE_TIP,
-        task: BASAL_DOSE,
+        task: SUGARCANE_BASAL_DOSE,
       },
-      pests: [],
-      schedule: [{ day: 42, task: FIRST_WEEDING }],
+      pests: [SETT_ROT],
+      schedule: [
+        { day: 0, task: SUGARCANE_PLANTING },
+        { day: 28, task: createScoutingTask(SETT_ROT) },
+        { day: 42, task: FIRST_WEEDING },
+      ],
     },
     {
       key: 'tillering',
@@ -60,8 +73,11 @@ export const SUGARCANE: CropDefinition = {
         tip: TOP_DRESSING_TIP,
         task: TOP_DRESSING,
       },
-      pests: [],
-      schedule: [],
+      pests: [SUGARCANE_RUST, EARLY_SHOOT_BORER],
+      schedule: [
+        { day: 50, task: createScoutingTask(EARLY_SHOOT_BORER) },
+        { day: 60, task: SUGARCANE_IRRIGATION },
+      ],
     },
     {
       key: 'growth',
@@ -76,10 +92,13 @@ export const SUGARCANE: CropDefinition = {
         tip: TOP_DRESSING_TIP,
         task: LAST_TOP_DRESSING,
       },
-      pests: [],
+      pests: [SUGARCANE_RUST, RED_ROT],
       schedule: [
         { day: 95, task: EARTHING_UP },
         { day: 140, task: DRAINAGE },
+        { day: 160, task: createScoutingTask(SUGARCANE_RUST) },
+        { day: 185, task: createScoutingTask(RED_ROT) },
+        { day: 210, task: SUGARCANE_PROPPING },
       ],
     },
     {
@@ -89,8 +108,12 @@ export const SUGARCANE: CropDefinition = {
       names: STAGE_NAMES.ripening,
       illustration: 'harvest',
       irrigationTip: RIPENING_IRRIGATION_TIP,
-      pests: [],
-      schedule: [{ day: 345, task: DRY_OFF }],
+      pests: [SUGARCANE_RUST, RED_ROT],
+      schedule: [
+        { day: 280, task: createScoutingTask(RED_ROT) },
+        { day: 345, task: DRY_OFF },
+        { day: 360, task: SUGARCANE_HARVEST },
+      ],
     },
   ],
 };

@@ -15,6 +15,8 @@ import { FRUIT_BORER, SEEDLING_ROT } from '../../common/pests';
 import { STAGE_NAMES } from '../../common/stageNames';
 import { createScoutingTask } from '../../createScoutingTask';
 import type { CropDefinition } from '../../definitions';
+import { EARLY_BLIGHT, LATE_BLIGHT, TOMATO_WHITEFLY } from './pests';
+import { TOMATO_IRRIGATION, TOMATO_PICKING, TOMATO_STAKING, TOMATO_TRANSPLANTING } from './tasks';
 
 export const TOMATO: CropDefinition = {
   id: 'tomato',
@@ -48,8 +50,9 @@ export const TOMATO: CropDefinition = {
         tip: BASAL_DOSE_TIP,
         task: TRANSPLANT_BASAL_DOSE,
       },
-      pests: [SEEDLING_ROT],
+      pests: [SEEDLING_ROT, LATE_BLIGHT],
       schedule: [
+        { day: 0, task: TOMATO_TRANSPLANTING },
         { day: 3, task: ESTABLISHMENT_IRRIGATION },
         { day: 8, task: SEEDLING_REPLACEMENT },
       ],
@@ -61,8 +64,12 @@ export const TOMATO: CropDefinition = {
       names: STAGE_NAMES.growth,
       illustration: 'growth',
       irrigationTip: GROWTH_IRRIGATION_TIP,
-      pests: [],
-      schedule: [{ day: 22, task: FIRST_WEEDING }],
+      pests: [EARLY_BLIGHT, LATE_BLIGHT, TOMATO_WHITEFLY],
+      schedule: [
+        { day: 15, task: createScoutingTask(TOMATO_WHITEFLY) },
+        { day: 22, task: FIRST_WEEDING },
+        { day: 27, task: TOMATO_STAKING },
+      ],
     },
     {
       key: 'flowering',
@@ -77,9 +84,10 @@ export const TOMATO: CropDefinition = {
         tip: TOP_DRESSING_TIP,
         task: TOP_DRESSING,
       },
-      pests: [FRUIT_BORER],
+      pests: [EARLY_BLIGHT, LATE_BLIGHT, FRUIT_BORER],
       schedule: [
         { day: 32, task: EARTHING_UP },
+        { day: 40, task: createScoutingTask(EARLY_BLIGHT) },
         { day: 46, task: createScoutingTask(FRUIT_BORER) },
       ],
     },
@@ -90,8 +98,11 @@ export const TOMATO: CropDefinition = {
       names: STAGE_NAMES.fruit,
       illustration: 'fruiting',
       irrigationTip: STEADY_IRRIGATION_TIP,
-      pests: [],
-      schedule: [],
+      pests: [EARLY_BLIGHT, LATE_BLIGHT],
+      schedule: [
+        { day: 52, task: TOMATO_IRRIGATION },
+        { day: 62, task: createScoutingTask(LATE_BLIGHT) },
+      ],
     },
     {
       key: 'picking',
@@ -100,8 +111,9 @@ export const TOMATO: CropDefinition = {
       names: STAGE_NAMES.picking,
       illustration: 'harvest',
       irrigationTip: PICKING_IRRIGATION_TIP,
-      pests: [],
+      pests: [EARLY_BLIGHT, LATE_BLIGHT],
       schedule: [
+        { day: 71, task: TOMATO_PICKING },
         { day: 95, task: createScoutingTask(FRUIT_BORER) },
         { day: 150, task: VEGETABLE_RESIDUE_REMOVAL },
       ],
