@@ -1,4 +1,5 @@
 import { cropSchema, type CatalogCrop, type Language, type TaskTemplate } from '@ritumitra/domain';
+import uniqBy from 'lodash/uniqBy.js';
 import { buildRules } from './buildRules';
 import type {
   CropDefinition,
@@ -53,13 +54,15 @@ function joinSteps(steps: Translations[]): Translations {
   };
 }
 
-/** Returns one item for each distinct task definition that `crops` schedule. */
+/** Returns one item for each distinct `guidanceId` among the tasks of `crops`. */
 export function buildGuidance(crops: CropDefinition[]): GuidanceSeed[] {
-  const tasks = new Set(crops.flatMap(listCropTasks));
-  return [...tasks].map((task) => ({
-    id: task.guidanceId,
-    cropIds: crops.filter((crop) => listCropTasks(crop).includes(task)).map((crop) => crop.id),
-    titles: task.titles,
-    bodies: joinSteps(task.steps),
+  const tasks = uniqBy(crops.flatMap(listCropTasks), 'guidanceId');
+  return tasks.map(({ guidanceId, titles, steps }) => ({
+    id: guidanceId,
+    cropIds: crops
+      .filter((crop) => listCropTasks(crop).some((task) => task.guidanceId === guidanceId))
+      .map((crop) => crop.id),
+    titles,
+    bodies: joinSteps(steps),
   }));
 }

@@ -3,6 +3,7 @@ import {
   DEFAULT_NUTRITION_FORMULA,
   irrigationRuleSchema,
   pestRuleSchema,
+  SQUARE_METRES_PER_ACRE,
   type Rule,
 } from '@ritumitra/domain';
 import round from 'lodash/round.js';
@@ -14,7 +15,8 @@ import type {
   StageDefinition,
 } from './definitions';
 
-const HECTARES_PER_ACRE = 0.4047;
+const SQUARE_METRES_PER_HECTARE = 10_000;
+const HECTARES_PER_ACRE = SQUARE_METRES_PER_ACRE / SQUARE_METRES_PER_HECTARE;
 
 function convertToKgPerAcre(kgPerHectare: Partial<NutrientRates>): NutrientRates {
   const convertRate = (rate = 0) => round(rate * HECTARES_PER_ACRE, 2);
