@@ -14,6 +14,7 @@ import { BIRD_PERCHES, PULSE_WILT_CHECK } from '../../common/protectionTasks';
 import { STAGE_NAMES } from '../../common/stageNames';
 import { createScoutingTask } from '../../createScoutingTask';
 import type { CropDefinition } from '../../definitions';
+import { SOYBEAN } from '../soybean';
 import { ASCOCHYTA_BLIGHT, CHICKPEA_POD_BORER, GREY_MOULD } from './pests';
 import { CHICKPEA_HARVEST, CHICKPEA_IRRIGATION, CHICKPEA_NIPPING, CHICKPEA_SOWING } from './tasks';
 
@@ -23,19 +24,8 @@ export const CHICKPEA: CropDefinition = {
   isTransplanted: false,
   hasRepeatedHarvests: false,
   refillPointPct: 22,
-  // FAO-56 has no period lengths for chickpea; these are soybean's.
-  waterUse: {
-    initialDays: 15,
-    developmentDays: 15,
-    midDays: 40,
-    lateDays: 15,
-    kcInitial: 0.4,
-    kcMid: 1,
-    kcEnd: 0.35,
-    maxRootDepthM: 0.6,
-    dryOffDays: 15,
-    isPonded: false,
-  },
+  // FAO-56 has no period lengths for chickpea; its root depth equals soybean's.
+  waterUse: { ...SOYBEAN.waterUse, kcInitial: 0.4, kcMid: 1, kcEnd: 0.35 },
   stages: [
     {
       key: 'sowing',

@@ -15,6 +15,7 @@ import { BIRD_PERCHES, PULSE_WILT_CHECK } from '../../common/protectionTasks';
 import { STAGE_NAMES } from '../../common/stageNames';
 import { createScoutingTask } from '../../createScoutingTask';
 import type { CropDefinition } from '../../definitions';
+import { SOYBEAN } from '../soybean';
 import { PHYTOPHTHORA_BLIGHT, PIGEON_PEA_LEAF_SPOT, PIGEON_PEA_POD_BORER } from './pests';
 import {
   PIGEON_PEA_HARVEST,
@@ -29,19 +30,8 @@ export const PIGEON_PEA: CropDefinition = {
   isTransplanted: false,
   hasRepeatedHarvests: false,
   refillPointPct: 22,
-  // FAO-56 does not list pigeon pea; these are soybean's parameters.
-  waterUse: {
-    initialDays: 15,
-    developmentDays: 15,
-    midDays: 40,
-    lateDays: 15,
-    kcInitial: 0.5,
-    kcMid: 1.15,
-    kcEnd: 0.5,
-    maxRootDepthM: 0.6,
-    dryOffDays: 15,
-    isPonded: false,
-  },
+  // FAO-56 does not list pigeon pea.
+  waterUse: SOYBEAN.waterUse,
   stages: [
     {
       key: 'sowing',
