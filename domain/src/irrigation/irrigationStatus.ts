@@ -35,7 +35,9 @@ export function buildIrrigationStatus(
   const { soil } = assessment.parameters;
   const projectedDays = moisture ? projectWaterBalance(assessment, moisture.usedFraction) : [];
   const outlook = buildOutlook(assessment, projectedDays, probeMeans);
-  const pastIrrigations = irrigations.filter(({ date }) => date <= today);
+  const seasonIrrigations = irrigations.filter(
+    ({ date }) => date >= plot.sowingDate && date <= today,
+  );
   return {
     plotId: plot.id,
     nextWateringDate: null,
@@ -53,7 +55,7 @@ export function buildIrrigationStatus(
     rainNext48hMm: conditions.forecast?.rainNext48hMm ?? null,
     lastWatering: assessment.decision === 'not_sown' ? null : findLastWatering(conditions, today),
     seasonLitres: Math.round(
-      sumBy(pastIrrigations, (entry) => getIrrigationLitres(entry, plot) ?? 0),
+      sumBy(seasonIrrigations, (entry) => getIrrigationLitres(entry, plot) ?? 0),
     ),
     outlook,
   };

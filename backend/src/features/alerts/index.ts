@@ -1,11 +1,6 @@
 import type { Feature } from '../../common/feature';
-import type { Alert } from '@ritumitra/domain';
-import type { Database } from '../../common/database';
+import { registerRoutes } from './routes';
 
-export const findAlerts: (
-  database: Database,
-  userId: string,
-  ids: string[],
-) => Promise<Alert[]> = () => Promise.resolve([]);
+export { findAlerts, listAlerts } from './repository';
 
-export const alertsFeature: Feature = {};
+export const alertsFeature: Feature = { registerRoutes };

@@ -1,8 +1,12 @@
+import { HOUR_MS } from '@ritumitra/domain';
 import type { Feature } from '../../common/feature';
-import type { ServerContext } from '../../common/context';
+import { registerRoutes } from './routes';
+import { evaluateAllFarms } from './service';
 
-/** Evaluates the rules of each farm and saves the alerts. Logs failures and never rejects. */
-export const evaluateFarms: (context: ServerContext, farmIds: string[]) => Promise<void> = () =>
-  Promise.resolve();
+export type { EvaluatedFarm } from './inputRepository';
+export { evaluateAllFarms, evaluateBatch, evaluateFarms, publishEvaluation } from './service';
 
-export const evaluationFeature: Feature = {};
+export const evaluationFeature: Feature = {
+  registerRoutes,
+  jobs: [{ name: 'evaluate-farms', intervalMs: HOUR_MS, run: evaluateAllFarms }],
+};

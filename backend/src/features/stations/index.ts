@@ -1,3 +1,11 @@
+import { HOUR_MS } from '@ritumitra/domain';
 import type { Feature } from '../../common/feature';
+import { pruneDiscardedValues } from './registry';
+import { registerRoutes } from './routes';
 
-export const stationsFeature: Feature = {};
+export { findLinkedStation } from './farmStation';
+
+export const stationsFeature: Feature = {
+  registerRoutes,
+  jobs: [{ name: 'prune-discarded-values', intervalMs: HOUR_MS, run: pruneDiscardedValues }],
+};

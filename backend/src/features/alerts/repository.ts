@@ -1,0 +1,89 @@
+import {
+  type Alert,
+  type AlertQuery,
+  type AlertState,
+  describeAlert,
+  type Language,
+  type Page,
+} from '@ritumitra/domain';
+import type { Database, Row, UserWrite } from '../../common/database';
+import { buildPage, formatKeysetCursor, parseKeysetCursor } from '../../common/keysetCursor';
+
+function selectAlerts(database: Database, userId: string) {
+  return database
+    .selectFrom('alerts')
+    .innerJoin('users', 'users.id', 'alerts.userId')
+    .innerJoin('plots', 'plots.id', 'alerts.plotId')
+    .selectAll('alerts')
+    .select(['plots.farmId', 'users.language'])
+    .where('alerts.userId', '=', userId);
+}
+
+function toAlert(row: Row<'alerts'> & { farmId: string; language: Language }): Alert {
+  const { userId, language, causes, fingerprint, lastNotifiedDate, ...columns } = row;
+  const { reason, action } = describeAlert(row, language);
+  return {
+    ...columns,
+    reason,
+    action,
+    createdAt: row.createdAt.toISOString(),
+    resolvedAt: row.resolvedAt?.toISOString() ?? null,
+  };
+}
+
+export async function findAlerts(
+  database: Database,
+  userId: string,
+  ids: string[],
+): Promise<Alert[]> {
+  const rows = await selectAlerts(database, userId).where('alerts.id', 'in', ids).execute();
+  return rows.map(toAlert);
+}
+
+/** Returns the weather alerts of all plots on the farm and day of `alert`. */
+export async function findWeatherAlertGroup(
+  database: Database,
+  userId: string,
+  alert: Alert,
+): Promise<Alert[]> {
+  const rows = await selectAlerts(database, userId)
+    .where('plots.farmId', '=', alert.farmId)
+    .where('type', '=', 'weather')
+    .where('date', '=', alert.date)
+    .execute();
+  return rows.map(toAlert);
+}
+
+/** Lists the newest first. */
+export async function listAlerts(
+  database: Database,
+  userId: string,
+  { plotId, type, cursor, limit }: AlertQuery,
+): Promise<Page<Alert>> {
+  let query = selectAlerts(database, userId);
+  if (plotId) query = query.where('plotId', '=', plotId);
+  if (type) query = query.where('type', '=', type);
+  const after = parseKeysetCursor(cursor);
+  if (after) {
+    const createdAt = new Date(after.position);
+    query = query
+      .where('alerts.createdAt', '<=', createdAt)
+      .where((eb) => eb('alerts.createdAt', '<', createdAt).or('alerts.id', '<', after.id));
+  }
+  const rows = await query
+    .orderBy('alerts.createdAt', 'desc')
+    .orderBy('alerts.id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return buildPage(rows, limit, toAlert, (row) =>
+    formatKeysetCursor(row.createdAt.getTime(), row.id),
+  );
+}
+
+export async function updateAlertStates(
+  { transaction, revision }: UserWrite,
+  ids: string[],
+  state: AlertState,
+): Promise<void> {
+  await transaction.updateTable('alerts').set({ state, revision }).where('id', 'in', ids).execute();
+}

@@ -1,0 +1,141 @@
+import {
+  ALERT_HISTORY_DAYS,
+  ALERT_TYPES,
+  type AlertCandidate,
+  type AlertType,
+  DAY_MS,
+  type IsoDate,
+  type TrackedAlert,
+} from '@ritumitra/domain';
+import { sql } from 'kysely';
+import chunk from 'lodash/chunk.js';
+import { assignInsertedValues, type Database } from '../../common/database';
+
+/** Keeps one statement far below MySQL's `max_allowed_packet`. */
+const MAX_ROWS_PER_INSERT = 200;
+
+const REWRITTEN_COLUMNS = [
+  'severity',
+  'dataSource',
+  'calculationInputs',
+  'causes',
+  'fingerprint',
+  'quantity',
+  'unit',
+  'resolvedAt',
+  'lastNotifiedDate',
+  'revision',
+];
+
+export interface OwnedRecord {
+  id: string;
+  userId: string;
+}
+
+export type AlertToSave = AlertCandidate &
+  OwnedRecord &
+  Pick<TrackedAlert, 'plotId' | 'type' | 'lastNotifiedDate'>;
+
+export async function findTrackedAlerts(
+  database: Database,
+  getPlotIds: (type: AlertType) => string[],
+  now: Date,
+): Promise<TrackedAlert[]> {
+  const scopes = ALERT_TYPES.map((type) => ({ type, plotIds: getPlotIds(type) })).filter(
+    ({ plotIds }) => plotIds.length > 0,
+  );
+  if (scopes.length === 0) return [];
+  const rows = await database
+    .selectFrom('alerts')
+    .select(['id', 'plotId', 'type', 'date', 'state', 'severity', 'dataSource', 'quantity'])
+    .select(['causes', 'fingerprint', 'resolvedAt', 'lastNotifiedDate'])
+    .where((eb) =>
+      eb.or(
+        scopes.map(({ type, plotIds }) => {
+          const cutoff = new Date(now.getTime() - ALERT_HISTORY_DAYS[type] * DAY_MS);
+          const isRecent = eb('resolvedAt', 'is', null).or('resolvedAt', '>=', cutoff);
+          return eb('plotId', 'in', plotIds).and('type', '=', type).and(isRecent);
+        }),
+      ),
+    )
+    .execute();
+  return rows.map((row) => Object.assign(row, { isResolved: row.resolvedAt !== null }));
+}
+
+export async function findActiveAlertsOfHarvestedPlots(
+  database: Database,
+  farmIds: string[],
+): Promise<OwnedRecord[]> {
+  if (farmIds.length === 0) return [];
+  return database
+    .selectFrom('plots')
+    .innerJoin('alerts', 'alerts.plotId', 'plots.id')
+    .select(['alerts.id', 'alerts.userId'])
+    .where('farmId', 'in', farmIds)
+    .where('status', '=', 'harvested')
+    .where('resolvedAt', 'is', null)
+    .execute();
+}
+
+/** Creates each alert, or rewrites the one of its plot, type and day and keeps its state. */
+export async function upsertAlerts(
+  transaction: Database,
+  alerts: (AlertToSave & { revision: number })[],
+  now: Date,
+): Promise<void> {
+  for (const alertChunk of chunk(alerts, MAX_ROWS_PER_INSERT)) {
+    const rows = alertChunk.map((alert) => ({
+      ...alert,
+      calculationInputs: JSON.stringify(alert.calculationInputs),
+      causes: JSON.stringify(alert.causes),
+      state: 'new' as const,
+      createdAt: now,
+      resolvedAt: null,
+    }));
+    await transaction
+      .insertInto('alerts')
+      .values(rows)
+      .onDuplicateKeyUpdate(assignInsertedValues(REWRITTEN_COLUMNS))
+      .execute();
+  }
+}
+
+/** The owners' revisions must already be incremented. */
+export async function resolveAlerts(
+  transaction: Database,
+  alerts: OwnedRecord[],
+  now: Date,
+): Promise<void> {
+  if (alerts.length === 0) return;
+  await transaction
+    .updateTable('alerts')
+    .set({ resolvedAt: now, revision: selectOwnerRevision('alerts') })
+    .where(
+      'id',
+      'in',
+      alerts.map(({ id }) => id),
+    )
+    .execute();
+}
+
+/** The owners' revisions must already be incremented. */
+export async function setLastFieldCapacityDate(
+  transaction: Database,
+  plots: OwnedRecord[],
+  date: IsoDate,
+): Promise<void> {
+  if (plots.length === 0) return;
+  await transaction
+    .updateTable('plots')
+    .set({ lastFieldCapacityDate: date, revision: selectOwnerRevision('plots') })
+    .where(
+      'id',
+      'in',
+      plots.map(({ id }) => id),
+    )
+    .execute();
+}
+
+function selectOwnerRevision(tableName: 'alerts' | 'plots') {
+  return sql<number>`(select latest_revision from users where users.id = ${sql.table(tableName)}.user_id)`;
+}

@@ -1,0 +1,130 @@
+import {
+  type AdvisedPlot,
+  type CanopyReading,
+  DAY_MS,
+  DISEASE_WINDOW_MS,
+  getIndiaDayStart,
+  type IsoDate,
+  type LoggedIrrigation,
+  type SensorReading,
+  toIndiaDate,
+} from '@ritumitra/domain';
+import { sql } from 'kysely';
+import type { Database, Row } from '../../common/database';
+
+/** A farm with the state of its station; the station's columns are null when it has none. */
+export type EvaluatedFarm = Pick<
+  Row<'farms'>,
+  'id' | 'userId' | 'lat' | 'lon' | 'rainExclusionDates'
+> &
+  Pick<Row<'stations'>, 'lastSeenMs' | 'latestVwcPct' | 'latestVwcMs'> & {
+    stationId: number | null;
+    visibleFromMs: number | null;
+    /** When set, only the rules that these readings can affect are run. */
+    newReadings?: SensorReading[];
+  };
+
+export function findEvaluatedFarms(
+  database: Database,
+  farmIds: string[],
+): Promise<EvaluatedFarm[]> {
+  return database
+    .selectFrom('farms')
+    .leftJoin('stations', 'stations.farmId', 'farms.id')
+    .select(['farms.id', 'userId', 'lat', 'lon', 'rainExclusionDates'])
+    .select([
+      'stations.id as stationId',
+      'visibleFromMs',
+      'lastSeenMs',
+      'latestVwcPct',
+      'latestVwcMs',
+    ])
+    .where('farms.id', 'in', farmIds)
+    .execute();
+}
+
+export async function findOwnerIds(database: Database, farmIds: string[]): Promise<string[]> {
+  const rows = await database
+    .selectFrom('farms')
+    .select('userId')
+    .where('id', 'in', farmIds)
+    .execute();
+  return rows.map((row) => row.userId);
+}
+
+export async function findFarmIdsAfter(
+  database: Database,
+  afterId: string,
+  limit: number,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('farms')
+    .select('id')
+    .where('id', '>', afterId)
+    .orderBy('id')
+    .limit(limit)
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+export function findActivePlots(database: Database, farmIds: string[]): Promise<AdvisedPlot[]> {
+  return database
+    .selectFrom('plots')
+    .select(['id', 'farmId', 'cropId', 'sowingDate', 'areaAcres', 'irrigation', 'status'])
+    .select(['soilType', 'soilRatings', 'wettedAreaPct', 'pumpFlowLpm', 'usesSoilMoistureSensor'])
+    .select(['lastIrrigationDate', 'lastFieldCapacityDate'])
+    .where('farmId', 'in', farmIds)
+    .where('status', '=', 'active')
+    .execute();
+}
+
+export function findIrrigations(
+  database: Database,
+  plotIds: string[],
+  fromDate: IsoDate,
+): Promise<(LoggedIrrigation & { plotId: string })[]> {
+  return database
+    .selectFrom('activities')
+    .select(['id', 'plotId', 'date', 'inputQty', 'inputUnit'])
+    .where('plotId', 'in', plotIds)
+    .where('type', '=', 'irrigation')
+    .where('date', '>=', fromDate)
+    .execute();
+}
+
+export async function findCanopyReadings(
+  database: Database,
+  stationIds: number[],
+  now: Date,
+): Promise<(CanopyReading & { stationId: number })[]> {
+  if (stationIds.length === 0) return [];
+  return database
+    .selectFrom('readings')
+    .select(['stationId', 'timeMs', 'leafWetness', 'airTempC'])
+    .where('stationId', 'in', stationIds)
+    .where('timeMs', '>=', now.getTime() - DISEASE_WINDOW_MS)
+    .orderBy('stationId')
+    .orderBy('timeMs')
+    .execute();
+}
+
+export async function findDailyProbeMeans(
+  database: Database,
+  { stationId, visibleFromMs }: EvaluatedFarm,
+  fromDate: IsoDate,
+): Promise<Map<IsoDate, number>> {
+  if (stationId === null) return new Map();
+  const fromMs = getIndiaDayStart(fromDate).getTime();
+  const rows = await database
+    .selectFrom('readings')
+    .select((eb) => [
+      sql<number>`time_ms - (time_ms - ${fromMs}) % ${DAY_MS}`.as('dayStartMs'),
+      eb.fn.avg<number>('soilMoistureVwc').as('meanVwcPct'),
+    ])
+    .where('stationId', '=', stationId)
+    .where('timeMs', '>=', Math.max(fromMs, visibleFromMs ?? 0))
+    .where('soilMoistureVwc', 'is not', null)
+    .groupBy('dayStartMs')
+    .execute();
+  return new Map(rows.map((row) => [toIndiaDate(new Date(row.dayStartMs)), row.meanVwcPct]));
+}

@@ -1,0 +1,42 @@
+import {
+  addDays,
+  buildIrrigationStatus,
+  type FarmIrrigationStatus,
+  getBalanceStartDate,
+  OUTLOOK_PAST_DAYS,
+  sortByUrgency,
+  toIndiaDate,
+} from '@ritumitra/domain';
+import type { ServerContext } from '../../common/context';
+import { createNotFoundError } from '../../common/records';
+import { findDailyProbeMeans, findEvaluatedFarms } from './inputRepository';
+import { loadConditions, loadPlotScopes } from './loadConditions';
+
+export async function getFarmIrrigationStatus(
+  { database, clock }: ServerContext,
+  userId: string,
+  farmId: string,
+): Promise<FarmIrrigationStatus> {
+  const [farm] = await findEvaluatedFarms(database, [farmId]);
+  if (farm?.userId !== userId) throw createNotFoundError('farms', farmId);
+
+  const now = clock.now();
+  const today = toIndiaDate(now);
+  const outlookStartDate = addDays(today, -OUTLOOK_PAST_DAYS);
+  const scopes = (await loadPlotScopes(database, [farm], now)).map((scope) => {
+    const balanceStartDate = getBalanceStartDate(scope.plot, today);
+    return {
+      ...scope,
+      alertTypes: [],
+      needsForecast: true,
+      weatherFromDate: balanceStartDate < outlookStartDate ? balanceStartDate : outlookStartDate,
+      irrigationsFromDate: scope.plot.sowingDate,
+    };
+  });
+  const evaluations = await loadConditions(database, scopes, now);
+  const probeMeans = await findDailyProbeMeans(database, farm, outlookStartDate);
+  const statuses = evaluations.map(({ conditions }) =>
+    buildIrrigationStatus(conditions, probeMeans, now),
+  );
+  return { items: sortByUrgency(statuses), nextCursor: null, calculatedAt: now.toISOString() };
+}

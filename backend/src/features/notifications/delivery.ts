@@ -1,0 +1,120 @@
+import {
+  formatAlertNotification,
+  formatExpertReplyNotification,
+  shouldDeliverAlert,
+  toIndiaDate,
+} from '@ritumitra/domain';
+import type { ServerContext } from '../../common/context';
+import {
+  type Database,
+  incrementRevisions,
+  lockUsers,
+  runTransaction,
+} from '../../common/database';
+import {
+  type DueNotification,
+  findDueNotifications,
+  findDueUserIds,
+  findTargetAlerts,
+  markAlertsNotified,
+  replaceNotifications,
+  type SentNotification,
+  type TargetAlert,
+} from './repository';
+import { toPushPayload } from './service';
+
+const DELIVERY_BATCH_SIZE = 100;
+
+/** Sends the users' due notifications. Never rejects: the delivery job sends what is left. */
+export async function deliverNotifications(
+  context: ServerContext,
+  userIds: string[],
+): Promise<void> {
+  if (userIds.length === 0) return;
+  try {
+    await deliverBatch(context, userIds);
+  } catch (error) {
+    context.logger.error({ err: error }, 'notification delivery failed');
+  }
+}
+
+export async function deliverDueNotifications(
+  context: ServerContext,
+  signal: AbortSignal,
+): Promise<void> {
+  while (!signal.aborted) {
+    const userIds = await findDueUserIds(
+      context.database,
+      context.clock.now(),
+      DELIVERY_BATCH_SIZE,
+    );
+    if (userIds.length === 0) return;
+    await deliverBatch(context, userIds);
+  }
+}
+
+/** A notification is stored as sent first, so one whose push fails still reaches the app's poll. */
+async function deliverBatch(
+  { database, clock, logger, pushSender }: ServerContext,
+  userIds: string[],
+): Promise<void> {
+  const sentRows = await runTransaction(database, (transaction) =>
+    markDueAsSent(transaction, userIds, clock.now()),
+  );
+  for (const row of sentRows) {
+    await pushSender.send(row.userId, toPushPayload(row)).catch((error: unknown) => {
+      logger.error({ err: error, notificationId: row.id }, 'push failed');
+    });
+  }
+}
+
+async function markDueAsSent(
+  transaction: Database,
+  userIds: string[],
+  now: Date,
+): Promise<SentNotification[]> {
+  const revisions = await lockUsers(transaction, userIds);
+  const dueRows = await findDueNotifications(transaction, userIds, now);
+  if (dueRows.length === 0) return [];
+
+  const alerts = await findTargetAlerts(
+    transaction,
+    dueRows.map(({ targetId }) => targetId),
+  );
+  const alertsById = new Map(alerts.map((alert) => [alert.id, alert]));
+  const sentRows = dueRows.flatMap((dueRow) => {
+    const { language, alertToggles, ...row } = dueRow;
+    const text = formatText(dueRow, alertsById.get(row.targetId));
+    const sentRevision = revisions.get(row.userId);
+    return text && sentRevision ? [{ ...row, ...text, sentAt: now, sentRevision }] : [];
+  });
+
+  await replaceNotifications(
+    transaction,
+    dueRows.map(({ id }) => id),
+    sentRows,
+  );
+  await markAlertsNotified(
+    transaction,
+    sentRows.map(({ targetId }) => targetId),
+    toIndiaDate(now),
+  );
+  await incrementRevisions(
+    transaction,
+    dueRows.map(({ userId }) => userId),
+  );
+  return sentRows;
+}
+
+/** Returns null for a notification that is dropped. */
+function formatText(
+  { targetKind, body, language, alertToggles }: DueNotification,
+  alert: TargetAlert | undefined,
+) {
+  if (targetKind === 'question') return formatExpertReplyNotification(body, language);
+  if (alert === undefined) return null;
+  const resolvedAt = alert.resolvedAt?.toISOString() ?? null;
+  if (!shouldDeliverAlert({ ...alert, resolvedAt }, alertToggles)) return null;
+  const { farmName, plotName } = alert;
+  return formatAlertNotification(alert, { farmName, plotName }, language);
+}

@@ -1,0 +1,121 @@
+import type { IsoDate } from '@ritumitra/domain';
+import type { NotNull } from 'kysely';
+import { assignInsertedValues, type Database, type Row } from '../../common/database';
+
+export type NotificationRow = Row<'notifications'>;
+export type QueuedNotification = Pick<
+  NotificationRow,
+  'id' | 'userId' | 'targetKind' | 'targetId' | 'body' | 'deliverAt'
+>;
+
+/** Leaves a notification whose id exists as it is. */
+export async function insertNotifications(
+  transaction: Database,
+  notifications: QueuedNotification[],
+): Promise<void> {
+  await transaction
+    .insertInto('notifications')
+    .values(notifications.map((notification) => ({ ...notification, title: '' })))
+    .onDuplicateKeyUpdate(assignInsertedValues(['id']))
+    .execute();
+}
+
+export async function deleteUnsentByTarget(
+  transaction: Database,
+  userIds: string[],
+  targetIds: string[],
+): Promise<void> {
+  await transaction
+    .deleteFrom('notifications')
+    .where('userId', 'in', userIds)
+    .where('sentRevision', 'is', null)
+    .where('targetId', 'in', targetIds)
+    .execute();
+}
+
+export async function findDueUserIds(
+  database: Database,
+  now: Date,
+  limit: number,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('notifications')
+    .select('userId')
+    .where('sentAt', 'is', null)
+    .where('deliverAt', '<=', now)
+    .limit(limit)
+    .execute();
+  return rows.map((row) => row.userId);
+}
+
+export function findDueNotifications(transaction: Database, userIds: string[], now: Date) {
+  return transaction
+    .selectFrom('notifications')
+    .innerJoin('users', 'users.id', 'notifications.userId')
+    .selectAll('notifications')
+    .select(['users.language', 'users.alertToggles'])
+    .where('userId', 'in', userIds)
+    .where('sentRevision', 'is', null)
+    .where('deliverAt', '<=', now)
+    .execute();
+}
+export type DueNotification = Awaited<ReturnType<typeof findDueNotifications>>[number];
+
+export function findTargetAlerts(transaction: Database, alertIds: string[]) {
+  return transaction
+    .selectFrom('alerts')
+    .innerJoin('plots', 'plots.id', 'alerts.plotId')
+    .innerJoin('farms', 'farms.id', 'plots.farmId')
+    .select(['alerts.id', 'type', 'state', 'resolvedAt', 'calculationInputs'])
+    .select(['plots.name as plotName', 'farms.name as farmName'])
+    .where('alerts.id', 'in', alertIds)
+    .execute();
+}
+export type TargetAlert = Awaited<ReturnType<typeof findTargetAlerts>>[number];
+
+/** Replaces the due rows with those that were sent, so a dropped one can be queued again. */
+export async function replaceNotifications(
+  transaction: Database,
+  dueIds: string[],
+  sentRows: NotificationRow[],
+): Promise<void> {
+  await transaction.deleteFrom('notifications').where('id', 'in', dueIds).execute();
+  if (sentRows.length > 0) await transaction.insertInto('notifications').values(sentRows).execute();
+}
+
+export async function markAlertsNotified(
+  transaction: Database,
+  alertIds: string[],
+  date: IsoDate,
+): Promise<void> {
+  if (alertIds.length === 0) return;
+  await transaction
+    .updateTable('alerts')
+    .set({ lastNotifiedDate: date })
+    .where('id', 'in', alertIds)
+    .execute();
+}
+
+export function findSentNotifications(
+  database: Database,
+  userId: string,
+  after: { revision: number; id: string },
+  limit: number,
+) {
+  return database
+    .selectFrom('notifications')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('sentRevision', '>=', after.revision)
+    .where((eb) => eb('sentRevision', '>', after.revision).or('id', '>', after.id))
+    .orderBy('sentRevision')
+    .orderBy('id')
+    .limit(limit)
+    .$narrowType<{ sentAt: NotNull; sentRevision: NotNull }>()
+    .execute();
+}
+export type SentNotification = Awaited<ReturnType<typeof findSentNotifications>>[number];
+
+export async function deleteSentBefore(database: Database, cutoff: Date): Promise<void> {
+  await database.deleteFrom('notifications').where('sentAt', '<', cutoff).execute();
+}
