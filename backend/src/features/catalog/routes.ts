@@ -1,11 +1,11 @@
-import etag from '@fastify/etag';
 import { createPageSchema, publishedCropSchema } from '@ritumitra/domain';
 import type { ServerContext } from '../../common/context';
 import type { ApiServer } from '../../common/http/apiServer';
+import { enableRevalidation } from '../../common/http/revalidation';
 import { loadCatalog, toPublishedCrop } from './service';
 
 export async function registerRoutes(server: ApiServer, context: ServerContext): Promise<void> {
-  await server.register(etag, { weak: true });
+  await enableRevalidation(server);
 
   server.get(
     '/crops',
