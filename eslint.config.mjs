@@ -1,12 +1,26 @@
 import js from '@eslint/js';
 import vitest from '@vitest/eslint-plugin';
 import expoConfig from 'eslint-config-expo/flat.js';
-import i18next from 'eslint-plugin-i18next';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/__tests__/**'];
+
+const LETTER = '/\\p{L}/u';
+const TEXT_ATTRIBUTE = 'JSXAttribute[name.name=/(label|title|hint|message|detail|placeholder)$/i]';
+const LITERAL_TEXT_SELECTORS = [
+  `JSXText[value=${LETTER}]`,
+  `${TEXT_ATTRIBUTE} > Literal[value=${LETTER}]`,
+  ...[
+    `Literal[value=${LETTER}][raw=/^'/]`,
+    `ConditionalExpression > Literal[value=${LETTER}][raw=/^'/]`,
+    `TemplateLiteral > TemplateElement[value.cooked=${LETTER}]`,
+  ].map(
+    (expression) =>
+      `:matches(JSXElement, ${TEXT_ATTRIBUTE}) > JSXExpressionContainer > ${expression}`,
+  ),
+];
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', '**/test-results/', 'frontend/assets/']),
@@ -44,16 +58,13 @@ export default defineConfig(
   {
     files: ['frontend/src/**/*.tsx'],
     ignores: TEST_FILES,
-    plugins: { i18next },
     rules: {
-      'i18next/no-literal-string': [
+      'no-restricted-syntax': [
         'error',
-        {
-          mode: 'jsx-only',
-          'jsx-attributes': {
-            include: ['.*[lL]abel', '.*[tT]itle', '.*[hH]int', '.*[mM]essage', 'placeholder'],
-          },
-        },
+        ...LITERAL_TEXT_SELECTORS.map((selector) => ({
+          selector,
+          message: 'Text that users see comes from t().',
+        })),
       ],
     },
   },

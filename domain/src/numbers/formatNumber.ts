@@ -24,3 +24,8 @@ export function formatNumber(value: number | null, maxFractionDigits = 0): strin
 export function formatRupees(rupees: number): string {
   return `₹${Number.isInteger(rupees) ? formatNumber(rupees) : rupeesAndPaiseFormat.format(rupees)}`;
 }
+
+/** Returns an E.164 mobile number as it is written in India: `98765 43210`. */
+export function formatPhone(phone: string): string {
+  return phone.replace(/^\+91(\d{5})(\d{5})$/, '$1\u00a0$2');
+}

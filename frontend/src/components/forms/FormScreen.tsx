@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import isEmpty from 'lodash/isEmpty';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks';
+import {
+  ActionButton,
+  ErrorBanner,
+  type IconName,
+  ScreenFrame,
+  type ScreenHeaderProps,
+  ScrollContent,
+  StatusBanner,
+} from '../ui';
+import { DiscardGuard } from './DiscardGuard';
+
+interface FormScreenProps<Values extends FieldValues, Output> extends ScreenHeaderProps {
+  form: UseFormReturn<Values, unknown, Output>;
+  submitLabel: string;
+  submitIcon?: IconName;
+  /** A rejection is shown above the button, and the form keeps its values. */
+  onSubmit: (values: Output) => Promise<unknown>;
+  /** Leaves the screen after a successful submit. The default goes back. */
+  onSaved?: () => void;
+  children: ReactNode;
+}
+
+/** A form with a fixed submit button that saves once, and a question before changes are lost. */
+export function FormScreen<Values extends FieldValues, Output>({
+  form,
+  submitLabel,
+  submitIcon = 'check-bold',
+  onSubmit,
+  onSaved,
+  children,
+  ...headerProps
+}: FormScreenProps<Values, Output>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const [isSaved, setIsSaved] = useState(false);
+
+  const submission = useAction(
+    form.handleSubmit(async (values) => {
+      await onSubmit(values);
+      setIsSaved(true);
+    }),
+  );
+
+  // Leaves after the render that lifts the discard guard.
+  const leaveScreen = useEffectEvent(() => (onSaved ? onSaved() : navigation.goBack()));
+  useEffect(() => {
+    if (isSaved) leaveScreen();
+  }, [isSaved]);
+
+  return (
+    <ScreenFrame
+      {...headerProps}
+      footer={
+        <>
+          <ErrorBanner error={submission.error} />
+          {!isEmpty(errors) && <StatusBanner tone="danger" message={t('validation.checkFields')} />}
+          <ActionButton
+            label={submitLabel}
+            icon={submitIcon}
+            isLoading={submission.isRunning || isSaved}
+            onPress={submission.run}
+          />
+        </>
+      }
+    >
+      <ScrollContent>{children}</ScrollContent>
+      <DiscardGuard hasChanges={isDirty && !isSaved} />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { colors, cornerRadius, spacing } from '../../theme';
+import { Column, Icon, type IconName, Row, ThemedText } from '../ui';
+
+export interface FieldLabelProps {
+  label: string;
+  icon?: IconName;
+  hint?: string;
+}
+
+/** The props of a field that edits the form value `name`, whose type is `Value`. */
+export interface BoundFieldProps<
+  Values extends FieldValues,
+  Output,
+  Value,
+> extends FieldLabelProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, Value>;
+}
+
+export function LabeledField({
+  label,
+  icon,
+  hint,
+  errorMessage,
+  children,
+}: FieldLabelProps & { errorMessage?: string; children: ReactNode }) {
+  return (
+    <Column gap="xs" style={fieldStyles.field}>
+      <Row gap="xs">
+        {icon && <Icon name={icon} color="primary" size={18} />}
+        <ThemedText bold>{label}</ThemedText>
+      </Row>
+      {hint ? (
+        <ThemedText size="label" color="secondary">
+          {hint}
+        </ThemedText>
+      ) : null}
+      {children}
+      {errorMessage ? (
+        <Row gap="xs" role="alert" aria-live="polite">
+          <Icon name="alert-circle" color="danger" size={18} />
+          <ThemedText size="label" bold color="danger">
+            {errorMessage}
+          </ThemedText>
+        </Row>
+      ) : null}
+    </Column>
+  );
+}
+
+export const fieldStyles = StyleSheet.create({
+  field: { paddingBottom: spacing.xs },
+  inputBox: {
+    borderRadius: cornerRadius.control,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,3 @@
+export * from './DeletedRecordScreen';
+export * from './SyncStatusLine';
+export * from './WriteStatusTag';

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { OptionCard } from './OptionCard';
+import { ThemedText } from './ThemedText';
+
+/** The screen width, at the default text size, that `columnCount` is chosen for. */
+const REFERENCE_WIDTH = 360;
+
+export interface ChoiceOption<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  picture?: ReactNode;
+}
+
+export interface ChoiceProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: ChoiceOption<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** Option cards in columns. A narrow screen or large text gets fewer columns. */
+export function OptionGrid<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  columnCount = 3,
+}: ChoiceProps<Value> & { columnCount?: number }) {
+  const { width, fontScale } = useWindowDimensions();
+  const widthRatio = Math.min(1, width / fontScale / REFERENCE_WIDTH);
+  const fittingColumnCount = Math.max(
+    Math.min(2, columnCount),
+    Math.floor(columnCount * widthRatio),
+  );
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <View
+            key={String(option.value)}
+            style={[styles.cell, { width: `${Math.floor(10_000 / fittingColumnCount) / 100}%` }]}
+          >
+            <OptionCard
+              label={option.label}
+              isSelected={isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.card}
+            >
+              {option.picture}
+              {option.icon && <Icon name={option.icon} color="primary" size={24} />}
+              <ThemedText
+                size={fittingColumnCount > 3 ? 'caption' : 'label'}
+                bold={isSelected}
+                color={isSelected ? 'primary' : 'text'}
+                align="center"
+                style={styles.label}
+              >
+                {option.label}
+              </ThemedText>
+            </OptionCard>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { padding: spacing.xs },
+  card: { flexGrow: 1 },
+  label: { maxWidth: '100%' },
+});

@@ -1,0 +1,39 @@
+import { createContext, type ReactNode, useContext, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { ThemedText } from './ThemedText';
+
+const TOAST_DURATION_MS = 4000;
+
+const ToastContext = createContext<((message: string) => void) | null>(null);
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const [message, setMessage] = useState<string | null>(null);
+  return (
+    <ToastContext value={setMessage}>
+      {children}
+      {message !== null && (
+        <Snackbar
+          key={message}
+          visible
+          duration={TOAST_DURATION_MS}
+          onDismiss={() => setMessage(null)}
+          wrapperStyle={styles.toast}
+          pointerEvents="none"
+        >
+          <ThemedText color="inverse">{message}</ThemedText>
+        </Snackbar>
+      )}
+    </ToastContext>
+  );
+}
+
+/** Returns a function that shows a short confirmation, which outlives the current screen. */
+export function useToast(): (message: string) => void {
+  const showToast = useContext(ToastContext);
+  if (!showToast) throw new Error('useToast requires a ToastProvider');
+  return showToast;
+}
+
+// Clear of the tab bar and of a screen's footer button.
+const styles = StyleSheet.create({ toast: { bottom: 72 } });

@@ -1,0 +1,15 @@
+export const session = {
+  tagline: 'Your farm’s friend in every season',
+  chooseLanguage: 'Choose language',
+  signIn: 'Sign in',
+  phoneHint: 'We will send a code to this number by SMS.',
+  sendCode: 'Send code',
+  expired: 'Please sign in again. Your entries are safe on this phone.',
+  codeTitle: 'Enter the code',
+  codeSent: 'We sent an SMS to {{phone}}',
+  code: '6-digit code',
+  codeHint: 'The code works for 10 minutes.',
+  incompleteCode: 'Enter all 6 digits of the code.',
+  resendCode: 'Send a new code',
+  codeResent: 'We sent a new code.',
+} as const;

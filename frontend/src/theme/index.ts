@@ -1,0 +1,3 @@
+export * from './designTokens';
+export * from './fonts';
+export * from './libraryThemes';
