@@ -1,0 +1,46 @@
+import { MINUTE_MS } from '@ritumitra/domain';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useAppSelector } from './useRuntime';
+
+const DEFAULT_MAX_AGE_MS = 15 * MINUTE_MS;
+
+interface RefetchableQuery {
+  isUninitialized: boolean;
+  isFetching: boolean;
+  isError: boolean;
+  fulfilledTimeStamp?: number;
+  refetch: () => unknown;
+}
+
+interface AutoRefetchOptions {
+  maxAgeMs?: number;
+  /** True for a read that the server computes from synced records. */
+  dependsOnRecords?: boolean;
+}
+
+/**
+ * Refetches a failed or old `query` after each successful sync round. Rounds follow writes, a
+ * regained connection and a return from the background.
+ */
+export function useAutoRefetch(
+  query: RefetchableQuery,
+  { maxAgeMs = DEFAULT_MAX_AGE_MS, dependsOnRecords = false }: AutoRefetchOptions = {},
+): void {
+  const { cursor, syncedAt } = useAppSelector((state) => state.records.checkpoint);
+  const isIdle = !query.isUninitialized && !query.isFetching;
+
+  const refetchIfOutdated = useEffectEvent(() => {
+    const ageMs = Date.now() - (query.fulfilledTimeStamp ?? 0);
+    if (isIdle && (query.isError || ageMs > maxAgeMs)) query.refetch();
+  });
+  useEffect(() => refetchIfOutdated(), [syncedAt]);
+
+  // A request in flight may predate the change, so the refetch waits until it has ended.
+  const fetchedCursor = useRef(cursor);
+  const { refetch } = query;
+  useEffect(() => {
+    if (!dependsOnRecords || !isIdle || cursor === fetchedCursor.current) return;
+    fetchedCursor.current = cursor;
+    refetch();
+  }, [cursor, dependsOnRecords, isIdle, refetch]);
+}

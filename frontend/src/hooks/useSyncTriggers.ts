@@ -1,0 +1,66 @@
+import NetInfo from '@react-native-community/netinfo';
+import { MINUTE_MS } from '@ritumitra/domain';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useAppSelector, useRuntime } from './useRuntime';
+import { socketStatusChanged } from '../store/connectionSlice';
+
+const POLL_INTERVAL_WITH_SOCKET_MS = 5 * MINUTE_MS;
+const POLL_INTERVAL_WITHOUT_SOCKET_MS = 30_000;
+
+const RECORD_EVENTS = [
+  'sync:available',
+  'question:update',
+  'message:new',
+  'notification:new',
+] as const;
+
+/** Keeps the socket open, and syncs whenever the server may have news or become reachable. */
+export function useSyncTriggers(): void {
+  const { services, socket, store, requestSync } = useRuntime();
+  const isSocketConnected = useAppSelector((state) => state.connection.isSocketConnected);
+
+  useEffect(() => {
+    const startSync = () => void requestSync();
+    function handleStatusChange(): void {
+      store.dispatch(socketStatusChanged(socket.connected));
+      startSync();
+    }
+    socket.on('connect', handleStatusChange).on('disconnect', handleStatusChange);
+    RECORD_EVENTS.forEach((eventName) => socket.on(eventName, startSync));
+    return () => {
+      socket.off('connect', handleStatusChange).off('disconnect', handleStatusChange);
+      RECORD_EVENTS.forEach((eventName) => socket.off(eventName, startSync));
+    };
+  }, [socket, store, requestSync]);
+
+  useEffect(() => {
+    // NetInfo only prompts a retry: it can report offline while the API is reachable.
+    NetInfo.configure({
+      reachabilityUrl: `${services.apiUrl}/health`,
+      reachabilityTest: (response) => Promise.resolve(response.ok),
+    });
+  }, [services]);
+
+  useEffect(() => {
+    function reconnect(): void {
+      // A socket that the server closed or refused does not reconnect by itself.
+      if (!socket.active) socket.connect();
+      void requestSync();
+    }
+    reconnect();
+    const timer = setInterval(
+      reconnect,
+      isSocketConnected ? POLL_INTERVAL_WITH_SOCKET_MS : POLL_INTERVAL_WITHOUT_SOCKET_MS,
+    );
+    const unsubscribeNetInfo = NetInfo.addEventListener(reconnect);
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') reconnect();
+    });
+    return () => {
+      clearInterval(timer);
+      unsubscribeNetInfo();
+      appStateSubscription.remove();
+    };
+  }, [socket, isSocketConnected, requestSync]);
+}
