@@ -1,3 +1,4 @@
+export * from './buildDevServer';
 export * from './fakes/fixedForecastFeed';
 export * from './fakes/manualClock';
 export * from './fakes/recordingPushSender';

@@ -1,0 +1,4 @@
+import { registerApp } from './src/app/registerApp';
+import { createDeviceServices } from './src/services/device';
+
+registerApp(createDeviceServices());

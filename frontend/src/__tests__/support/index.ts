@@ -1,0 +1,4 @@
+export * from './fakeServices';
+export * from './recordBuilders';
+export * from './renderApp';
+export * from './stubApi';

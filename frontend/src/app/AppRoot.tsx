@@ -1,0 +1,37 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { ToastProvider } from '../components/ui';
+import { RuntimeContext } from '../hooks';
+import { RootNavigator } from '../navigation/RootNavigator';
+import type { DeviceServices } from '../services/deviceServices';
+import { FONT_ASSETS, PAPER_THEME } from '../theme';
+import { useCurrentRuntime } from './useCurrentRuntime';
+
+export function AppRoot({ services, overlay }: { services: DeviceServices; overlay?: ReactNode }) {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const runtime = useCurrentRuntime(services);
+  if (!runtime || !(areFontsLoaded || fontError)) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <RuntimeContext value={runtime}>
+          <StoreProvider key={runtime.session?.user.id} store={runtime.store}>
+            <PaperProvider theme={PAPER_THEME}>
+              <ToastProvider>
+                <StatusBar style="light" />
+                <RootNavigator />
+                {overlay}
+              </ToastProvider>
+            </PaperProvider>
+          </StoreProvider>
+        </RuntimeContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

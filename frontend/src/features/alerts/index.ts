@@ -1,0 +1,2 @@
+export const AlertDetailScreen = () => null;
+export const AlertListScreen = () => null;

@@ -1,0 +1,3 @@
+export const TaskDetailScreen = () => null;
+export const TaskFormScreen = () => null;
+export const CalendarScreen = () => null;

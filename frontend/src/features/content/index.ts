@@ -1,0 +1,2 @@
+export const ArticleScreen = () => null;
+export const VideoPlayerScreen = () => null;

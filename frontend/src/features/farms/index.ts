@@ -1,0 +1,3 @@
+export const FarmDetailScreen = () => null;
+export const FarmFormScreen = () => null;
+export const FarmListScreen = () => null;

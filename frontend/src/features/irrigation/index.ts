@@ -1,0 +1,2 @@
+export const PlotIrrigationScreen = () => null;
+export const PumpFlowScreen = () => null;

@@ -1,0 +1,1 @@
+export const useNotificationHandling = (): void => undefined;

@@ -1,0 +1,2 @@
+export const PlotDetailScreen = () => null;
+export const PlotFormScreen = () => null;

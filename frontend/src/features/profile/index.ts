@@ -1,0 +1,2 @@
+export const ProfileSetupScreen = () => null;
+export const ProfileFormScreen = () => null;

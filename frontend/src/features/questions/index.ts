@@ -1,0 +1,2 @@
+export const QuestionFormScreen = () => null;
+export const QuestionThreadScreen = () => null;

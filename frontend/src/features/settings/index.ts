@@ -1,0 +1,2 @@
+export const PreferencesScreen = () => null;
+export const CreditsScreen = () => null;

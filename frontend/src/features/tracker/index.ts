@@ -1,0 +1,2 @@
+export const ActivityFormScreen = () => null;
+export const TrackerScreen = () => null;

@@ -1,0 +1,2 @@
+export const WeatherDayScreen = () => null;
+export const WeatherScreen = () => null;

@@ -1,0 +1,3 @@
+export type AdminRoutes = {
+  AdminTabs: undefined;
+};
