@@ -1,1 +1,37 @@
-export {};
+export const farms = {
+  listTitle: 'My farms',
+  choose: 'Choose a farm',
+  openList: 'My farms and plots',
+  firstFarmTitle: 'Add your first farm',
+  firstFarmMessage: 'Tell us where your farm is. Get advice every day.',
+  noPlotTitle: 'What are you growing?',
+  noPlotMessage: 'Add your crop to get its calendar and know when to water.',
+  add: 'Add farm',
+  edit: 'Edit farm',
+  save: 'Save farm',
+  skip: 'Skip for now',
+  name: 'Farm name',
+  location: 'Where is the farm?',
+  locationHint: 'Your weather and advice are for this place.',
+  locationRequired: 'Use your location, or choose the place on the map.',
+  useGps: 'I am at the farm now',
+  locating: 'Finding your location…',
+  openMap: 'Choose on the map',
+  gpsFailures: {
+    denied: 'The app is not allowed to use your location. Choose the place on the map.',
+    disabled:
+      'Location is switched off on this phone. Switch it on, or choose the place on the map.',
+    unavailable:
+      'The phone could not find where you are. Try under open sky, or choose the place on the map.',
+  },
+  plots: 'Crop plots',
+  plotCount_one: '{{count, number}} plot',
+  plotCount_other: '{{count, number}} plots',
+  allPlots: 'See all plots',
+  current: 'Shown on Home',
+  stationLinked: 'Linked. See its readings.',
+  stationNotLinked: 'If you have one, link it here.',
+  delete: 'Delete farm',
+  stationUnlinked: 'Its field station will be unlinked.',
+  deleted: 'Farm deleted',
+} as const;

@@ -1,1 +1,3 @@
-export {};
+export const plots = {
+  add: 'Add crop plot',
+} as const;

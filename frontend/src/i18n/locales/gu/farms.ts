@@ -1,1 +1,38 @@
-export {};
+import type { Translation } from '../../translation';
+import type * as en from '../en/farms';
+
+export const farms: Translation<typeof en.farms> = {
+  listTitle: 'મારાં ખેતર',
+  choose: 'ખેતર પસંદ કરો',
+  openList: 'મારાં ખેતર અને પ્લોટ',
+  firstFarmTitle: 'તમારું પહેલું ખેતર ઉમેરો',
+  firstFarmMessage: 'તમારું ખેતર ક્યાં છે તે જણાવો. રોજ સલાહ મેળવો.',
+  noPlotTitle: 'તમે શું વાવ્યું છે?',
+  noPlotMessage: 'પાક ઉમેરો, તેનું કેલેન્ડર મેળવો અને પાણી ક્યારે આપવું તે જાણો.',
+  add: 'ખેતર ઉમેરો',
+  edit: 'ખેતરમાં ફેરફાર',
+  save: 'ખેતર સાચવો',
+  skip: 'પછી કરો',
+  name: 'ખેતરનું નામ',
+  location: 'ખેતર ક્યાં છે?',
+  locationHint: 'હવામાન અને સલાહ આ જગ્યા માટે મળશે.',
+  locationRequired: 'તમારું લોકેશન વાપરો, અથવા નકશા પર જગ્યા પસંદ કરો.',
+  useGps: 'હું અત્યારે ખેતરમાં છું',
+  locating: 'તમારું લોકેશન શોધીએ છીએ…',
+  openMap: 'નકશા પર પસંદ કરો',
+  gpsFailures: {
+    denied: 'એપને લોકેશનની પરવાનગી નથી. નકશા પર જગ્યા પસંદ કરો.',
+    disabled: 'ફોનમાં લોકેશન બંધ છે. તે ચાલુ કરો, અથવા નકશા પર જગ્યા પસંદ કરો.',
+    unavailable: 'ફોનને તમારી જગ્યા મળી નહીં. ખુલ્લામાં પ્રયાસ કરો, અથવા નકશા પર જગ્યા પસંદ કરો.',
+  },
+  plots: 'પાકના પ્લોટ',
+  plotCount_one: '{{count, number}} પ્લોટ',
+  plotCount_other: '{{count, number}} પ્લોટ',
+  allPlots: 'બધા પ્લોટ જુઓ',
+  current: 'હોમ પર દેખાય છે',
+  stationLinked: 'જોડાયેલું છે. રીડિંગ જુઓ.',
+  stationNotLinked: 'તમારી પાસે હોય તો અહીં જોડો.',
+  delete: 'ખેતર કાઢી નાખો',
+  stationUnlinked: 'તેનું હવામાન કેન્દ્ર અલગ થઈ જશે.',
+  deleted: 'ખેતર કાઢી નાખ્યું',
+};

@@ -1,1 +1,38 @@
-export {};
+import type { Translation } from '../../translation';
+import type * as en from '../en/farms';
+
+export const farms: Translation<typeof en.farms> = {
+  listTitle: 'मेरे खेत',
+  choose: 'खेत चुनें',
+  openList: 'मेरे खेत और प्लॉट',
+  firstFarmTitle: 'अपना पहला खेत जोड़ें',
+  firstFarmMessage: 'बताएँ कि आपका खेत कहाँ है। रोज़ सलाह पाएँ।',
+  noPlotTitle: 'आप क्या उगा रहे हैं?',
+  noPlotMessage: 'फसल जोड़ें, उसका कैलेंडर पाएँ और जानें कि पानी कब देना है।',
+  add: 'खेत जोड़ें',
+  edit: 'खेत में बदलाव',
+  save: 'खेत सेव करें',
+  skip: 'बाद में करें',
+  name: 'खेत का नाम',
+  location: 'खेत कहाँ है?',
+  locationHint: 'मौसम और सलाह इसी जगह के लिए मिलेगी।',
+  locationRequired: 'अपनी लोकेशन लें, या नक्शे पर जगह चुनें।',
+  useGps: 'मैं अभी खेत पर हूँ',
+  locating: 'आपकी लोकेशन खोज रहे हैं…',
+  openMap: 'नक्शे पर चुनें',
+  gpsFailures: {
+    denied: 'ऐप को लोकेशन की अनुमति नहीं है। नक्शे पर जगह चुनें।',
+    disabled: 'फ़ोन में लोकेशन बंद है। उसे चालू करें, या नक्शे पर जगह चुनें।',
+    unavailable: 'फ़ोन आपकी जगह नहीं खोज पाया। खुले में कोशिश करें, या नक्शे पर जगह चुनें।',
+  },
+  plots: 'फसल के प्लॉट',
+  plotCount_one: '{{count, number}} प्लॉट',
+  plotCount_other: '{{count, number}} प्लॉट',
+  allPlots: 'सभी प्लॉट देखें',
+  current: 'होम पर दिख रहा है',
+  stationLinked: 'जुड़ा है। इसकी रीडिंग देखें।',
+  stationNotLinked: 'आपके पास हो तो यहाँ जोड़ें।',
+  delete: 'खेत हटाएँ',
+  stationUnlinked: 'इसका मौसम केंद्र अलग हो जाएगा।',
+  deleted: 'खेत हटा दिया',
+};

@@ -1,1 +1,6 @@
-export {};
+import type { Translation } from '../../translation';
+import type * as en from '../en/plots';
+
+export const plots: Translation<typeof en.plots> = {
+  add: 'फसल का प्लॉट जोड़ें',
+};

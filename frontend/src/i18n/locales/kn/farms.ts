@@ -1,1 +1,38 @@
-export {};
+import type { Translation } from '../../translation';
+import type * as en from '../en/farms';
+
+export const farms: Translation<typeof en.farms> = {
+  listTitle: 'ನನ್ನ ಹೊಲಗಳು',
+  choose: 'ಹೊಲ ಆರಿಸಿ',
+  openList: 'ನನ್ನ ಹೊಲ ಮತ್ತು ತಾಕುಗಳು',
+  firstFarmTitle: 'ನಿಮ್ಮ ಮೊದಲ ಹೊಲ ಸೇರಿಸಿ',
+  firstFarmMessage: 'ನಿಮ್ಮ ಹೊಲ ಎಲ್ಲಿದೆ ಎಂದು ತಿಳಿಸಿ. ಪ್ರತಿದಿನ ಸಲಹೆ ಪಡೆಯಿರಿ.',
+  noPlotTitle: 'ನೀವು ಏನು ಬೆಳೆಯುತ್ತಿದ್ದೀರಿ?',
+  noPlotMessage: 'ಬೆಳೆ ಸೇರಿಸಿ. ಅದರ ಕ್ಯಾಲೆಂಡರ್ ಮತ್ತು ನೀರು ಕೊಡುವ ಸಮಯ ತಿಳಿಯಿರಿ.',
+  add: 'ಹೊಲ ಸೇರಿಸಿ',
+  edit: 'ಹೊಲದ ವಿವರ ತಿದ್ದಿ',
+  save: 'ಹೊಲ ಉಳಿಸಿ',
+  skip: 'ನಂತರ ಮಾಡಿ',
+  name: 'ಹೊಲದ ಹೆಸರು',
+  location: 'ಹೊಲ ಎಲ್ಲಿದೆ?',
+  locationHint: 'ಹವಾಮಾನ ಮತ್ತು ಸಲಹೆ ಈ ಸ್ಥಳಕ್ಕೆ ಸಿಗುತ್ತದೆ.',
+  locationRequired: 'ನಿಮ್ಮ ಲೊಕೇಶನ್ ಬಳಸಿ, ಅಥವಾ ನಕ್ಷೆಯಲ್ಲಿ ಸ್ಥಳ ಆರಿಸಿ.',
+  useGps: 'ನಾನು ಈಗ ಹೊಲದಲ್ಲಿದ್ದೇನೆ',
+  locating: 'ನಿಮ್ಮ ಲೊಕೇಶನ್ ಹುಡುಕುತ್ತಿದ್ದೇವೆ…',
+  openMap: 'ನಕ್ಷೆಯಲ್ಲಿ ಆರಿಸಿ',
+  gpsFailures: {
+    denied: 'ಆ್ಯಪ್‌ಗೆ ಲೊಕೇಶನ್ ಅನುಮತಿ ಇಲ್ಲ. ನಕ್ಷೆಯಲ್ಲಿ ಸ್ಥಳ ಆರಿಸಿ.',
+    disabled: 'ಫೋನ್‌ನಲ್ಲಿ ಲೊಕೇಶನ್ ಆಫ್ ಆಗಿದೆ. ಆನ್ ಮಾಡಿ, ಅಥವಾ ನಕ್ಷೆಯಲ್ಲಿ ಸ್ಥಳ ಆರಿಸಿ.',
+    unavailable: 'ಫೋನ್‌ಗೆ ನಿಮ್ಮ ಸ್ಥಳ ಸಿಗಲಿಲ್ಲ. ಬಯಲಿನಲ್ಲಿ ಪ್ರಯತ್ನಿಸಿ, ಅಥವಾ ನಕ್ಷೆಯಲ್ಲಿ ಸ್ಥಳ ಆರಿಸಿ.',
+  },
+  plots: 'ಬೆಳೆ ತಾಕುಗಳು',
+  plotCount_one: '{{count, number}} ತಾಕು',
+  plotCount_other: '{{count, number}} ತಾಕುಗಳು',
+  allPlots: 'ಎಲ್ಲಾ ತಾಕುಗಳನ್ನು ನೋಡಿ',
+  current: 'ಮುಖಪುಟದಲ್ಲಿದೆ',
+  stationLinked: 'ಜೋಡಿಸಲಾಗಿದೆ. ರೀಡಿಂಗ್ ನೋಡಿ.',
+  stationNotLinked: 'ನಿಮ್ಮ ಬಳಿ ಇದ್ದರೆ ಇಲ್ಲಿ ಜೋಡಿಸಿ.',
+  delete: 'ಹೊಲ ಅಳಿಸಿ',
+  stationUnlinked: 'ಇದರ ಹವಾಮಾನ ಕೇಂದ್ರ ಬೇರ್ಪಡುತ್ತದೆ.',
+  deleted: 'ಹೊಲ ಅಳಿಸಲಾಗಿದೆ',
+};

@@ -1,1 +1,38 @@
-export {};
+import type { Translation } from '../../translation';
+import type * as en from '../en/farms';
+
+export const farms: Translation<typeof en.farms> = {
+  listTitle: 'माझी शेते',
+  choose: 'शेत निवडा',
+  openList: 'माझी शेते आणि प्लॉट',
+  firstFarmTitle: 'तुमचे पहिले शेत जोडा',
+  firstFarmMessage: 'तुमचे शेत कुठे आहे ते सांगा. रोज सल्ला मिळवा.',
+  noPlotTitle: 'तुम्ही कोणते पीक घेत आहात?',
+  noPlotMessage: 'पीक जोडा, त्याची दिनदर्शिका मिळवा आणि पाणी कधी द्यायचे ते जाणा.',
+  add: 'शेत जोडा',
+  edit: 'शेतात बदल करा',
+  save: 'शेत जतन करा',
+  skip: 'नंतर करा',
+  name: 'शेताचे नाव',
+  location: 'शेत कुठे आहे?',
+  locationHint: 'हवामान आणि सल्ला याच ठिकाणासाठी मिळेल.',
+  locationRequired: 'तुमचे लोकेशन वापरा किंवा नकाशावर जागा निवडा.',
+  useGps: 'मी आत्ता शेतात आहे',
+  locating: 'तुमचे लोकेशन शोधत आहोत…',
+  openMap: 'नकाशावर निवडा',
+  gpsFailures: {
+    denied: 'ॲपला लोकेशनची परवानगी नाही. नकाशावर जागा निवडा.',
+    disabled: 'फोनमध्ये लोकेशन बंद आहे. ते चालू करा किंवा नकाशावर जागा निवडा.',
+    unavailable: 'फोनला तुमची जागा सापडली नाही. मोकळ्या जागेत प्रयत्न करा किंवा नकाशावर जागा निवडा.',
+  },
+  plots: 'पिकांचे प्लॉट',
+  plotCount_one: '{{count, number}} प्लॉट',
+  plotCount_other: '{{count, number}} प्लॉट',
+  allPlots: 'सर्व प्लॉट पहा',
+  current: 'होमवर दिसत आहे',
+  stationLinked: 'जोडलेले आहे. नोंदी पहा.',
+  stationNotLinked: 'तुमच्याकडे असल्यास इथे जोडा.',
+  delete: 'शेत काढून टाका',
+  stationUnlinked: 'याचे हवामान केंद्र वेगळे होईल.',
+  deleted: 'शेत काढून टाकले',
+};

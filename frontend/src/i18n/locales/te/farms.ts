@@ -1,1 +1,38 @@
-export {};
+import type { Translation } from '../../translation';
+import type * as en from '../en/farms';
+
+export const farms: Translation<typeof en.farms> = {
+  listTitle: 'నా పొలాలు',
+  choose: 'పొలం ఎంచుకోండి',
+  openList: 'నా పొలాలు, మడులు',
+  firstFarmTitle: 'మీ మొదటి పొలాన్ని జోడించండి',
+  firstFarmMessage: 'మీ పొలం ఎక్కడ ఉందో చెప్పండి. ప్రతిరోజూ సలహా పొందండి.',
+  noPlotTitle: 'మీరు ఏ పంట వేశారు?',
+  noPlotMessage: 'పంటను జోడించండి. దాని క్యాలెండర్, నీరు పెట్టే సమయం తెలుస్తాయి.',
+  add: 'పొలాన్ని జోడించండి',
+  edit: 'పొలాన్ని సవరించండి',
+  save: 'పొలాన్ని సేవ్ చేయండి',
+  skip: 'తర్వాత చేయండి',
+  name: 'పొలం పేరు',
+  location: 'పొలం ఎక్కడ ఉంది?',
+  locationHint: 'వాతావరణం, సలహా ఈ చోటుకే వస్తాయి.',
+  locationRequired: 'మీ లొకేషన్ వాడండి, లేదా మ్యాప్‌లో చోటు ఎంచుకోండి.',
+  useGps: 'నేను ఇప్పుడు పొలంలో ఉన్నాను',
+  locating: 'మీ లొకేషన్ వెతుకుతున్నాం…',
+  openMap: 'మ్యాప్‌లో ఎంచుకోండి',
+  gpsFailures: {
+    denied: 'యాప్‌కు లొకేషన్ అనుమతి లేదు. మ్యాప్‌లో చోటు ఎంచుకోండి.',
+    disabled: 'ఫోన్‌లో లొకేషన్ ఆఫ్‌లో ఉంది. ఆన్ చేయండి, లేదా మ్యాప్‌లో చోటు ఎంచుకోండి.',
+    unavailable: 'మీరు ఎక్కడ ఉన్నారో ఫోన్‌కు తెలియలేదు. ఆరుబయట ప్రయత్నించండి, లేదా మ్యాప్‌లో చోటు ఎంచుకోండి.',
+  },
+  plots: 'పంట మడులు',
+  plotCount_one: '{{count, number}} మడి',
+  plotCount_other: '{{count, number}} మడులు',
+  allPlots: 'అన్ని మడులు చూడండి',
+  current: 'హోమ్‌లో కనిపిస్తోంది',
+  stationLinked: 'కలిపి ఉంది. రీడింగ్‌లు చూడండి.',
+  stationNotLinked: 'మీ దగ్గర ఉంటే ఇక్కడ కలపండి.',
+  delete: 'పొలాన్ని తొలగించండి',
+  stationUnlinked: 'దీని వాతావరణ కేంద్రం విడిపోతుంది.',
+  deleted: 'పొలం తొలగించబడింది',
+};
