@@ -1,1 +1,3 @@
-export {};
+export const charts = {
+  noValues: 'No values for this period',
+} as const;
