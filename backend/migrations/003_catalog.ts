@@ -37,7 +37,15 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     .addColumn('url', 'varchar(2000)')
     .addColumn('thumbnail_url', 'varchar(2000)')
     .addColumn('published_at', INSTANT)
+    .addColumn('created_at_ms', 'bigint', notNull)
     .addUniqueConstraint('content_items_translation', ['translation_group_id', 'lang'])
     .execute();
   await createIndex(database, 'content_items', ['kind', 'published_at']);
+  await createIndex(database, 'content_items', ['published_at']);
+
+  await createTable(database, 'calendar_updates')
+    .addColumn('crop_id', SLUG, primaryKey)
+    .addColumn('after_plot_id', UUID, notNull)
+    .$call(addForeignKey('crop_id', 'crops'))
+    .execute();
 }

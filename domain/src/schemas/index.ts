@@ -1,4 +1,5 @@
 export * from './activity';
+export * from './admin';
 export * from './alert';
 export * from './calculationInputs';
 export * from './common';

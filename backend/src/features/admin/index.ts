@@ -1,3 +1,8 @@
 import type { Feature } from '../../common/feature';
+import { registerContentRoutes } from './contentRoutes';
 
-export const adminFeature: Feature = {};
+export const adminFeature: Feature = {
+  registerRoutes(server, context) {
+    registerContentRoutes(server, context);
+  },
+};

@@ -28,7 +28,7 @@ async function insertFirstVersion(transaction: Database): Promise<boolean> {
 }
 
 async function insertGuidance(transaction: Database, publishedAt: Date): Promise<void> {
-  const rows = SEED_GUIDANCE.flatMap((guidance) =>
+  const rows = SEED_GUIDANCE.flatMap((guidance, index) =>
     LANGUAGES.map((lang) => ({
       id: randomUUID(),
       kind: 'guidance' as const,
@@ -38,6 +38,8 @@ async function insertGuidance(transaction: Database, publishedAt: Date): Promise
       title: guidance.titles[lang],
       body: guidance.bodies[lang],
       publishedAt,
+      // The admin's list is newest first, so descending times keep the order of the seeds.
+      createdAtMs: publishedAt.getTime() - index,
     })),
   );
   await transaction.insertInto('contentItems').values(rows).execute();

@@ -34,6 +34,13 @@ export async function requireCrop(database: Database, cropId: string): Promise<C
   return crop;
 }
 
+/** Returns the crop that a path names, or throws `not_found`. */
+export async function getCrop(database: Database, id: string): Promise<CatalogCrop> {
+  const crop = (await loadCatalog(database)).cropsById.get(id);
+  if (!crop) throw new ApiError('not_found', `crops/${id} does not exist`);
+  return crop;
+}
+
 export function toPublishedCrop({ rules, ...crop }: CatalogCrop): PublishedCrop {
   return { ...crop, nutritionRules: rules.filter((rule) => rule.type === 'nutrition') };
 }

@@ -8,5 +8,8 @@ export interface CatalogTables {
   contentItems: Omit<Content, 'cropIds' | 'publishedAt'> & {
     cropIds: JsonColumn<string[]>;
     publishedAt: Date | null;
+    createdAtMs: number;
   };
+  /** A crop whose edited calendar has reached its plots up to `afterPlotId`. */
+  calendarUpdates: { cropId: string; afterPlotId: string };
 }

@@ -1,0 +1,3 @@
+import type { FastifyContextConfig } from 'fastify';
+
+export const ADMIN_ACCESS: FastifyContextConfig = { access: ['admin'] };

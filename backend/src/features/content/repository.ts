@@ -1,0 +1,117 @@
+import type { Content, ContentQuery, Language, Page } from '@ritumitra/domain';
+import { type Database, type Row } from '../../common/database';
+import { buildPage, formatKeysetCursor, parseKeysetCursor } from '../../common/keysetCursor';
+
+type ContentFilter = Pick<ContentQuery, 'kind' | 'cropId'>;
+
+function toContent({ publishedAt, createdAtMs, ...columns }: Row<'contentItems'>): Content {
+  return { ...columns, publishedAt: publishedAt?.toISOString() ?? null };
+}
+
+/** An item without crops concerns every crop, so it passes any crop filter. */
+export function filterContent(database: Database, { kind, cropId: cropIds = [] }: ContentFilter) {
+  let query = database.selectFrom('contentItems');
+  if (kind) query = query.where('kind', '=', kind);
+  if (cropIds.length === 0) return query;
+
+  const jsonFragments = [[], ...cropIds].map((value) => JSON.stringify(value));
+  return query.where((eb) =>
+    eb.or(jsonFragments.map((text) => eb(eb.fn('instr', ['cropIds', eb.val(text)]), '>', 0))),
+  );
+}
+
+/** Returns each published item in `lang`, or else in English, newest first. */
+export async function listPublishedContent(
+  database: Database,
+  { lang, cursor, limit, ...filter }: ContentQuery & { lang: Language },
+  now: Date,
+): Promise<Page<Content>> {
+  const published = filterContent(database, filter).where('publishedAt', '<=', now).selectAll();
+  let query = database
+    .selectFrom(published.as('item'))
+    .leftJoin(published.as('translation'), (join) =>
+      join
+        .onRef('translation.translationGroupId', '=', 'item.translationGroupId')
+        .on('translation.lang', '=', lang),
+    )
+    .selectAll('item')
+    .where('item.lang', 'in', [lang, 'en'])
+    .where((eb) => eb('item.lang', '=', lang).or('translation.id', 'is', null));
+
+  const lastItem = parseKeysetCursor(cursor);
+  if (lastItem) {
+    const publishedAt = new Date(lastItem.position);
+    query = query
+      .where('item.publishedAt', '<=', publishedAt)
+      .where((eb) => eb('item.publishedAt', '<', publishedAt).or('item.id', '<', lastItem.id));
+  }
+  const rows = await query
+    .orderBy('item.publishedAt', 'desc')
+    .orderBy('item.id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return buildPage(rows, limit, toContent, (row) =>
+    formatKeysetCursor(Number(row.publishedAt), row.id),
+  );
+}
+
+/** Includes drafts and scheduled items. */
+export async function findTranslations(database: Database, groupIds: string[]): Promise<Content[]> {
+  if (groupIds.length === 0) return [];
+  const rows = await database
+    .selectFrom('contentItems')
+    .selectAll()
+    .where('translationGroupId', 'in', groupIds)
+    .orderBy('translationGroupId')
+    .orderBy('lang')
+    .execute();
+  return rows.map(toContent);
+}
+
+export async function findContent(database: Database, id: string): Promise<Content | undefined> {
+  const row = await database
+    .selectFrom('contentItems')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row && toContent(row);
+}
+
+/** Returns the items that name `cropId`. */
+export async function findCropContent(database: Database, cropId: string): Promise<Content[]> {
+  const rows = await filterContent(database, { cropId: [cropId] })
+    .selectAll()
+    .execute();
+  return rows.filter((row) => row.cropIds.includes(cropId)).map(toContent);
+}
+
+function toColumns({ cropIds, publishedAt, ...fields }: Content) {
+  return {
+    ...fields,
+    cropIds: JSON.stringify(cropIds),
+    publishedAt: publishedAt === null ? null : new Date(publishedAt),
+  };
+}
+
+export async function insertContent(
+  database: Database,
+  content: Content,
+  now: Date,
+): Promise<void> {
+  await database
+    .insertInto('contentItems')
+    .values({ ...toColumns(content), createdAtMs: now.getTime() })
+    .execute();
+}
+
+export async function updateContent(database: Database, content: Content): Promise<void> {
+  await database
+    .updateTable('contentItems')
+    .set(toColumns(content))
+    .where('id', '=', content.id)
+    .execute();
+}
+
+export async function deleteContent(database: Database, id: string): Promise<void> {
+  await database.deleteFrom('contentItems').where('id', '=', id).execute();
+}
