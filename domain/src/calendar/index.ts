@@ -1,1 +1,5 @@
+export * from './cropProgress';
+export * from './taskDetails';
+export * from './taskSchedule';
+export * from './taskStatus';
 export * from './templateTasks';

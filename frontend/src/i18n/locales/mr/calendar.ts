@@ -1,1 +1,71 @@
-export {};
+import type { Translation } from '../../translation';
+import type * as en from '../en/calendar';
+
+export const taskCategories: Translation<typeof en.taskCategories> = {
+  sowing: 'पेरणी',
+  intercultural: 'आंतरमशागत',
+  nutrient: 'खत',
+  irrigation: 'सिंचन',
+  disease: 'रोग',
+  pest: 'कीड',
+  harvest: 'काढणी',
+};
+
+export const calendar: Translation<typeof en.calendar> = {
+  choosePlot: 'प्लॉट निवडा',
+  allPlots: 'सर्व प्लॉट',
+  cropDay: 'दिवस {{day}} / {{total}}',
+  sownOn: 'पेरणी {{date}}',
+  transplantedOn: 'लागवड {{date}}',
+  nextStage_one: '{{count, number}} दिवसात {{stage}}',
+  nextStage_other: '{{count, number}} दिवसांत {{stage}}',
+  stages: 'पिकाच्या अवस्था',
+  harvested: 'काढणी झाली',
+  harvestedMessage: 'हा प्लॉट बंद आहे. याच्या सूचना येणार नाहीत.',
+  reopenPlot: 'प्लॉट पुन्हा सुरू करा',
+  pastCalendarMessage: 'या पिकाची दिनदर्शिका संपली. काढणी झाली का?',
+  markHarvested: 'हो, काढणी झाली',
+  overdue: 'राहिलेली कामे',
+  thisWeek: 'या आठवड्यात',
+  nextWeek: 'पुढच्या आठवड्यात',
+  inWeeks_one: '{{count, number}} आठवड्याने',
+  inWeeks_other: '{{count, number}} आठवड्यांनी',
+  emptyWeek: 'या आठवड्यात आणखी काम नाही.',
+  earlierInStage: 'या अवस्थेतील आधीची कामे',
+  earlierStages: 'आधीच्या अवस्था',
+  laterStages: 'पुढच्या अवस्था',
+  taskCount_one: '{{count, number}} काम',
+  taskCount_other: '{{count, number}} कामे',
+};
+
+export const todayTasks: Translation<typeof en.todayTasks> = {
+  title: 'आजची कामे',
+  remaining_one: '{{count, number}} बाकी',
+  remaining_other: '{{count, number}} बाकी',
+  empty: 'आज काही काम नाही',
+  openCalendar: 'पुढची कामे पाहा',
+  more: 'आणखी कामे',
+};
+
+export const task: Translation<typeof en.task> = {
+  title: 'काम',
+  own: 'तुमचे काम',
+  done: 'झाले',
+  daysLate_one: '{{count, number}} दिवस उशीर',
+  daysLate_other: '{{count, number}} दिवस उशीर',
+  markDone: 'काम झाले',
+  markNotDone: 'अजून झाले नाही',
+  logActivity: 'नोंदवहीत लिहा',
+  dose: 'या प्लॉटसाठी मात्रा',
+  noDose: 'या अवस्थेत या प्लॉटला खताची गरज नाही.',
+  guidance: 'कसे करावे',
+  noGuidance: 'या कामाची माहिती अजून नाही.',
+  askExpert: 'तज्ज्ञांना विचारा',
+  add: 'स्वतःचे काम जोडा',
+  edit: 'काम बदला',
+  titleLabel: 'काय करायचे आहे?',
+  titleHint: 'उदा. ठिबकचा फिल्टर साफ करणे',
+  save: 'काम जतन करा',
+  delete: 'काम काढून टाका',
+  deleteTitle: 'हे काम काढून टाकायचे?',
+};

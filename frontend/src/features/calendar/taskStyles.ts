@@ -1,0 +1,24 @@
+import type { TaskCategory, TaskTemplate } from '@ritumitra/domain';
+import type { IconName } from '../../components/ui';
+import type { Tone } from '../../theme';
+
+export interface IconStyle {
+  icon: IconName;
+  tone: Tone;
+}
+
+export const TASK_CATEGORY_STYLES: Record<TaskCategory, IconStyle> = {
+  sowing: { icon: 'seed', tone: 'primary' },
+  intercultural: { icon: 'grass', tone: 'primary' },
+  nutrient: { icon: 'sack', tone: 'nutrition' },
+  irrigation: { icon: 'water', tone: 'water' },
+  disease: { icon: 'magnify', tone: 'danger' },
+  pest: { icon: 'bug', tone: 'danger' },
+  harvest: { icon: 'sickle', tone: 'caution' },
+};
+
+const UNCATEGORIZED_STYLE: IconStyle = { icon: 'clipboard-text', tone: 'neutral' };
+
+export function getTaskStyle(template: TaskTemplate | undefined): IconStyle {
+  return template ? TASK_CATEGORY_STYLES[template.category] : UNCATEGORIZED_STYLE;
+}
