@@ -1,5 +1,6 @@
 export * from './assessIrrigation';
 export type * from './conditions';
+export * from './currentAdvice';
 export * from './irrigationStatus';
 export { OUTLOOK_PAST_DAYS } from './outlook';
 export { classifySoilMoisture } from './probe';

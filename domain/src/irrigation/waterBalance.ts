@@ -43,7 +43,7 @@ export function getBalanceStartDate(plot: AdvisedPlot, today: IsoDate): IsoDate 
 }
 
 export function findLastWatering(
-  { plot, irrigations }: IrrigationConditions,
+  { plot, irrigations }: Pick<IrrigationConditions, 'plot' | 'irrigations'>,
   today: IsoDate,
 ): LastWatering {
   const saturation = findLastSaturation(plot, today);
