@@ -1,4 +1,5 @@
 import { registerApp } from '@ritumitra/frontend/src/app/registerApp';
 import { createDevServices } from './src/createDevServices';
+import { IncomingMessageBanner } from './src/incomingMessages/IncomingMessageBanner';
 
-registerApp(createDevServices());
+registerApp(createDevServices(), <IncomingMessageBanner />);

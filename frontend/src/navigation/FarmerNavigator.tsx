@@ -3,6 +3,7 @@ import { TaskDetailScreen, TaskFormScreen } from '../features/calendar';
 import { ArticleScreen, VideoPlayerScreen } from '../features/content';
 import { FarmDetailScreen, FarmFormScreen, FarmListScreen } from '../features/farms';
 import { PlotIrrigationScreen, PumpFlowScreen } from '../features/irrigation';
+import { useNotificationHandling } from '../features/notifications';
 import { PlotDetailScreen, PlotFormScreen } from '../features/plots';
 import { ProfileSetupScreen } from '../features/profile';
 import { QuestionFormScreen, QuestionThreadScreen } from '../features/questions';
@@ -18,6 +19,8 @@ import { Stack, STACK_OPTIONS } from './stack';
 
 export function FarmerNavigator() {
   const { name, district } = useAppSelector(selectUser);
+  useNotificationHandling();
+
   return (
     <Stack.Navigator
       initialRouteName={name && district ? 'FarmerTabs' : 'ProfileSetup'}

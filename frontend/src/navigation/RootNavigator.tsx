@@ -1,7 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
-import { useNotificationHandling } from '../features/notifications';
 import { FirstSyncScreen, useLanguageSync } from '../features/session';
 import { useAppSelector, useAutoRefetch, useRuntime, useSyncTriggers } from '../hooks';
 import { cropsApi, selectUser } from '../store';
@@ -36,7 +35,6 @@ function SignedInApp() {
   useAutoRefetch(cropsQuery);
   useSyncTriggers();
   useLanguageSync();
-  useNotificationHandling();
 
   // Only the first start after a sign-in waits for the network.
   if (!hasRecords || !cropsQuery.data) {

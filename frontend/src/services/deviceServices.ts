@@ -1,5 +1,6 @@
 import type { IsoDate } from '@ritumitra/domain';
 import type { ComponentType } from 'react';
+import type { PushChannel } from './push/pushChannel';
 
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
@@ -45,5 +46,6 @@ export interface DeviceServices {
   secureStorage: SecureStorage;
   photoFiles: PhotoFiles;
   shareSheet: ShareSheet;
+  pushChannel: PushChannel;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -8,12 +8,14 @@ export interface Preferences {
   selectedFarmId: string | null;
   /** The number whose session the server ended. Sign-in explains that and prefills it. */
   expiredSessionPhone: string | null;
+  hasAnsweredNotificationPrompt: boolean;
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {
   language: null,
   selectedFarmId: null,
   expiredSessionPhone: null,
+  hasAnsweredNotificationPrompt: false,
 };
 
 export const preferencesSlice = createSlice({

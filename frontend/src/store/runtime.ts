@@ -60,6 +60,7 @@ export async function createRuntime(
     await saveSession(secureStorage, nextSession);
     await stop();
     await cleanUp?.();
+    if (!nextSession) services.pushChannel.unregister().catch(console.warn);
     onSessionSwitch();
   }
 

@@ -3,6 +3,7 @@ import type {
   SecureStorage,
   ShareSheet,
 } from '@ritumitra/frontend/src/services/deviceServices';
+import type { BackgroundScheduler } from '@ritumitra/frontend/src/services/push/pushChannel';
 
 export const secureStorage: SecureStorage = {
   getItem: (key) => Promise.resolve(localStorage.getItem(key)),
@@ -37,6 +38,13 @@ export const shareSheet: ShareSheet = {
     link.click();
     return Promise.resolve();
   },
+};
+
+/** A closed page runs nothing. */
+export const scheduler: BackgroundScheduler = {
+  defineTask: () => undefined,
+  start: () => Promise.resolve(),
+  stop: () => Promise.resolve(),
 };
 
 async function fetchBlob(uri: string): Promise<Blob> {

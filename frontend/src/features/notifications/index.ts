@@ -1,1 +1,3 @@
-export const useNotificationHandling = (): void => undefined;
+export { NotificationPrompt } from './components/NotificationPrompt';
+export { NotificationsOffBanner } from './components/NotificationsOffBanner';
+export { useNotificationHandling } from './hooks/useNotificationHandling';

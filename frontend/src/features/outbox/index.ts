@@ -1,1 +1,1 @@
-export const PendingWritesScreen = () => null;
+export { PendingWritesScreen } from './screens/PendingWritesScreen';

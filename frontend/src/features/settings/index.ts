@@ -1,2 +1,4 @@
-export const PreferencesScreen = () => null;
-export const CreditsScreen = () => null;
+export { CareCallRow } from './components/CareCallRow';
+export { CreditsScreen } from './screens/CreditsScreen';
+export { PreferencesScreen } from './screens/PreferencesScreen';
+export { configApi } from './store/configApi';

@@ -1,1 +1,23 @@
-export {};
+export const outbox = {
+  title: 'Changes to send',
+  explanation: 'These are safe on your phone. They are sent by themselves when there is a signal.',
+  emptyTitle: 'Everything has been sent',
+  emptyMessage: 'What you save without a signal waits here.',
+  sendNow: 'Send now',
+  correct: 'Correct it',
+  discard: 'Discard',
+  discardTitle: 'Discard this change?',
+  discardMessage: 'It will be erased from this phone and never sent.',
+  deletion: 'To be deleted',
+  photo: 'Photo for a question',
+  entities: {
+    users: 'Your profile',
+    farms: 'Farm',
+    plots: 'Crop plot',
+    tasks: 'Calendar task',
+    activities: 'Work or expense',
+    alerts: 'Alert',
+    questions: 'Question',
+    messages: 'Message',
+  },
+} as const;
