@@ -69,3 +69,17 @@ export const farmWeatherSchema = z.object({
   daily: z.array(dailyWeatherSchema),
 });
 export type FarmWeather = z.infer<typeof farmWeatherSchema>;
+
+/** The result of `GET /admin/forecast-status`. */
+export const forecastStatusSchema = z.object({
+  /** `missing`: no cell covers the present. `outdated`: the newest forecast is over 12 hours old. */
+  state: z.enum(['current', 'outdated', 'missing']),
+  isFeedConfigured: z.boolean(),
+  newestFetchedAt: timestampSchema.nullable(),
+  storedCellCount: z.int(),
+  /** Stored cells whose forecast reaches past the present. */
+  currentCellCount: z.int(),
+  /** Current cells whose forecast is over 12 hours old. */
+  outdatedCellCount: z.int(),
+});
+export type ForecastStatus = z.infer<typeof forecastStatusSchema>;

@@ -4,7 +4,7 @@ import { getDayOfYear } from '../dates';
 import type { IsoDate } from '../schemas/common';
 import type { HourlyWeather } from '../schemas/weather';
 import { calculateReferenceEvapotranspiration } from './evapotranspiration';
-import { groupHoursByDate, listKnownValues, sumRain, type HourlyField } from './hourlyValues';
+import { listKnownValues, sumRain, type HourlyField } from './hourlyValues';
 import type { LocationForecast } from './parseForecast';
 
 const MIN_HOURS_PER_DAY = 18;
@@ -25,31 +25,33 @@ export function calculateDayStatistics(hours: HourlyWeather[], field: HourlyFiel
   return { min: Math.min(...values), max: Math.max(...values), mean: mean(values) };
 }
 
-export function summarizeDays(forecast: Omit<LocationForecast, 'lon'>): DailySummary[] {
-  return groupHoursByDate(forecast.hourly).map(([date, hours]) => {
-    const temperature = calculateDayStatistics(hours, 'tempC');
-    const humidity = calculateDayStatistics(hours, 'rhPct');
-    const wind = calculateDayStatistics(hours, 'windKmh');
-    const et0Mm =
-      temperature &&
-      humidity &&
-      wind &&
-      calculateReferenceEvapotranspiration({
-        latitudeDeg: forecast.lat,
-        elevationM: forecast.elevationM,
-        dayOfYear: getDayOfYear(date),
-        minTempC: temperature.min,
-        maxTempC: temperature.max,
-        minRhPct: humidity.min,
-        maxRhPct: humidity.max,
-        windKmh: wind.mean,
-      });
-    return {
-      date,
-      minTempC: temperature?.min ?? null,
-      maxTempC: temperature?.max ?? null,
-      precipMm: sumRain(hours),
-      et0Mm: et0Mm === null ? null : round(et0Mm, 2),
-    };
-  });
+export function summarizeDay(
+  location: Pick<LocationForecast, 'lat' | 'elevationM'>,
+  date: IsoDate,
+  hours: HourlyWeather[],
+): DailySummary {
+  const temperature = calculateDayStatistics(hours, 'tempC');
+  const humidity = calculateDayStatistics(hours, 'rhPct');
+  const wind = calculateDayStatistics(hours, 'windKmh');
+  const et0Mm =
+    temperature &&
+    humidity &&
+    wind &&
+    calculateReferenceEvapotranspiration({
+      latitudeDeg: location.lat,
+      elevationM: location.elevationM,
+      dayOfYear: getDayOfYear(date),
+      minTempC: temperature.min,
+      maxTempC: temperature.max,
+      minRhPct: humidity.min,
+      maxRhPct: humidity.max,
+      windKmh: wind.mean,
+    });
+  return {
+    date,
+    minTempC: temperature?.min ?? null,
+    maxTempC: temperature?.max ?? null,
+    precipMm: sumRain(hours),
+    et0Mm: et0Mm === null ? null : round(et0Mm, 2),
+  };
 }

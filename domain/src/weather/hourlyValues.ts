@@ -11,6 +11,13 @@ export type HourlyField = Exclude<keyof HourlyWeather, 'time'>;
 /** How far ahead the irrigation and weather rules look. */
 export const LOOKAHEAD_MS = 48 * HOUR_MS;
 
+/** The fields that every forecast must provide. */
+export const REQUIRED_FIELDS = ['tempC', 'rhPct', 'precipMm', 'windKmh'] as const;
+
+export function hasWeatherValue(hour: HourlyWeather): boolean {
+  return REQUIRED_FIELDS.some((field) => hour[field] !== null);
+}
+
 /** Returns the hours with `afterMs < time <= untilMs`. */
 export function selectHours(hourly: HourlyWeather[], afterMs: number, untilMs: number) {
   return hourly.filter((hour) => {

@@ -1,7 +1,8 @@
-export { summarizeDays, type DailySummary } from './dailySummaries';
+export * from './cellWeather';
+export type { DailySummary } from './dailySummaries';
 export * from './evapotranspiration';
 export * from './farmWeather';
 export * from './forecastDigest';
-export { mergeHourlyWeather } from './hourlyValues';
+export * from './forecastGrid';
 export * from './parseForecast';
 export { getHourlyCondition } from './skyCondition';

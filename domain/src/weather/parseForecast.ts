@@ -1,9 +1,9 @@
 import sortBy from 'lodash/sortBy.js';
-import round from 'lodash/round.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { z } from 'zod';
 import { HOUR_MS } from '../dates';
 import type { HourlyWeather } from '../schemas/weather';
+import { hasWeatherValue } from './hourlyValues';
 
 /** The forecast is not in the Open-Meteo hourly format; the message names the cause. */
 export class ForecastFormatError extends Error {
@@ -125,6 +125,11 @@ function convertLocation(location: Location): LocationForecast {
     windKmh: windSpeeds[index] ?? null,
     cloudCoverPct: cloudCovers[index] ?? null,
   }));
+  if (!hourly.some(hasWeatherValue)) {
+    throw new ForecastFormatError(
+      `hourly: no valid value at ${location.latitude}, ${location.longitude}`,
+    );
+  }
   return {
     lat: location.latitude,
     lon: location.longitude,
@@ -152,7 +157,7 @@ function convertSeries(location: Location, variable: Variable, quantity: Quantit
   }
   return values.map((value) => {
     if (value === null) return null;
-    const converted = round(convert(value), 2);
+    const converted = Math.round(convert(value) * 100) / 100;
     return converted >= quantity.min && converted <= quantity.max ? converted : null;
   });
 }

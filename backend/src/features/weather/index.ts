@@ -1,9 +1,14 @@
+import { MINUTE_MS } from '@ritumitra/domain';
 import type { Feature } from '../../common/feature';
-import type { Farm } from '@ritumitra/domain';
-import type { ServerContext } from '../../common/context';
+import { refreshDueForecasts } from './refreshForecasts';
+import { registerRoutes } from './routes';
 
-/** Requests the forecast of a farm whose cell has none. Never rejects. */
-export const fetchMissingForecast: (context: ServerContext, farm: Farm) => Promise<void> = () =>
-  Promise.resolve();
+export { evaluateCells } from './evaluateCells';
+export { getForecastStatus, logForecastStatus } from './forecastStatus';
+export { fetchMissingForecast } from './refreshForecasts';
 
-export const weatherFeature: Feature = {};
+export const weatherFeature: Feature = {
+  registerRoutes,
+  // Each run requests only the cells that are due, so this interval is the delay before a retry.
+  jobs: [{ name: 'refresh-forecasts', intervalMs: 5 * MINUTE_MS, run: refreshDueForecasts }],
+};

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { ForecastFormatError, parseForecast, summarizeDays } from '..';
+import { ForecastFormatError, mergeCellWeather, parseForecast } from '..';
 
 function buildResponse({ hourly = {}, units = {}, ...fields } = {}) {
   return {
@@ -99,7 +99,14 @@ describe('parseForecast', () => {
     const isHandled = (json) => {
       try {
         return parseForecast(json)
-          .flatMap(summarizeDays)
+          .flatMap(
+            (forecast) =>
+              mergeCellWeather(
+                { hourly: [], days: [] },
+                forecast,
+                new Date(forecast.hourly[0].time),
+              ).days,
+          )
           .every((day) => Number.isFinite(day.precipMm ?? 0));
       } catch (error) {
         return error instanceof ForecastFormatError;

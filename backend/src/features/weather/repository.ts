@@ -1,0 +1,45 @@
+import { FORECAST_GRID, getCellCenter } from '@ritumitra/domain';
+import { sql } from 'kysely';
+import type { Database } from '../../common/database';
+
+const { cellsPerDegree, rowStride, equatorRow, meridianColumn } = FORECAST_GRID;
+
+/** `getCellId` of a row of `farms`. */
+const FARM_CELL_ID = sql.raw<number>(
+  `((floor(lat * ${cellsPerDegree} + 0.5) + ${equatorRow}) * ${rowStride}` +
+    ` + floor(lon * ${cellsPerDegree} + 0.5) + ${meridianColumn})`,
+);
+
+/** Returns the cells that contain a farm, ascending. */
+export async function findFarmCellIds(database: Database): Promise<number[]> {
+  const rows = await database
+    .selectFrom('farms')
+    .select(FARM_CELL_ID.as('cellId'))
+    .distinct()
+    .orderBy('cellId')
+    .execute();
+  return rows.map(({ cellId }) => cellId);
+}
+
+export async function findFarmIdsInCells(database: Database, cellIds: number[]): Promise<string[]> {
+  // The latitude range lets the query use the index on (lat, lon).
+  const latitudes = cellIds.map((cellId) => getCellCenter(cellId).lat);
+  const rows = await database
+    .selectFrom('farms')
+    .select('id')
+    .where('lat', '>', Math.min(...latitudes) - 1 / cellsPerDegree)
+    .where('lat', '<', Math.max(...latitudes) + 1 / cellsPerDegree)
+    .where(FARM_CELL_ID, 'in', cellIds)
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+/** Returns a farm's owner and location, with the state of its own cell: null if it is not stored. */
+export function findFarmCell(database: Database, farmId: string) {
+  return database
+    .selectFrom('farms')
+    .leftJoin('forecastCells', (join) => join.on('forecastCells.id', '=', FARM_CELL_ID))
+    .select(['userId', 'lat', 'lon', 'version', 'coveredUntil'])
+    .where('farms.id', '=', farmId)
+    .executeTakeFirst();
+}

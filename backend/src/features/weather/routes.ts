@@ -1,0 +1,28 @@
+import { farmWeatherSchema, forecastStatusSchema, idParamsSchema } from '@ritumitra/domain';
+import type { FastifyReply } from 'fastify';
+import type { ServerContext } from '../../common/context';
+import type { ApiServer } from '../../common/http/apiServer';
+import { getForecastStatus } from './forecastStatus';
+import { getWeatherResponse, type WeatherResponse } from './weatherResponse';
+
+export function registerRoutes(server: ApiServer, context: ServerContext): void {
+  server.get(
+    '/farms/:id/weather',
+    { compress: false, schema: { params: idParamsSchema, response: { 200: farmWeatherSchema } } },
+    async ({ session, params }, reply) =>
+      sendWeather(reply, await getWeatherResponse(context, session.user.id, params.id)),
+  );
+
+  server.get(
+    '/admin/forecast-status',
+    { config: { access: ['admin'] }, schema: { response: { 200: forecastStatusSchema } } },
+    () => getForecastStatus(context),
+  );
+}
+
+function sendWeather(reply: FastifyReply, { json, gzippedJson }: WeatherResponse): FastifyReply {
+  reply.type('application/json; charset=utf-8').header('vary', 'accept-encoding');
+  return reply.request.headers['accept-encoding']?.includes('gzip')
+    ? reply.header('content-encoding', 'gzip').send(gzippedJson)
+    : reply.send(json);
+}
