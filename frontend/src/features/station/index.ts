@@ -1,1 +1,6 @@
+export { SensorGrid } from './components/SensorGrid';
+export { StationStatusTag } from './components/StationStatusTag';
+export { StationTile } from './components/StationTile';
+export { useLinkedStation } from './hooks/useLinkedStation';
+export { useSensorFormats } from './hooks/useSensorFormats';
 export const StationScreen = () => null;

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PublishedContent } from '@ritumitra/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column, Panel, ThemedText } from '../../../components/ui';
+import { spacing } from '../../../theme';
+import { useCropListLabel } from '../hooks/useCropListLabel';
+import { FallbackLanguageTag } from './FallbackLanguageTag';
+import { VideoThumbnail } from './VideoThumbnail';
+
+export function VideoCard({ video }: { video: PublishedContent }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const cropLabel = useCropListLabel(video.cropIds);
+  const languageName = t(`languages.${video.lang}`);
+
+  return (
+    <Panel style={styles.card} onPress={() => navigation.navigate('VideoPlayer', { video })}>
+      <VideoThumbnail video={video} />
+      <Column gap="xs" style={styles.caption}>
+        <ThemedText bold>{video.title}</ThemedText>
+        <ThemedText size="label" color="secondary">{`${cropLabel} · ${languageName}`}</ThemedText>
+        {video.isFallback && <FallbackLanguageTag />}
+      </Column>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, overflow: 'hidden' },
+  caption: { padding: spacing.md },
+});

@@ -1,0 +1,34 @@
+import type { SensorField, StationStatus } from '@ritumitra/domain';
+import type { IconName } from '../../components/ui';
+import type { Tone } from '../../theme';
+
+interface Appearance {
+  icon: IconName;
+  tone: Tone;
+}
+
+export const STATUS_APPEARANCES: Record<StationStatus, Appearance> = {
+  online: { icon: 'check-circle', tone: 'primary' },
+  stale: { icon: 'clock-alert', tone: 'caution' },
+  offline: { icon: 'access-point-off', tone: 'danger' },
+};
+
+export const SENSOR_APPEARANCES: Record<SensorField, Appearance & { chartSymbol?: '%' | '°' }> = {
+  soilMoistureVwc: { icon: 'water', tone: 'water', chartSymbol: '%' },
+  soilTempC: { icon: 'thermometer', tone: 'neutral', chartSymbol: '°' },
+  airTempC: { icon: 'sun-thermometer', tone: 'neutral', chartSymbol: '°' },
+  leafWetness: { icon: 'leaf', tone: 'primary' },
+  leafTempC: { icon: 'thermometer', tone: 'primary', chartSymbol: '°' },
+  rhPct: { icon: 'water-percent', tone: 'water', chartSymbol: '%' },
+  rainMm: { icon: 'weather-pouring', tone: 'water' },
+};
+
+/** Pairs related sensors in the rows under soil moisture. */
+export const SECONDARY_SENSORS: SensorField[] = [
+  'soilTempC',
+  'airTempC',
+  'leafWetness',
+  'leafTempC',
+  'rhPct',
+  'rainMm',
+];

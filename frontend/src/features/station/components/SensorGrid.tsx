@@ -1,0 +1,35 @@
+import type { LinkedStation, SensorField } from '@ritumitra/domain';
+import chunk from 'lodash/chunk';
+import { Column, MetricTile, Row } from '../../../components/ui';
+import { SECONDARY_SENSORS, SENSOR_APPEARANCES } from '../appearance';
+import { useSensorFormats } from '../hooks/useSensorFormats';
+
+const ALL_SENSOR_ROWS: SensorField[][] = [['soilMoistureVwc'], ...chunk(SECONDARY_SENSORS, 2)];
+
+interface SensorGridProps {
+  station: LinkedStation;
+  rows?: SensorField[][];
+  onSelect?: (field: SensorField) => void;
+}
+
+/** The latest value of each sensor. */
+export function SensorGrid({ station, rows = ALL_SENSOR_ROWS, onSelect }: SensorGridProps) {
+  const { describeLatestValue } = useSensorFormats();
+  return (
+    <Column gap="sm">
+      {rows.map((fields, rowIndex) => (
+        <Row key={rowIndex}>
+          {fields.map((field) => (
+            <MetricTile
+              key={field}
+              {...describeLatestValue(station, field)}
+              icon={SENSOR_APPEARANCES[field].icon}
+              tone={SENSOR_APPEARANCES[field].tone}
+              onPress={onSelect && (() => onSelect(field))}
+            />
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { MISSING_VALUE_TEXT } from '@ritumitra/domain';
+import { useTranslation } from 'react-i18next';
+import { MetricTile } from '../../../components/ui';
+import { STATUS_APPEARANCES } from '../appearance';
+import { useLinkedStation } from '../hooks/useLinkedStation';
+
+/** A longer status does not fit half of a narrow screen in large type. */
+const MAX_LARGE_VALUE_LENGTH = 8;
+
+/** The status of the farm's station, for a row of tiles. It opens the Station screen. */
+export function StationTile({ farmId }: { farmId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { station, isLinked } = useLinkedStation(farmId);
+  const statusText = station ? t(`station.status.${station.status}`) : MISSING_VALUE_TEXT;
+  const value = isLinked ? statusText : t('station.notLinked');
+
+  return (
+    <MetricTile
+      icon="access-point"
+      label={t('station.shortName')}
+      value={value}
+      valueSize={value.length > MAX_LARGE_VALUE_LENGTH ? 'body' : 'title'}
+      tone={station && STATUS_APPEARANCES[station.status].tone}
+      onPress={() => navigation.navigate('Station', { farmId })}
+    />
+  );
+}
