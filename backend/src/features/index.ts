@@ -1,4 +1,5 @@
 import type { Feature } from '../common/feature';
+import { accountDeletionFeature } from './accountDeletion';
 import { activitiesFeature } from './activities';
 import { adminFeature } from './admin';
 import { alertsFeature } from './alerts';
@@ -19,6 +20,7 @@ import { tasksFeature } from './tasks';
 import { weatherFeature } from './weather';
 
 export const FEATURES: Feature[] = [
+  accountDeletionFeature,
   activitiesFeature,
   adminFeature,
   alertsFeature,

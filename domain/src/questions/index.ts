@@ -1,1 +1,2 @@
-export {};
+export * from './buildQuestion';
+export * from './questionState';

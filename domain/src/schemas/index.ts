@@ -7,6 +7,7 @@ export * from './config';
 export * from './content';
 export * from './crop';
 export * from './error';
+export * from './expert';
 export * from './farm';
 export * from './irrigationStatus';
 export * from './notification';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { revisionSchema, slugSchema, timestampSchema, uuidSchema } from './common';
+import { languageSchema, revisionSchema, slugSchema, timestampSchema, uuidSchema } from './common';
 
 export const MAX_OPEN_QUESTIONS = 5;
 export const MAX_PHOTOS_PER_QUESTION = 3;
@@ -20,8 +20,14 @@ export const questionSchema = questionInputSchema.extend({
   userId: uuidSchema,
   /** API paths, `/questions/:id/photos/:photoId`, that need the bearer token. */
   photos: z.array(z.string()),
+  /** The farmer's language when they asked. */
+  language: languageSchema,
   state: questionStateSchema,
   expertId: uuidSchema.nullable(),
+  /** Set only while the state is `claimed`. */
+  claimedAt: timestampSchema.nullable(),
+  /** True while the farmer's latest text or photo has no reply. */
+  needsReply: z.boolean(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   revision: revisionSchema,
@@ -44,3 +50,9 @@ export const questionMessageSchema = messageInputSchema.extend({
   revision: revisionSchema,
 });
 export type QuestionMessage = z.infer<typeof questionMessageSchema>;
+
+/** The result of `GET /questions/:id`. Messages are oldest first. */
+export const questionThreadSchema = questionSchema.extend({
+  messages: z.array(questionMessageSchema),
+});
+export type QuestionThread = z.infer<typeof questionThreadSchema>;

@@ -2,6 +2,6 @@ import type { Feature } from '../../common/feature';
 import { registerRoutes } from './routes';
 
 export { findUserByPhone, getUser, insertUser, toUser } from './repository';
-export { appointUser, requirePhone } from './service';
+export { appointUser, assertNotLastAdmin, requirePhone } from './service';
 
 export const profileFeature: Feature = { registerRoutes };

@@ -61,7 +61,14 @@ export async function updateUser(
   return getUser(transaction, userId);
 }
 
-/** Foreign keys remove the user's sessions and records, and unlink their stations. */
-export async function deleteUser(transaction: Database, id: string): Promise<void> {
-  await transaction.deleteFrom('users').where('id', '=', id).execute();
+/** The locks make two admins who leave at the same time see each other's change. */
+export async function lockAdminIds(transaction: Database): Promise<string[]> {
+  const rows = await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('role', '=', 'admin')
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  return rows.map((row) => row.id);
 }

@@ -1,7 +1,6 @@
 import { profilePatchSchema, userSchema } from '@ritumitra/domain';
 import type { ServerContext } from '../../common/context';
 import type { ApiServer } from '../../common/http/apiServer';
-import { deleteAccount } from './accountDeletion';
 import { patchProfile } from './service';
 
 export function registerRoutes(server: ApiServer, context: ServerContext): void {
@@ -16,9 +15,4 @@ export function registerRoutes(server: ApiServer, context: ServerContext): void 
     { schema: { body: profilePatchSchema, response: { 200: userSchema } } },
     ({ session, body }) => patchProfile(context, session.user.id, body),
   );
-
-  server.delete('/me', async ({ session }, reply) => {
-    await deleteAccount(context, session.user.id);
-    return reply.status(204).send();
-  });
 }

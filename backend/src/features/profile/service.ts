@@ -1,8 +1,9 @@
 import { parsePhoneInput, type ProfilePatch, type Role, type User } from '@ritumitra/domain';
 import { ApiError } from '../../common/apiError';
 import type { ServerContext } from '../../common/context';
-import { runUserWrite } from '../../common/database';
-import { findUserByPhone, getUser, insertUser, updateUser } from './repository';
+import { runUserWrite, type UserWrite } from '../../common/database';
+import { releaseExpertQuestions } from '../questions';
+import { findUserByPhone, getUser, insertUser, lockAdminIds, updateUser } from './repository';
 
 /** Returns `phoneInput` in E.164 form, or throws `invalid_phone`. */
 export function requirePhone(phoneInput: string): string {
@@ -38,9 +39,19 @@ export async function appointUser(
   if (!storedUser) {
     return insertUser(database, { phone, name: name ?? null, role, language: 'en' }, clock.now());
   }
-  const user = await runUserWrite(database, storedUser.id, (write) =>
-    updateUser(write, { name, role }),
-  );
+  const user = await runUserWrite(database, storedUser.id, async (write) => {
+    if (role !== 'admin') await assertNotLastAdmin(write);
+    return updateUser(write, { name, role });
+  });
   if (role !== storedUser.role) sockets.disconnectUser(user.id);
+  if (role !== 'expert') await releaseExpertQuestions(context, user.id);
   return user;
+}
+
+/** Throws `last_admin` when the writing user is the only admin. */
+export async function assertNotLastAdmin({ transaction, userId }: UserWrite): Promise<void> {
+  const { role } = await getUser(transaction, userId);
+  if (role === 'admin' && (await lockAdminIds(transaction)).length === 1) {
+    throw new ApiError('last_admin', 'this user is the only admin: appoint another first');
+  }
 }

@@ -1,16 +1,15 @@
+import { MINUTE_MS } from '@ritumitra/domain';
 import type { Feature } from '../../common/feature';
-import type { Question, QuestionMessage } from '@ritumitra/domain';
-import type { Database } from '../../common/database';
+import { releaseExpiredClaims } from './assignments';
+import { registerRoutes } from './routes';
 
-export const findQuestions: (
-  database: Database,
-  userId: string,
-  ids: string[],
-) => Promise<Question[]> = () => Promise.resolve([]);
-export const findMessages: (
-  database: Database,
-  userId: string,
-  ids: string[],
-) => Promise<QuestionMessage[]> = () => Promise.resolve([]);
+export { detachExpert, releaseExpertQuestions } from './assignments';
+export { findMessages } from './messageRepository';
+export { deleteUserPhotos } from './photos';
+export { emitQuestionChange } from './questionChanges';
+export { findQuestions } from './questionRepository';
 
-export const questionsFeature: Feature = {};
+export const questionsFeature: Feature = {
+  registerRoutes,
+  jobs: [{ name: 'release-expired-claims', intervalMs: MINUTE_MS, run: releaseExpiredClaims }],
+};

@@ -1,0 +1,105 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { createActivity, createPlot } from '../../../__tests__/support';
+import {
+  answerQuestion,
+  createQuestionServer,
+  getConcurrentStatuses,
+  getThread,
+  listPhotoFiles,
+  postAction,
+  postPhoto,
+  postQuestion,
+  postText,
+} from '../../../__tests__/support/questions';
+
+let api, farmer, expert, question;
+
+beforeEach(async () => {
+  ({ api, farmer, expert, question } = await createQuestionServer());
+});
+
+describe('DELETE /me by a farmer', () => {
+  it('removes their rows from every table', async () => {
+    const plot = await createPlot(farmer);
+    await createActivity(farmer, plot.id);
+    const { body: plotQuestion } = await postQuestion(farmer, { plotId: plot.id });
+    await answerQuestion(expert, plotQuestion);
+    await postText(farmer, plotQuestion);
+    await api.anonymous.post('/auth/request-code', { phone: farmer.user.phone });
+
+    expect((await farmer.delete('/me')).status).toBe(204);
+
+    const tableNames = [
+      'farms',
+      'plots',
+      'tasks',
+      'activities',
+      'alerts',
+      'questions',
+      'messages',
+      'notifications',
+      'signInCodes',
+    ];
+    for (const tableName of tableNames) {
+      expect(await api.database.selectFrom(tableName).selectAll().execute(), tableName).toEqual([]);
+    }
+  });
+
+  it("removes their photo files and no one else's", async () => {
+    const otherFarmer = await api.createUser();
+    await postPhoto(otherFarmer, (await postQuestion(otherFarmer)).body);
+    await postPhoto(farmer, question);
+    await farmer.delete('/me');
+    expect(await listPhotoFiles(api)).toEqual([expect.stringContaining(otherFarmer.user.id)]);
+  });
+
+  it('ends their session', async () => {
+    await farmer.delete('/me');
+    expect((await farmer.get('/me')).status).toBe(401);
+  });
+});
+
+describe('DELETE /me by an expert', () => {
+  async function pullAfterDeletion() {
+    const { cursor } = (await farmer.get('/sync')).body;
+    await expert.delete('/me');
+    return (await farmer.get(`/sync?cursor=${cursor}`)).body;
+  }
+
+  it('returns their claims to the queue', async () => {
+    await postAction(expert, question, 'claim');
+    expect((await pullAfterDeletion()).questions).toMatchObject([
+      { state: 'open', expertId: null },
+    ]);
+  });
+
+  it('keeps their replies without their name', async () => {
+    const { text } = await answerQuestion(expert, question);
+    await postAction(expert, question, 'close');
+    expect(await pullAfterDeletion()).toMatchObject({
+      questions: [{ state: 'closed', expertId: null }],
+      messages: [{ text, senderId: null, senderName: null }],
+    });
+  });
+
+  it('sends a later follow-up to the queue', async () => {
+    await answerQuestion(expert, question);
+    await expert.delete('/me');
+    await postText(farmer, question);
+    expect((await getThread(farmer, question)).state).toBe('open');
+  });
+});
+
+describe('DELETE /me by an admin', () => {
+  it('refuses the last admin', async () => {
+    const admin = await api.createUser('admin');
+    expect((await admin.delete('/me')).body.code).toBe('last_admin');
+  });
+
+  it('keeps one of two admins who delete at the same time', async () => {
+    const admins = [await api.createUser('admin'), await api.createUser('admin')];
+    expect(await getConcurrentStatuses(2, (index) => admins[index].delete('/me'))).toEqual([
+      204, 409,
+    ]);
+  });
+});

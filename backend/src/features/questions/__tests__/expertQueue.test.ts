@@ -1,0 +1,126 @@
+import { HOUR_MS } from '@ritumitra/domain';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { listItems } from '../../../__tests__/support';
+import { appointUser } from '../../profile';
+import { releaseExpiredClaims } from '../assignments';
+import {
+  answerQuestion,
+  createQuestionServer,
+  getConcurrentStatuses,
+  getThread,
+  postAction,
+  postQuestion,
+  postText,
+} from '../../../__tests__/support/questions';
+
+let api, farmer, expert, question;
+
+beforeEach(async () => {
+  ({ api, farmer, expert, question } = await createQuestionServer());
+});
+
+async function listIds(url) {
+  return (await listItems(expert, url)).map(({ id }) => id);
+}
+
+describe('GET /expert/queue', () => {
+  it('pages from the oldest without skipping questions of the same instant', async () => {
+    api.clock.advanceTime(HOUR_MS);
+    const laterIds = [
+      (await postQuestion(farmer)).body.id,
+      (await postQuestion(farmer)).body.id,
+    ].sort();
+    const { items, nextCursor } = (await expert.get('/expert/queue?limit=2')).body;
+    expect(items.map(({ id }) => id)).toEqual([question.id, laterIds[0]]);
+    expect(await listIds(`/expert/queue?cursor=${nextCursor}`)).toEqual([laterIds[1]]);
+  });
+
+  it.each(['language=te', 'cropId=rice'])('filters by %s', async (filter) => {
+    await farmer.patch('/me', { language: 'te' });
+    const { body } = await postQuestion(farmer, { cropId: 'rice' });
+    expect(await listIds(`/expert/queue?${filter}`)).toEqual([body.id]);
+  });
+
+  it('omits a claimed question', async () => {
+    await postAction(expert, question, 'claim');
+    expect(await listIds('/expert/queue')).toEqual([]);
+  });
+
+  it.each(['farmer', 'admin'])('is forbidden to the role %s', async (role) => {
+    const client = await api.createUser(role);
+    expect((await client.get('/expert/queue')).status).toBe(403);
+  });
+});
+
+describe('GET /expert/questions', () => {
+  it('moves a thread between groups as it progresses', async () => {
+    await answerQuestion(expert, question);
+    expect(await listIds('/expert/questions?group=answered')).toEqual([question.id]);
+    await postText(farmer, question);
+    expect(await listIds('/expert/questions?group=needs_reply')).toEqual([question.id]);
+    await postAction(expert, question, 'close');
+    expect(await listIds('/expert/questions?group=needs_reply')).toEqual([]);
+    expect(await listIds('/expert/questions?group=closed')).toEqual([question.id]);
+  });
+
+  it('pages from the most recently changed', async () => {
+    await postAction(expert, question, 'claim');
+    api.clock.advanceTime(HOUR_MS);
+    await postAction(expert, (await postQuestion(farmer)).body, 'claim');
+    const { nextCursor } = (await expert.get('/expert/questions?limit=1')).body;
+    expect(await listIds(`/expert/questions?cursor=${nextCursor}`)).toEqual([question.id]);
+  });
+
+  it("omits another expert's questions", async () => {
+    await postAction(await api.createUser('expert'), question, 'claim');
+    expect(await listIds('/expert/questions')).toEqual([]);
+  });
+});
+
+describe('a claim', () => {
+  async function runExpiryAfter(durationMs) {
+    api.clock.advanceTime(durationMs);
+    await releaseExpiredClaims(api.context);
+    return (await getThread(farmer, question)).state;
+  }
+
+  it('has one winner among concurrent experts', async () => {
+    const experts = [expert, await api.createUser('expert'), await api.createUser('expert')];
+    expect(
+      await getConcurrentStatuses(3, (index) => postAction(experts[index], question, 'claim')),
+    ).toEqual([200, 409, 409]);
+  });
+
+  it('returns to the queue when released', async () => {
+    await postAction(expert, question, 'claim');
+    await postAction(expert, question, 'release');
+    expect(await listIds('/expert/queue')).toEqual([question.id]);
+  });
+
+  it('expires at 24 hours', async () => {
+    await postAction(expert, question, 'claim');
+    expect(await runExpiryAfter(24 * HOUR_MS - 1)).toBe('claimed');
+    expect(await runExpiryAfter(1)).toBe('open');
+  });
+
+  it('is not extended by a repeat', async () => {
+    await postAction(expert, question, 'claim');
+    api.clock.advanceTime(23 * HOUR_MS);
+    expect((await postAction(expert, question, 'claim')).status).toBe(200);
+    expect(await runExpiryAfter(HOUR_MS)).toBe('open');
+  });
+
+  it('does not expire after a reply', async () => {
+    await answerQuestion(expert, question);
+    expect(await runExpiryAfter(48 * HOUR_MS)).toBe('answered');
+  });
+
+  it("is released, in the farmer's next pull, when its expert is demoted", async () => {
+    await postAction(expert, question, 'claim');
+    const { cursor } = (await farmer.get('/sync')).body;
+    await appointUser(api.context, { phone: expert.user.phone, role: 'farmer' });
+    expect((await farmer.get(`/sync?cursor=${cursor}`)).body.questions).toMatchObject([
+      { state: 'open', expertId: null },
+    ]);
+  });
+});

@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { beforeEach, describe, expect, it } from 'vitest';
+import {
+  createImage,
+  createQuestionServer,
+  getConcurrentStatuses,
+  getThread,
+  listPhotoFiles,
+  postAction,
+  postPhoto,
+} from '../../../__tests__/support/questions';
+
+let api, farmer, expert, question;
+
+beforeEach(async () => {
+  ({ api, farmer, expert, question } = await createQuestionServer());
+});
+
+describe('POST /questions/:id/photos', () => {
+  it('accepts the file before the id', async () => {
+    const id = randomUUID();
+    const { body } = await postPhoto(farmer, question, { id, fieldNames: ['photo', 'id'] });
+    expect(body.photos).toEqual([`/questions/${question.id}/photos/${id}`]);
+  });
+
+  it('stores the photo upright and without metadata', async () => {
+    const bytes = await createImage(40, 30)
+      .withExif({ IFD3: { GPSLatitudeRef: 'N' } })
+      .withMetadata({ orientation: 6 })
+      .jpeg()
+      .toBuffer();
+    const { photos } = (await postPhoto(farmer, question, { bytes })).body;
+    const { width, height, exif } = await sharp((await farmer.get(photos[0])).body).metadata();
+    expect({ width, height, exif }).toEqual({ width: 30, height: 40, exif: undefined });
+  });
+
+  it('keeps one readable file when an id is sent concurrently', async () => {
+    const id = randomUUID();
+    await getConcurrentStatuses(4, () => postPhoto(farmer, question, { id }));
+    const { photos } = await getThread(farmer, question);
+    expect(await listPhotoFiles(api)).toHaveLength(1);
+    expect((await farmer.get(photos[0])).status).toBe(200);
+  });
+
+  it('keeps three files of five concurrent photos', async () => {
+    expect(await getConcurrentStatuses(5, () => postPhoto(farmer, question))).toEqual([
+      200, 200, 200, 409, 409,
+    ]);
+    expect(await listPhotoFiles(api)).toHaveLength(3);
+  });
+
+  it('accepts a repeat of the third photo', async () => {
+    const ids = [randomUUID(), randomUUID(), randomUUID()];
+    for (const id of ids) await postPhoto(farmer, question, { id });
+    expect((await postPhoto(farmer, question, { id: ids[2] })).body.photos).toHaveLength(3);
+  });
+
+  it('leaves no file when the question is closed', async () => {
+    await postAction(farmer, question, 'close');
+    expect((await postPhoto(farmer, question)).body.code).toBe('question_closed');
+    expect(await listPhotoFiles(api)).toEqual([]);
+  });
+
+  it.each([
+    ['text', 'not a photo'],
+    ['an empty file', ''],
+    ['SVG', '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'],
+  ])('refuses %s as invalid_image', async (_, content) => {
+    expect((await postPhoto(farmer, question, { bytes: Buffer.from(content) })).body.code).toBe(
+      'invalid_image',
+    );
+  });
+
+  it('refuses a truncated JPEG', async () => {
+    const jpeg = await createImage(800, 600).jpeg().toBuffer();
+    const bytes = jpeg.subarray(0, jpeg.length / 2);
+    expect((await postPhoto(farmer, question, { bytes })).body.code).toBe('invalid_image');
+  });
+
+  it('refuses a file over 10 MB', async () => {
+    const bytes = Buffer.alloc(10 * 1024 * 1024 + 1);
+    expect((await postPhoto(farmer, question, { bytes })).body).toEqual({
+      code: 'photo_too_large',
+      message: expect.stringContaining('10 MB'),
+    });
+  });
+
+  it('refuses an image over 50 megapixels', async () => {
+    const bytes = await createImage(10_000, 5001).jpeg({ optimiseCoding: false }).toBuffer();
+    expect((await postPhoto(farmer, question, { bytes })).body).toEqual({
+      code: 'photo_too_large',
+      message: expect.stringContaining('50 megapixels'),
+    });
+  });
+
+  it.each([[['id']], [['photo']], [['id', 'photo', 'photo']]])(
+    'refuses a form with the fields %j',
+    async (fieldNames) => {
+      expect((await postPhoto(farmer, question, { fieldNames })).body.code).toBe(
+        'validation_failed',
+      );
+    },
+  );
+
+  it.each(['multipart/form-data', 'multipart/form-data; boundary=x'])(
+    'refuses a malformed body of type %s',
+    async (contentType) => {
+      const response = await farmer.post(`/questions/${question.id}/photos`, '--x\r\nbroken', {
+        'content-type': contentType,
+      });
+      expect(response.status).toBe(400);
+    },
+  );
+
+  it('returns 404 to an expert', async () => {
+    expect((await postPhoto(expert, question)).status).toBe(404);
+  });
+});
+
+describe('GET /questions/:id/photos/:photoId', () => {
+  it.each([
+    ['expert', 200],
+    ['farmer', 404],
+    ['admin', 404],
+  ])('answers another %s with %i', async (role, expectedStatus) => {
+    const { photos } = (await postPhoto(farmer, question)).body;
+    const client = await api.createUser(role);
+    expect((await client.get(photos[0])).status).toBe(expectedStatus);
+  });
+
+  it('needs a session', async () => {
+    const { photos } = (await postPhoto(farmer, question)).body;
+    expect((await api.anonymous.get(photos[0])).status).toBe(401);
+  });
+});

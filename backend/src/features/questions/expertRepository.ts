@@ -1,0 +1,147 @@
+import type {
+  AssignmentQuery,
+  ExpertQuestion,
+  Page,
+  PageQuery,
+  PlotContext,
+  QueueQuery,
+} from '@ritumitra/domain';
+import type { Database, Row } from '../../common/database';
+import { buildPage, formatKeysetCursor, parseKeysetCursor } from '../../common/keysetCursor';
+import { toQuestion } from './questionRepository';
+
+const COLUMNS_BY_GROUP = {
+  needs_reply: { needsReply: true },
+  answered: { needsReply: false, state: 'answered' },
+  closed: { needsReply: false, state: 'closed' },
+} as const;
+
+function selectExpertQuestions(database: Database) {
+  return database
+    .selectFrom('questions')
+    .innerJoin('users', 'users.id', 'questions.userId')
+    .selectAll('questions')
+    .select(['users.name as farmerName', 'users.district']);
+}
+
+function toExpertQuestion({
+  farmerName,
+  district,
+  ...row
+}: Row<'questions'> & Pick<ExpertQuestion, 'farmerName' | 'district'>): ExpertQuestion {
+  return { ...toQuestion(row), farmerName, district };
+}
+
+export async function findExpertQuestion(
+  database: Database,
+  id: string,
+): Promise<ExpertQuestion | undefined> {
+  const row = await selectExpertQuestions(database)
+    .where('questions.id', '=', id)
+    .executeTakeFirst();
+  return row && toExpertQuestion(row);
+}
+
+/** Lists open questions, the oldest first. */
+export function listQueue(
+  database: Database,
+  { language, cropId, ...page }: QueueQuery,
+): Promise<Page<ExpertQuestion>> {
+  let query = selectExpertQuestions(database).where('state', '=', 'open');
+  if (language) query = query.where('questions.language', '=', language);
+  if (cropId) query = query.where('cropId', '=', cropId);
+  return fetchPageByTime(query, 'createdAt', 'asc', page);
+}
+
+/** Lists the questions of `expertId`, the most recently changed first. */
+export function listAssignments(
+  database: Database,
+  expertId: string,
+  { group, ...page }: AssignmentQuery,
+): Promise<Page<ExpertQuestion>> {
+  let query = selectExpertQuestions(database).where('expertId', '=', expertId);
+  if (group) query = query.where((eb) => eb.and(COLUMNS_BY_GROUP[group]));
+  return fetchPageByTime(query, 'updatedAt', 'desc', page);
+}
+
+async function fetchPageByTime(
+  query: ReturnType<typeof selectExpertQuestions>,
+  timeField: 'createdAt' | 'updatedAt',
+  direction: 'asc' | 'desc',
+  { cursor, limit }: PageQuery,
+): Promise<Page<ExpertQuestion>> {
+  const timeColumn = `questions.${timeField}` as const;
+  let pageQuery = query
+    .orderBy(timeColumn, direction)
+    .orderBy('questions.id', direction)
+    .limit(limit + 1);
+  const after = parseKeysetCursor(cursor);
+  if (after) {
+    const time = new Date(after.position);
+    const operator = direction === 'asc' ? '>' : '<';
+    pageQuery = pageQuery
+      .where(timeColumn, `${operator}=`, time)
+      .where((eb) => eb(timeColumn, operator, time).or('questions.id', operator, after.id));
+  }
+  return buildPage(await pageQuery.execute(), limit, toExpertQuestion, (row) =>
+    formatKeysetCursor(row[timeField].getTime(), row.id),
+  );
+}
+
+export function findRecentActivities(
+  database: Database,
+  plotId: string,
+  limit: number,
+): Promise<PlotContext['activities']> {
+  return database
+    .selectFrom('activities')
+    .select(['id', 'date', 'type', 'notes', 'inputQty', 'inputUnit'])
+    .where('plotId', '=', plotId)
+    .orderBy('date', 'desc')
+    .orderBy('updatedAt', 'desc')
+    .limit(limit)
+    .execute();
+}
+
+/** Returns the farmers whose questions or messages refer to `expertId`. */
+export async function findAdvisedFarmerIds(
+  database: Database,
+  expertId: string,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('questions')
+    .select('userId')
+    .where('expertId', '=', expertId)
+    .union(database.selectFrom('messages').select('userId').where('senderId', '=', expertId))
+    .execute();
+  return rows.map((row) => row.userId);
+}
+
+/** Each changed row takes the latest revision of its farmer, which the caller has incremented. */
+export async function clearExpertReferences(
+  transaction: Database,
+  expertId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('questions')
+    .set((eb) => ({
+      expertId: null,
+      revision: eb
+        .selectFrom('users')
+        .select('latestRevision')
+        .whereRef('users.id', '=', 'questions.userId'),
+    }))
+    .where('expertId', '=', expertId)
+    .execute();
+  await transaction
+    .updateTable('messages')
+    .set((eb) => ({
+      senderId: null,
+      revision: eb
+        .selectFrom('users')
+        .select('latestRevision')
+        .whereRef('users.id', '=', 'messages.userId'),
+    }))
+    .where('senderId', '=', expertId)
+    .execute();
+}

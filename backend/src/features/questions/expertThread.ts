@@ -1,0 +1,54 @@
+import {
+  countDaysBetween,
+  type ExpertThread,
+  findStage,
+  type PlotContext,
+  type Question,
+  toIndiaDate,
+} from '@ritumitra/domain';
+import type { ServerContext } from '../../common/context';
+import { createNotFoundError } from '../../common/records';
+import { listAlerts } from '../alerts';
+import { requireCrop } from '../catalog';
+import { findPlots } from '../plots';
+import { findLinkedStation } from '../stations';
+import { findExpertQuestion, findRecentActivities } from './expertRepository';
+import { findThreadMessages } from './messageRepository';
+
+const RECENT_ACTIVITY_COUNT = 10;
+const RECENT_ALERT_COUNT = 5;
+
+export async function getExpertThread(context: ServerContext, id: string): Promise<ExpertThread> {
+  const question = await findExpertQuestion(context.database, id);
+  if (!question) throw createNotFoundError('questions', id);
+  return {
+    ...question,
+    messages: await findThreadMessages(context.database, id),
+    plot: await loadPlotContext(context, question),
+  };
+}
+
+async function loadPlotContext(
+  { database, clock }: ServerContext,
+  { userId, plotId }: Question,
+): Promise<PlotContext | null> {
+  const [plot] = plotId ? await findPlots(database, userId, [plotId]) : [];
+  if (!plot) return null;
+
+  const [crop, activities, alerts, station] = await Promise.all([
+    requireCrop(database, plot.cropId),
+    findRecentActivities(database, plot.id, RECENT_ACTIVITY_COUNT),
+    listAlerts(database, userId, { plotId: plot.id, limit: RECENT_ALERT_COUNT }),
+    findLinkedStation(database, plot.farmId, clock.now()),
+  ]);
+  const cropDay = countDaysBetween(plot.sowingDate, toIndiaDate(clock.now()));
+  const stage = plot.status === 'active' ? findStage(crop, cropDay) : null;
+  return {
+    ...plot,
+    cropDay,
+    stageKey: stage?.key ?? null,
+    activities,
+    alerts: alerts.items,
+    latestReading: station?.latestReading ?? null,
+  };
+}

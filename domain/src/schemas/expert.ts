@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { activitySchema } from './activity';
+import { alertSchema } from './alert';
+import { languageSchema, pageQuerySchema, slugSchema } from './common';
+import { plotSchema } from './plot';
+import { questionMessageSchema, questionSchema } from './question';
+import { sensorReadingSchema } from './station';
+
+// Responses are serialised with these schemas, so an expert receives no field that they omit.
+
+export const queueQuerySchema = pageQuerySchema.extend({
+  language: languageSchema.optional(),
+  cropId: slugSchema.optional(),
+});
+export type QueueQuery = z.infer<typeof queueQuerySchema>;
+
+const assignmentGroupSchema = z.enum(['needs_reply', 'answered', 'closed']);
+export type AssignmentGroup = z.infer<typeof assignmentGroupSchema>;
+
+export const assignmentQuerySchema = pageQuerySchema.extend({
+  group: assignmentGroupSchema.optional(),
+});
+export type AssignmentQuery = z.infer<typeof assignmentQuerySchema>;
+
+/** An item of `GET /expert/queue` and `GET /expert/questions`. */
+export const expertQuestionSchema = questionSchema.extend({
+  farmerName: z.string().nullable(),
+  district: z.string().nullable(),
+});
+export type ExpertQuestion = z.infer<typeof expertQuestionSchema>;
+
+const plotContextSchema = plotSchema
+  .pick({
+    cropId: true,
+    sowingDate: true,
+    areaAcres: true,
+    irrigation: true,
+    soilType: true,
+    status: true,
+  })
+  .extend({
+    /** Days since sowing; negative before it. */
+    cropDay: z.int(),
+    /** Null before sowing and after the harvest. */
+    stageKey: slugSchema.nullable(),
+    /** Newest first, as are `alerts`. */
+    activities: z.array(
+      activitySchema.pick({
+        id: true,
+        date: true,
+        type: true,
+        notes: true,
+        inputQty: true,
+        inputUnit: true,
+      }),
+    ),
+    alerts: z.array(alertSchema),
+    latestReading: sensorReadingSchema.nullable(),
+  });
+export type PlotContext = z.infer<typeof plotContextSchema>;
+
+/** The result of `GET /expert/questions/:id`. */
+export const expertThreadSchema = expertQuestionSchema.extend({
+  messages: z.array(questionMessageSchema),
+  plot: plotContextSchema.nullable(),
+});
+export type ExpertThread = z.infer<typeof expertThreadSchema>;
