@@ -4,6 +4,7 @@ import { buildProductionServer } from './buildProductionServer';
 import { exitWithError } from './common/exitWithError';
 import { startScheduler } from './common/jobs/scheduler';
 import { SCHEDULED_JOBS } from './features';
+import { logForecastStatus } from './features/weather';
 import { readSettings, readSmsSettings } from './settings';
 
 const SHUTDOWN_TIMEOUT_MS = 30_000;
@@ -12,6 +13,7 @@ async function startServer(): Promise<void> {
   const settings = readSettings(process.env);
   const smsSender = createHttpSmsSender(readSmsSettings(process.env));
   const { server, context } = await buildProductionServer(settings, smsSender);
+  await logForecastStatus(context);
   const scheduler = await startScheduler(context, SCHEDULED_JOBS);
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err }) => {

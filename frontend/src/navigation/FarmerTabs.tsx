@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { AdviceScreen } from '../features/advice';
-import { CalendarScreen } from '../features/calendar';
+import { CalendarScreen, GuidancePrefetcher } from '../features/calendar';
 import { HomeScreen } from '../features/home';
 import { TrackerScreen } from '../features/tracker';
 import { WeatherScreen } from '../features/weather';
@@ -28,15 +28,18 @@ export function FarmerTabs() {
     Advice: { label: t('tabs.advice'), icon: 'forum-outline', selectedIcon: 'forum' },
   };
   return (
-    <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} items={items} />}
-    >
-      <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Weather" component={WeatherScreen} />
-      <Tabs.Screen name="Calendar" component={CalendarScreen} />
-      <Tabs.Screen name="Tracker" component={TrackerScreen} />
-      <Tabs.Screen name="Advice" component={AdviceScreen} />
-    </Tabs.Navigator>
+    <>
+      <GuidancePrefetcher />
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} items={items} />}
+      >
+        <Tabs.Screen name="Home" component={HomeScreen} />
+        <Tabs.Screen name="Weather" component={WeatherScreen} />
+        <Tabs.Screen name="Calendar" component={CalendarScreen} />
+        <Tabs.Screen name="Tracker" component={TrackerScreen} />
+        <Tabs.Screen name="Advice" component={AdviceScreen} />
+      </Tabs.Navigator>
+    </>
   );
 }

@@ -25,7 +25,15 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
 jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
 jest.mock('expo-image', () => ({ Image: 'Image' }));
-jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: jest.fn() }));
+jest.mock('expo-video', () => ({
+  VideoView: 'VideoView',
+  useVideoPlayer: jest.fn(() => ({
+    status: 'idle',
+    play: jest.fn(),
+    pause: jest.fn(),
+    addListener: () => ({ remove: jest.fn() }),
+  })),
+}));
 jest.mock('socket.io-client', () => ({
   io: jest.fn(jest.requireActual('./fakeSocket').createFakeSocket),
 }));

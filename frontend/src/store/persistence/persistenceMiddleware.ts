@@ -29,7 +29,9 @@ export function createPersistenceMiddleware({
           query !== previous.api.queries[cacheKey] &&
           JSON.stringify(query).length <= MAX_CACHED_QUERY_LENGTH,
       );
+      const removedKeys = Object.keys(previous.api.queries).filter((key) => !(key in api.queries));
       userStorage.saveCachedQueries(changedQueries).catch(console.warn);
+      userStorage.deleteCachedQueries(removedKeys).catch(console.warn);
     }
     return result;
   };

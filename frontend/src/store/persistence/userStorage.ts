@@ -97,6 +97,10 @@ export class UserStorage {
     return this.cache.write(queries);
   }
 
+  deleteCachedQueries(cacheKeys: string[]): Promise<void> {
+    return this.cache.delete(cacheKeys);
+  }
+
   /** Deletes what the server can send again, and leaves the outbox. */
   async clearDownloadedData(): Promise<void> {
     await this.sync.clear();
