@@ -3,4 +3,4 @@ export { StationStatusTag } from './components/StationStatusTag';
 export { StationTile } from './components/StationTile';
 export { useLinkedStation } from './hooks/useLinkedStation';
 export { useSensorFormats } from './hooks/useSensorFormats';
-export const StationScreen = () => null;
+export { StationScreen } from './screens/StationScreen';

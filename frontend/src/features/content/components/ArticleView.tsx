@@ -1,39 +1,28 @@
-import { StyleSheet } from 'react-native';
-import { Column, Panel, Row, ThemedText } from '../../../components/ui';
-import { spacing } from '../../../theme';
+import { openURL } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Column, ErrorBanner } from '../../../components/ui';
+import { useAction } from '../../../hooks';
 import type { DisplayedContent } from '../types';
-import { ContentByline } from './ContentByline';
-import { ContentPicture } from './ContentPicture';
-import { FallbackLanguageTag } from './FallbackLanguageTag';
+import { ContentText } from './ContentText';
 
-const EMPTY_LINE_PATTERN = /\n\s*\n/;
-
-/** An item's title and text. It does not scroll. */
+/** An article's text, and its link when it has one. It does not scroll. */
 export function ArticleView({ article }: { article: DisplayedContent }) {
-  const body = article.body?.trim();
+  const { t } = useTranslation();
+  const linkOpening = useAction(openURL);
+  const { url } = article;
+
   return (
     <Column gap="sm">
-      <Panel tone="primary">
-        <ThemedText size="title" bold role="heading" aria-level={2}>
-          {article.title}
-        </ThemedText>
-        <Row>
-          <ContentPicture cropIds={article.cropIds} size={40} />
-          <ContentByline item={article} />
-        </Row>
-        {article.isFallback && <FallbackLanguageTag />}
-      </Panel>
-      {body ? (
-        <Panel style={styles.body}>
-          {body.split(EMPTY_LINE_PATTERN).map((paragraph, index) => (
-            <ThemedText key={index} selectable>
-              {paragraph.trim()}
-            </ThemedText>
-          ))}
-        </Panel>
+      <ContentText item={article} />
+      <ErrorBanner error={linkOpening.error} />
+      {url ? (
+        <ActionButton
+          variant="outlined"
+          icon="open-in-new"
+          label={t('content.news.openLink')}
+          onPress={() => linkOpening.run(url)}
+        />
       ) : null}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ body: { gap: spacing.lg } });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Column } from '../../../components/ui';
 import type { DisplayedContent } from '../types';
-import { ArticleView } from './ArticleView';
+import { ContentText } from './ContentText';
 import { VideoPlayer } from './VideoPlayer';
 
 /** A video's player, title and description. It does not scroll. */
@@ -15,7 +15,7 @@ export function VideoDetails({ video }: { video: DisplayedContent }) {
         video={video}
         onRetry={() => setRetryCount(retryCount + 1)}
       />
-      <ArticleView article={video} />
+      <ContentText item={video} />
     </Column>
   );
 }

@@ -16,5 +16,6 @@ export const content = {
     forYourCrops: 'For your crops',
     emptyTitle: 'No news yet',
     emptyMessage: 'Articles about your crops will appear here. Look again in a few days.',
+    openLink: 'Read on the website',
   },
 } as const;

@@ -13,7 +13,6 @@ export const station = {
   lastSeen: 'Last seen {{age}}',
   neverSeen: 'No reading yet',
   notices: {
-    online: 'Your advice uses these readings.',
     delayed: 'The station is late. After 2 hours without a reading, advice uses the forecast only.',
     forecastOnly:
       'These readings are old. Advice uses the forecast only until the station sends again.',

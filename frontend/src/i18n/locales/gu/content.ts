@@ -19,5 +19,6 @@ export const content: Translation<typeof en.content> = {
     forYourCrops: 'તમારા પાક માટે',
     emptyTitle: 'હજી કોઈ સમાચાર નથી',
     emptyMessage: 'તમારા પાકના લેખ અહીં દેખાશે. થોડા દિવસ પછી ફરી જુઓ.',
+    openLink: 'વેબસાઇટ પર વાંચો',
   },
 };

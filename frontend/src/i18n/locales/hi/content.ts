@@ -19,5 +19,6 @@ export const content: Translation<typeof en.content> = {
     forYourCrops: 'आपकी फसलों के लिए',
     emptyTitle: 'अभी कोई समाचार नहीं',
     emptyMessage: 'आपकी फसलों के लेख यहाँ दिखेंगे। कुछ दिन बाद फिर देखें।',
+    openLink: 'वेबसाइट पर पढ़ें',
   },
 };

@@ -19,5 +19,6 @@ export const content: Translation<typeof en.content> = {
     forYourCrops: 'ನಿಮ್ಮ ಬೆಳೆಗಳಿಗಾಗಿ',
     emptyTitle: 'ಇನ್ನೂ ಸುದ್ದಿ ಇಲ್ಲ',
     emptyMessage: 'ನಿಮ್ಮ ಬೆಳೆಗಳ ಲೇಖನಗಳು ಇಲ್ಲಿ ಕಾಣುತ್ತವೆ. ಕೆಲವು ದಿನ ಬಿಟ್ಟು ನೋಡಿ.',
+    openLink: 'ವೆಬ್‌ಸೈಟ್‌ನಲ್ಲಿ ಓದಿ',
   },
 };

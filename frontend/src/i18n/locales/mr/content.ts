@@ -19,5 +19,6 @@ export const content: Translation<typeof en.content> = {
     forYourCrops: 'तुमच्या पिकांसाठी',
     emptyTitle: 'अजून बातम्या नाहीत',
     emptyMessage: 'तुमच्या पिकांचे लेख इथे दिसतील. काही दिवसांनी पुन्हा पाहा.',
+    openLink: 'वेबसाइटवर वाचा',
   },
 };

@@ -19,5 +19,6 @@ export const content: Translation<typeof en.content> = {
     forYourCrops: 'మీ పంటల కోసం',
     emptyTitle: 'ఇంకా వార్తలు లేవు',
     emptyMessage: 'మీ పంటల వ్యాసాలు ఇక్కడ కనిపిస్తాయి. కొన్ని రోజుల తర్వాత చూడండి.',
+    openLink: 'వెబ్‌సైట్‌లో చదవండి',
   },
 };

@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { Column, Panel, Row, ThemedText } from '../../../components/ui';
+import { spacing } from '../../../theme';
+import type { DisplayedContent } from '../types';
+import { ContentByline } from './ContentByline';
+import { ContentPicture } from './ContentPicture';
+import { FallbackLanguageTag } from './FallbackLanguageTag';
+
+const EMPTY_LINE_PATTERN = /\n\s*\n/;
+
+/** An item's title and text. */
+export function ContentText({ item }: { item: DisplayedContent }) {
+  const body = item.body?.trim();
+  return (
+    <Column gap="sm">
+      <Panel tone="primary">
+        <ThemedText size="title" bold role="heading" aria-level={2}>
+          {item.title}
+        </ThemedText>
+        <Row>
+          <ContentPicture cropIds={item.cropIds} size={40} />
+          <ContentByline item={item} />
+        </Row>
+        {item.isFallback && <FallbackLanguageTag />}
+      </Panel>
+      {body ? (
+        <Panel style={styles.body}>
+          {body.split(EMPTY_LINE_PATTERN).map((paragraph, index) => (
+            <ThemedText key={index} selectable>
+              {paragraph.trim()}
+            </ThemedText>
+          ))}
+        </Panel>
+      ) : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ body: { gap: spacing.lg } });

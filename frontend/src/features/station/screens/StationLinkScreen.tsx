@@ -1,0 +1,106 @@
+import { type Farm, serialSchema } from '@ritumitra/domain';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { InputField, useSchemaForm } from '../../../components/forms';
+import {
+  ActionButton,
+  Column,
+  ErrorBanner,
+  Icon,
+  type IconName,
+  Illustration,
+  Panel,
+  Row,
+  ScreenFrame,
+  ScrollContent,
+  ThemedText,
+  useToast,
+} from '../../../components/ui';
+import { useAction, useAppSelector, useRuntime } from '../../../hooks';
+import { selectWriteStatus } from '../../../store';
+import { stationApi } from '../store/stationApi';
+
+const linkFormSchema = z.object({
+  serial: z
+    .string()
+    .overwrite((text) => text.replace(/\s/g, ''))
+    .pipe(serialSchema),
+});
+
+export function StationLinkScreen({ farm }: { farm: Farm }) {
+  const { t } = useTranslation();
+  const { requestSync } = useRuntime();
+  const showToast = useToast();
+  const farmWriteStatus = useAppSelector((state) => selectWriteStatus(state, farm.id));
+  const [linkStation] = stationApi.useLinkFarmStationMutation();
+  const form = useSchemaForm(linkFormSchema, { serial: '' });
+
+  const submission = useAction(
+    form.handleSubmit(async ({ serial }) => {
+      // A farm that was added offline must reach the server first.
+      if (farmWriteStatus === 'pending') await requestSync();
+      await linkStation({ farmId: farm.id, serial }).unwrap();
+      // The pull brings the farm's `stationId`, which replaces this form with the readings.
+      await requestSync();
+      showToast(t('station.link.done'));
+    }),
+  );
+
+  return (
+    <ScreenFrame
+      title={t('terms.station')}
+      footer={
+        <>
+          <ErrorBanner error={submission.error} />
+          <ActionButton
+            icon="link-variant"
+            label={t('station.link.submit')}
+            isLoading={submission.isRunning}
+            onPress={submission.run}
+          />
+        </>
+      }
+    >
+      <ScrollContent>
+        <Panel tone="primary">
+          <Row gap="md">
+            <Illustration name="station" size={72} />
+            <Column fill>
+              <ThemedText size="title" bold>
+                {t('station.link.title')}
+              </ThemedText>
+              <ThemedText color="secondary">{farm.name}</ThemedText>
+            </Column>
+          </Row>
+          <ThemedText>{t('station.link.benefit')}</ThemedText>
+        </Panel>
+        <Panel>
+          <InputField
+            control={form.control}
+            name="serial"
+            icon="barcode"
+            label={t('station.link.serial')}
+            hint={t('station.link.serialHint')}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            onSubmitEditing={() => submission.run()}
+          />
+        </Panel>
+        <LinkNote icon="wifi" text={t('station.link.needsNetwork')} />
+        <LinkNote icon="weather-partly-cloudy" text={t('station.link.optional')} />
+      </ScrollContent>
+    </ScreenFrame>
+  );
+}
+
+function LinkNote({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <Row>
+      <Icon name={icon} />
+      <ThemedText size="label" color="secondary">
+        {text}
+      </ThemedText>
+    </Row>
+  );
+}
