@@ -1,1 +1,5 @@
+export * from './activityDefaults';
+export * from './activityFilter';
+export * from './formatCsv';
 export * from './harvest';
+export * from './spendingSummary';

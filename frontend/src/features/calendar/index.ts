@@ -1,6 +1,10 @@
-export const TaskDetailScreen = () => null;
-export const TaskFormScreen = () => null;
-export const CalendarScreen = () => null;
+export { DeleteEntryButton } from './components/DeleteEntryButton';
 export { GuidancePrefetcher } from './components/GuidancePrefetcher';
+export { PlotDescription } from './components/PlotDescription';
+export { PlotSheet } from './components/PlotSheet';
 export { TodayTasks } from './components/TodayTasks';
+export { CalendarScreen } from './screens/CalendarScreen';
+export { TaskDetailScreen } from './screens/TaskDetailScreen';
+export { TaskFormScreen } from './screens/TaskFormScreen';
+export { selectDefaultPlot } from './store/plotSelectors';
 export { type IconStyle, TASK_CATEGORY_STYLES } from './taskStyles';

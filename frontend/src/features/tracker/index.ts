@@ -1,2 +1,2 @@
-export const ActivityFormScreen = () => null;
-export const TrackerScreen = () => null;
+export { ActivityFormScreen } from './screens/ActivityFormScreen';
+export { TrackerScreen } from './screens/TrackerScreen';

@@ -50,7 +50,12 @@ export function TodayTasks({ farmId }: { farmId: string }) {
             title={t('todayTasks.empty')}
             subtitle={t('todayTasks.openCalendar')}
             leading={<IconTile name="check-all" />}
-            onPress={() => navigation.navigate('FarmerTabs', { screen: 'Calendar' })}
+            onPress={() =>
+              navigation.navigate('FarmerTabs', {
+                screen: 'Calendar',
+                params: { plotId: plots[0]?.id },
+              })
+            }
           />
         )}
       </RowGroup>

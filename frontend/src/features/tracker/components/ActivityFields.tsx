@@ -1,0 +1,116 @@
+import { type ActivityType, INPUT_UNITS_BY_TYPE, type Plot } from '@ritumitra/domain';
+import union from 'lodash/union';
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { LabeledField, NumberField, OptionField } from '../../../components/forms';
+import { OptionGrid } from '../../../components/ui';
+import { usePlotLabels } from '../../../hooks';
+import { PlotDescription, PlotSheet } from '../../calendar';
+import type { ActivityForm } from '../activityForm';
+import { formatUnit } from '../activityFormats';
+import { useActivityTypeOptions } from '../hooks/useActivityTypeOptions';
+import { DropdownButton } from './DropdownButton';
+
+/** Choosing a type also selects its default unit, unless a quantity was typed in one that fits. */
+export function TypeField({ form }: { form: ActivityForm }) {
+  const { t } = useTranslation();
+  const options = useActivityTypeOptions();
+  const { field, fieldState } = useController({ control: form.control, name: 'type' });
+
+  function selectType(type: ActivityType): void {
+    const { inputQty, inputUnit } = form.getValues();
+    const units = INPUT_UNITS_BY_TYPE[type];
+    const keepsUnit = inputQty !== '' && units.some((unit) => unit === inputUnit);
+    if (!keepsUnit) form.setValue('inputUnit', units[0]);
+    field.onChange(type);
+  }
+
+  return (
+    <LabeledField label={t('activity.type')} icon="shovel" errorMessage={fieldState.error?.message}>
+      <OptionGrid
+        label={t('activity.type')}
+        options={options}
+        columnCount={4}
+        value={field.value}
+        onChange={selectType}
+      />
+    </LabeledField>
+  );
+}
+
+export function PlotField({ form, plot }: { form: ActivityForm; plot: Plot }) {
+  const { t } = useTranslation();
+  const { getPlotLabel } = usePlotLabels();
+  const { field } = useController({ control: form.control, name: 'plotId' });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <LabeledField label={t('terms.plot')} icon="sprout">
+      <DropdownButton label={t('terms.plot')} value={getPlotLabel(plot)} onPress={openSheet}>
+        <PlotDescription plot={plot} />
+      </DropdownButton>
+      {isSheetOpen && (
+        <PlotSheet
+          selectedPlotId={plot.id}
+          onSelect={field.onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </LabeledField>
+  );
+}
+
+/** Renders nothing until a type, which decides the units, is chosen. */
+export function QuantityField({ form: { control } }: { form: ActivityForm }) {
+  const { t } = useTranslation();
+  const type: ActivityType | undefined = useWatch({ control, name: 'type' });
+  const { field: unitField } = useController({ control, name: 'inputUnit' });
+  if (!type) return null;
+
+  const units = union<string>(INPUT_UNITS_BY_TYPE[type], unitField.value ? [unitField.value] : []);
+  return (
+    <>
+      <NumberField
+        control={control}
+        name="inputQty"
+        label={t('activity.quantity')}
+        icon="scale"
+        placeholder={t('activity.optional')}
+        unit={formatUnit(unitField.value, t)}
+      />
+      {units.length > 1 && (
+        <OptionGrid
+          label={t('activity.unit')}
+          options={units.map((unit) => ({ value: unit, label: formatUnit(unit, t) }))}
+          columnCount={Math.min(units.length, 4)}
+          value={unitField.value}
+          onChange={unitField.onChange}
+        />
+      )}
+    </>
+  );
+}
+
+export function LastPickingField({ form }: { form: ActivityForm }) {
+  const { t } = useTranslation();
+  return (
+    <OptionField
+      control={form.control}
+      name="isFinalHarvest"
+      label={t('activity.lastPicking')}
+      icon="sickle"
+      columnCount={2}
+      options={[
+        { value: false, label: t('activity.morePickings') },
+        { value: true, label: t('activity.noMorePickings') },
+      ]}
+    />
+  );
+}
