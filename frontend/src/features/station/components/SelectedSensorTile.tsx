@@ -1,12 +1,12 @@
-import type { LinkedStation, SensorField } from '@ritumitra/domain';
+import type { SensorField } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
 import { Column, Icon, Panel, Row, ThemedText } from '../../../components/ui';
 import { tones } from '../../../theme';
 import { SENSOR_APPEARANCES } from '../appearance';
-import { useSensorFormats } from '../hooks/useSensorFormats';
+import { type LatestValues, useSensorFormats } from '../hooks/useSensorFormats';
 
 interface SelectedSensorTileProps {
-  station: LinkedStation;
+  station: LatestValues;
   field: SensorField;
   /** Given only with soil moisture. */
   refillPointPct?: number;

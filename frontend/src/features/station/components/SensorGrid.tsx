@@ -1,13 +1,13 @@
-import type { LinkedStation, SensorField } from '@ritumitra/domain';
+import type { SensorField } from '@ritumitra/domain';
 import chunk from 'lodash/chunk';
 import { Column, MetricTile, Row } from '../../../components/ui';
 import { SECONDARY_SENSORS, SENSOR_APPEARANCES } from '../appearance';
-import { useSensorFormats } from '../hooks/useSensorFormats';
+import { type LatestValues, useSensorFormats } from '../hooks/useSensorFormats';
 
 const ALL_SENSOR_ROWS: SensorField[][] = [['soilMoistureVwc'], ...chunk(SECONDARY_SENSORS, 2)];
 
 interface SensorGridProps {
-  station: LinkedStation;
+  station: LatestValues;
   rows?: SensorField[][];
   onSelect?: (field: SensorField) => void;
 }

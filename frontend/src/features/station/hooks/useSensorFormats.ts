@@ -7,6 +7,8 @@ import {
 } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
 
+export type LatestValues = Pick<LinkedStation, 'latestReading' | 'rainTodayMm'>;
+
 export function useSensorFormats() {
   const { t } = useTranslation();
   const unitSuffixes: Record<SensorField, string> = {
@@ -27,7 +29,7 @@ export function useSensorFormats() {
   }
 
   /** Returns the texts of a sensor's tile. Rain is today's total. */
-  function describeLatestValue(station: LinkedStation, field: SensorField) {
+  function describeLatestValue(station: LatestValues, field: SensorField) {
     const isRain = field === 'rainMm';
     const value = isRain ? station.rainTodayMm : (station.latestReading?.[field] ?? null);
     return {
