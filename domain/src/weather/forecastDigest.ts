@@ -2,7 +2,15 @@ import { DAY_MS } from '../dates';
 import type { WeatherHazard } from '../schemas/calculationInputs';
 import type { HourlyWeather } from '../schemas/weather';
 import { findWeatherHazards } from './hazards';
-import { LOOKAHEAD_MS, selectHours, sumRain, sumRainSoFarToday } from './hourlyValues';
+import {
+  LOOKAHEAD_MS,
+  listKnownValues,
+  selectHours,
+  sumRain,
+  sumRainSoFarToday,
+} from './hourlyValues';
+
+const MIN_DRY_FORECAST_HOURS = 24;
 
 /** What the advice rules need of an hourly forecast. Farms that share a forecast share a digest. */
 export interface ForecastDigest {
@@ -16,9 +24,16 @@ export function digestForecast(hourly: HourlyWeather[], now: Date): ForecastDige
   const nowMs = now.getTime();
   const last24Hours = selectHours(hourly, nowMs - DAY_MS, nowMs);
   return {
-    rainNext48hMm: sumRain(selectHours(hourly, nowMs, nowMs + LOOKAHEAD_MS)),
+    rainNext48hMm: sumUpcomingRain(selectHours(hourly, nowMs, nowMs + LOOKAHEAD_MS)),
     rainTodayMm: sumRainSoFarToday(last24Hours, now),
     hazards: findWeatherHazards(hourly, now),
     last24Hours,
   };
+}
+
+/** A forecast that is about to end cannot vouch for two dry days, so its 0 mm is unknown. */
+function sumUpcomingRain(hours: HourlyWeather[]): number | null {
+  const rainMm = sumRain(hours);
+  const isShort = listKnownValues(hours, 'precipMm').length < MIN_DRY_FORECAST_HOURS;
+  return isShort && rainMm === 0 ? null : rainMm;
 }

@@ -10,7 +10,8 @@ import {
 import type { ServerContext } from '../../common/context';
 import { createNotFoundError } from '../../common/records';
 import { findDailyProbeMeans, findEvaluatedFarms } from './inputRepository';
-import { loadConditions, loadPlotScopes } from './loadConditions';
+import { loadConditions } from './loadConditions';
+import { loadPlotScopes } from './plotScopes';
 
 export async function getFarmIrrigationStatus(
   { database, clock }: ServerContext,

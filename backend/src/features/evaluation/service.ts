@@ -23,8 +23,9 @@ import {
   findFarmIdsAfter,
   findOwnerIds,
 } from './inputRepository';
-import { loadConditions, loadPlotScopes } from './loadConditions';
+import { loadConditions } from './loadConditions';
 import { type EvaluationChanges, planChanges } from './planChanges';
+import { loadPlotScopes, omitCoveredPestRules } from './plotScopes';
 
 /** Bounds the memory of a run, and the time for which its users' own writes wait. */
 const FARMS_PER_TRANSACTION = 50;
@@ -52,13 +53,14 @@ export async function evaluateBatch(
   const { transaction } = write;
   const now = clock.now();
   const scopes = await loadPlotScopes(transaction, farms, now);
-  const evaluations = await loadConditions(transaction, scopes, now);
   const storedAlerts = await findTrackedAlerts(
     transaction,
     (type) =>
       scopes.filter(({ alertTypes }) => alertTypes.includes(type)).map(({ plot }) => plot.id),
     now,
   );
+  const neededScopes = omitCoveredPestRules(scopes, storedAlerts, toIndiaDate(now));
+  const evaluations = await loadConditions(transaction, neededScopes, now);
   const changes = await planChanges(evaluations, storedAlerts, now, logger);
 
   const fullRunFarmIds = farms.filter(({ newReadings }) => !newReadings).map(({ id }) => id);

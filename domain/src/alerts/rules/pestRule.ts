@@ -1,10 +1,18 @@
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
+import { findStage } from '../../crops';
 import { countDaysBetween } from '../../dates';
 import { findInfectionRisk } from '../../disease';
 import type { PestThreat } from '../../schemas/calculationInputs';
 import type { PestRule } from '../../schemas/rule';
-import type { AlertCandidate, RuleContext, RuleResult } from '../types';
+import type { SensorReading } from '../../schemas/station';
+import type {
+  AlertCandidate,
+  PlotConditions,
+  RuleContext,
+  RuleResult,
+  TrackedAlert,
+} from '../types';
 
 const FORECAST_REPEAT_DAYS = 5;
 /** From the strongest evidence. */
@@ -32,6 +40,36 @@ export function applyPestRules(context: RuleContext): RuleResult {
     SOURCES.indexOf(evidence.source),
   );
   return { candidate: buildCandidate(context, uniqBy(rankedFindings, 'key')), ongoingCauseKeys };
+}
+
+/**
+ * Returns whether `alert` already names, from the sensors, every disease whose temperature range
+ * holds one of `readings`. Further readings of a wet night then need no 24-hour history.
+ */
+export function coversReadings(
+  alert: TrackedAlert,
+  { plot, crop }: Pick<PlotConditions, 'plot' | 'crop'>,
+  readings: SensorReading[],
+): boolean {
+  if (alert.isResolved || alert.dataSource !== 'sensor') return false;
+  const stage = findStage(crop, countDaysBetween(plot.sowingDate, alert.date));
+  return crop.rules.every((rule) => {
+    if (
+      rule.stageKey !== stage?.key ||
+      rule.type !== 'pest' ||
+      rule.condition.trigger !== 'leaf_wetness'
+    )
+      return true;
+    const { minTempC, maxTempC } = rule.condition;
+    return (
+      readings.every(
+        ({ airTempC }) => airTempC !== null && (airTempC < minTempC || airTempC > maxTempC),
+      ) ||
+      alert.causes.some(
+        ({ key, evidence }) => key === getCauseKey(rule) && evidence?.source === 'sensor',
+      )
+    );
+  });
 }
 
 /** A disease is one cause across stages; an insect is a new cause in each stage that it attacks. */

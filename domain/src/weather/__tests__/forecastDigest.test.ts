@@ -25,6 +25,10 @@ describe('digestForecast', () => {
     ).toBe(4.8);
   });
 
+  it('does not report two dry days from a forecast that ends within a day', () => {
+    expect(digestForecast(buildHours(24), NOW).rainNext48hMm).toBeNull();
+  });
+
   it('reports unknown rain as null', () => {
     expect(
       digestForecast(

@@ -1,0 +1,63 @@
+import { describe, expect, it } from 'vitest';
+import { createActivity, createPlot, listItems } from '../../../__tests__/support';
+import { createStationFarm, getTimeAt } from '../../../__tests__/support/stationFarm';
+
+const listStatuses = (farmer, farm) => listItems(farmer, `/farms/${farm.id}/irrigation-status`);
+
+describe('GET /farms/:id/irrigation-status', () => {
+  it('lists the active plots, the most urgent first', async () => {
+    const { postReadings, farmer, farm, plot } = await createStationFarm();
+    await createPlot(farmer, { farmId: farm.id, sowingDate: '2026-08-01' });
+    await createPlot(farmer, { farmId: farm.id, status: 'harvested' });
+    await postReadings({ soilMoistureVwc: 18 });
+    expect(await listStatuses(farmer, farm)).toMatchObject([
+      { plotId: plot.id, status: 'water_now', dose: { litres: 206_397 } },
+      { status: 'none_needed', cause: 'not_sown' },
+    ]);
+  });
+
+  it('shows dry soil and the rain that the alert waits for', async () => {
+    const { postReadings, farmer, farm } = await createStationFarm({ getRainMm: () => 0.25 });
+    await postReadings({ soilMoistureVwc: 14 });
+    expect(await listStatuses(farmer, farm)).toMatchObject([
+      { status: 'wait_for_rain', vwcPct: 14, rainNext48hMm: 12 },
+    ]);
+  });
+
+  it('dates the next watering of a plot without readings', async () => {
+    const { farmer, farm } = await createStationFarm({
+      plot: { lastIrrigationDate: '2026-07-12' },
+    });
+    expect(await listStatuses(farmer, farm)).toMatchObject([
+      { status: 'next_watering', dataSource: 'forecast', nextWateringDate: '2026-07-20' },
+    ]);
+  });
+
+  it("charts the probe's daily mean beside logged irrigation", async () => {
+    const { postReadings, farmer, farm, plot } = await createStationFarm();
+    await createActivity(farmer, plot.id, {
+      type: 'irrigation',
+      date: '2026-07-12',
+      inputQty: 40_470,
+      inputUnit: 'L',
+    });
+    await postReadings([
+      { ts: getTimeAt(-73), soilMoistureVwc: 30 },
+      { ts: getTimeAt(-72), soilMoistureVwc: 33 },
+      { soilMoistureVwc: 28 },
+    ]);
+    const [{ outlook }] = await listStatuses(farmer, farm);
+    expect(outlook).toContainEqual({
+      date: '2026-07-12',
+      vwcPct: 31.5,
+      rainMm: 0,
+      irrigationMm: 10,
+    });
+  });
+
+  it("returns 404 for another user's farm", async () => {
+    const { createUser, farm } = await createStationFarm();
+    const stranger = await createUser();
+    expect((await stranger.get(`/farms/${farm.id}/irrigation-status`)).status).toBe(404);
+  });
+});

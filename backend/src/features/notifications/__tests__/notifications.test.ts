@@ -1,0 +1,169 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, HOUR_MS } from '@ritumitra/domain';
+import { describe, expect, it } from 'vitest';
+import { deliverNotifications, queueExpertReplyNotification } from '..';
+import { connectSocket, createPlot, listItems, waitForEvent } from '../../../__tests__/support';
+import {
+  buildWetLeafReadings,
+  createStationFarm,
+  getTimeAt,
+} from '../../../__tests__/support/stationFarm';
+
+const DRY_READING = { soilMoistureVwc: 18 };
+const NIGHT = '2026-07-15T22:00+05:30';
+const MORNING = '2026-07-16T06:00+05:30';
+
+async function createNightAlert() {
+  const api = await createStationFarm();
+  api.clock.setTime(NIGHT);
+  await api.postReadings(DRY_READING);
+
+  async function runMorningDelivery() {
+    api.clock.setTime(MORNING);
+    await api.runJob('deliver-notifications');
+  }
+  return { ...api, runMorningDelivery };
+}
+
+describe('alert notifications', () => {
+  it.each([
+    ['irrigation', {}, DRY_READING],
+    ['pest', {}, buildWetLeafReadings()],
+    ['nutrition', { plot: { sowingDate: '2026-07-15' } }, []],
+    ['weather', { getRainMm: () => 3 }, []],
+  ])('open the %s alert that they announce', async (type, options, readings) => {
+    const { postReadings, listAlerts, listPushes } = await createStationFarm(options);
+    await postReadings(readings);
+    const [{ id }] = await listAlerts(type);
+    expect(listPushes().filter(({ target }) => target.id === id)).toMatchObject([
+      { target: { kind: 'alert' } },
+    ]);
+  });
+
+  it("reach an open app in the user's language", async () => {
+    const { postReadings, farmer, server } = await createStationFarm();
+    await farmer.patch('/me', { language: 'hi' });
+    const event = waitForEvent(await connectSocket(server, farmer.token), 'notification:new');
+    await postReadings(DRY_READING);
+    expect((await event).title).toBe('2,06,397 लीटर पानी दें');
+  });
+
+  it('are muted by a toggle, while the alert stays in the list', async () => {
+    const { postReadings, farmer, listAlerts, listPushes } = await createStationFarm();
+    await farmer.patch('/me', { alertToggles: { irrigation: false } });
+    await postReadings(DRY_READING);
+    expect([(await listAlerts()).length, listPushes().length]).toEqual([1, 0]);
+  });
+
+  it('announce weather once per farm', async () => {
+    const { farmer, farm, listAlerts, listPushes, clock, runJob } = await createStationFarm({
+      getRainMm: (hour) => (hour === 60.5 ? 80 : 0),
+    });
+    await createPlot(farmer, { farmId: farm.id, lastIrrigationDate: '2026-07-15' });
+    clock.advanceTime(DAY_MS);
+    await runJob('evaluate-farms');
+    expect([(await listAlerts('weather')).length, listPushes().length]).toEqual([2, 1]);
+  });
+
+  it('repeat a continuing cause every third day', async () => {
+    const { postReadings, listPushes, clock } = await createStationFarm();
+    for (const hourOffset of [0, 24, 48, 72, 96]) {
+      clock.setTime(getTimeAt(hourOffset));
+      await postReadings(DRY_READING);
+    }
+    expect(listPushes().map(({ sentAt }) => sentAt)).toEqual([getTimeAt(0), getTimeAt(72)]);
+  });
+});
+
+describe('quiet hours', () => {
+  it('hold a warning until 06:00, and concurrent jobs then send it once', async () => {
+    const { listPushes, runMorningDelivery } = await createNightAlert();
+    expect(listPushes()).toEqual([]);
+    await Promise.all([runMorningDelivery(), runMorningDelivery()]);
+    expect(listPushes()).toHaveLength(1);
+  });
+
+  it('send a rise to critical at once, in place of the waiting warning', async () => {
+    const { postReadings, listPushes, clock, runMorningDelivery } = await createNightAlert();
+    clock.advanceTime(HOUR_MS);
+    await postReadings({ soilMoistureVwc: 12 });
+    await runMorningDelivery();
+    expect(listPushes()).toMatchObject([{ sentAt: getTimeAt(13) }]);
+  });
+
+  it('drop a notification whose alert is answered by morning', async () => {
+    const { farmer, listAlerts, listPushes, runMorningDelivery } = await createNightAlert();
+    await farmer.patch(`/alerts/${(await listAlerts())[0].id}`, { state: 'dismissed' });
+    await runMorningDelivery();
+    expect(listPushes()).toEqual([]);
+  });
+
+  it('announce the alert that replaced the waiting one after midnight', async () => {
+    const { postReadings, listAlerts, listPushes, clock, runMorningDelivery } =
+      await createNightAlert();
+    clock.advanceTime(3 * HOUR_MS);
+    await postReadings(DRY_READING);
+    await runMorningDelivery();
+    expect(listPushes()).toMatchObject([{ target: { id: (await listAlerts())[0].id } }]);
+  });
+
+  it("do not delay an expert's reply, which notifies once", async () => {
+    const { context, clock, farmer, listPushes } = await createStationFarm();
+    const reply = {
+      userId: farmer.user.id,
+      questionId: randomUUID(),
+      messageId: randomUUID(),
+      text: 'Likely low magnesium.',
+    };
+    clock.setTime(NIGHT);
+    for (let attempt = 0; attempt < 2; attempt += 1) {
+      await queueExpertReplyNotification(context.database, reply, clock.now());
+      await deliverNotifications(context, [reply.userId]);
+    }
+    expect(listPushes()).toMatchObject([
+      { body: reply.text, target: { kind: 'question', id: reply.questionId } },
+    ]);
+  });
+});
+
+describe('GET /notifications', () => {
+  it('returns after its cursor only what was delivered since', async () => {
+    const { farmer, listPushes, runMorningDelivery } = await createNightAlert();
+    const nightPoll = (await farmer.get('/notifications')).body;
+    await runMorningDelivery();
+    const morningPoll = (await farmer.get(`/notifications?cursor=${nightPoll.cursor}`)).body;
+    const laterItems = await listItems(farmer, `/notifications?cursor=${morningPoll.cursor}`);
+    expect([nightPoll.items, morningPoll.items, laterItems]).toEqual([[], [listPushes()[0]], []]);
+  });
+
+  it('pages through notifications delivered together', async () => {
+    const { farmer, postReadings } = await createStationFarm();
+    await postReadings(buildWetLeafReadings(DRY_READING));
+    const firstPage = (await farmer.get('/notifications?limit=1')).body;
+    const laterItems = await listItems(farmer, `/notifications?cursor=${firstPage.nextCursor}`);
+    expect([...firstPage.items, ...laterItems]).toEqual(await listItems(farmer, '/notifications'));
+  });
+
+  it('lists a notification whose push failed', async () => {
+    const createPushSender = () => ({
+      send: () => Promise.reject(new Error('push is unavailable')),
+    });
+    const { farmer, postReadings } = await createStationFarm({ createPushSender });
+    await postReadings(DRY_READING);
+    expect(await listItems(farmer, '/notifications')).toHaveLength(1);
+  });
+
+  it("omits another user's notifications", async () => {
+    const { createUser, postReadings } = await createStationFarm();
+    await postReadings(DRY_READING);
+    expect(await listItems(await createUser(), '/notifications')).toEqual([]);
+  });
+
+  it('omits notifications pruned after a week', async () => {
+    const { farmer, postReadings, clock, runJob } = await createStationFarm();
+    await postReadings(DRY_READING);
+    clock.advanceTime(8 * DAY_MS);
+    await runJob('prune-notifications');
+    expect(await listItems(farmer, '/notifications')).toEqual([]);
+  });
+});
