@@ -1,6 +1,15 @@
+export { AdviceCard } from './components/AdviceCard';
+export { AdviceNote } from './components/AdviceNote';
+export { AdviceRow } from './components/AdviceRow';
+export { BalanceCorrections } from './components/BalanceCorrections';
 export { LitresFigure } from './components/LitresFigure';
 export { PictureTile } from './components/PictureTile';
+export { PlotQuestion } from './components/PlotQuestion';
+export { PumpFlowRow } from './components/PumpFlowRow';
 export { formatPumpTime } from './formatPumpTime';
+export { useDayFormat } from './hooks/useDayFormat';
+export { useFarmAdvice, usePlotAdvice } from './hooks/useFarmAdvice';
 export { useIrrigationStatus } from './hooks/useIrrigationStatus';
-export const PlotIrrigationScreen = () => null;
-export const PumpFlowScreen = () => null;
+export { PlotIrrigationScreen } from './screens/PlotIrrigationScreen';
+export { PumpFlowScreen } from './screens/PumpFlowScreen';
+export { type PlotAdvice, selectHasUnsentInputs } from './store/adviceSelectors';

@@ -31,7 +31,7 @@ function WaterQuantity({
     <>
       <LitresFigure litres={litres} tone={tone} />
       {inputs.irrigation === 'rainfed' && (
-        <ThemedText>{t('irrigation.ifYouCanGetWater')}</ThemedText>
+        <ThemedText>{t('irrigation.messages.rainfed_now')}</ThemedText>
       )}
       <Row wrap align="stretch">
         <QuantityTile

@@ -1,1 +1,20 @@
-export {};
+import type { Translation } from '../../translation';
+import type * as en from '../en/home';
+
+export const home: Translation<typeof en.home> = {
+  greeting: 'નમસ્તે, {{name}}',
+  unread: 'નવી',
+  newAlerts: 'નવી સૂચનાઓ',
+  allAlerts: 'બધી સૂચનાઓ જુઓ',
+  morePlots_one: 'વધુ {{count, number}} પ્લોટ જુઓ',
+  morePlots_other: 'વધુ {{count, number}} પ્લોટ જુઓ',
+  harvestQuestion: 'આ પાકની કાપણી થઈ ગઈ?',
+  harvestAnswer: 'હા, કાપણી થઈ ગઈ',
+  harvestEffect: 'તેની સૂચનાઓ બંધ થશે. નોંધો રહેશે, અને તમે તેને ફરી ખોલી શકશો.',
+  markHarvested: 'કાપણી નોંધો',
+  benefits: {
+    irrigation: 'પાણી ક્યારે અને કેટલું આપવું',
+    weather: '7 દિવસની હવામાન આગાહી',
+    pest: 'રોગ-જીવાતની આગોતરી સૂચના',
+  },
+};

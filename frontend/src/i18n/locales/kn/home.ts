@@ -1,1 +1,20 @@
-export {};
+import type { Translation } from '../../translation';
+import type * as en from '../en/home';
+
+export const home: Translation<typeof en.home> = {
+  greeting: 'ನಮಸ್ಕಾರ, {{name}}',
+  unread: 'ಹೊಸವು',
+  newAlerts: 'ಹೊಸ ಸೂಚನೆಗಳು',
+  allAlerts: 'ಎಲ್ಲ ಸೂಚನೆಗಳನ್ನು ನೋಡಿ',
+  morePlots_one: 'ಇನ್ನೂ {{count, number}} ತಾಕು ನೋಡಿ',
+  morePlots_other: 'ಇನ್ನೂ {{count, number}} ತಾಕುಗಳನ್ನು ನೋಡಿ',
+  harvestQuestion: 'ಈ ಬೆಳೆಯ ಕೊಯ್ಲು ಆಯಿತೇ?',
+  harvestAnswer: 'ಹೌದು, ಕೊಯ್ಲು ಆಯಿತು',
+  harvestEffect: 'ಇದರ ಸೂಚನೆಗಳು ನಿಲ್ಲುತ್ತವೆ. ದಾಖಲೆಗಳು ಉಳಿಯುತ್ತವೆ, ಮತ್ತೆ ತೆರೆಯಬಹುದು.',
+  markHarvested: 'ಕೊಯ್ಲು ದಾಖಲಿಸಿ',
+  benefits: {
+    irrigation: 'ನೀರು ಯಾವಾಗ, ಎಷ್ಟು ಕೊಡಬೇಕು',
+    weather: '7 ದಿನಗಳ ಹವಾಮಾನ ಮುನ್ಸೂಚನೆ',
+    pest: 'ಕೀಟ-ರೋಗದ ಮುನ್ನೆಚ್ಚರಿಕೆ',
+  },
+};

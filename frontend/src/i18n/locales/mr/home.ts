@@ -1,1 +1,20 @@
-export {};
+import type { Translation } from '../../translation';
+import type * as en from '../en/home';
+
+export const home: Translation<typeof en.home> = {
+  greeting: 'नमस्कार, {{name}}',
+  unread: 'नवीन',
+  newAlerts: 'नवीन सूचना',
+  allAlerts: 'सर्व सूचना पाहा',
+  morePlots_one: 'आणखी {{count, number}} प्लॉट पाहा',
+  morePlots_other: 'आणखी {{count, number}} प्लॉट पाहा',
+  harvestQuestion: 'या पिकाची काढणी झाली का?',
+  harvestAnswer: 'हो, काढणी झाली',
+  harvestEffect: 'याच्या सूचना बंद होतील. नोंदी राहतील, आणि तुम्ही हा पुन्हा सुरू करू शकता.',
+  markHarvested: 'काढणीची नोंद करा',
+  benefits: {
+    irrigation: 'पाणी कधी आणि किती द्यावे',
+    weather: '7 दिवसांचा हवामान अंदाज',
+    pest: 'कीड-रोगाची आगाऊ सूचना',
+  },
+};

@@ -1,0 +1,54 @@
+import type { Plot } from '@ritumitra/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionButton,
+  ActionDialog,
+  Column,
+  ErrorBanner,
+  Illustration,
+  Panel,
+  Row,
+  ThemedText,
+} from '../../../components/ui';
+import { useAction, useAppDispatch, usePlotLabels } from '../../../hooks';
+import { saveRecord } from '../../../store';
+
+export function HarvestPrompt({ plot }: { plot: Plot }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const plotLabel = usePlotLabels().getPlotLabel(plot);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const saving = useAction(() => dispatch(saveRecord('plots', { ...plot, status: 'harvested' })));
+
+  return (
+    <Panel>
+      <Row gap="md">
+        <Illustration name="stage-harvest" />
+        <Column fill>
+          <ThemedText bold>{t('home.harvestQuestion')}</ThemedText>
+          <ThemedText size="label" color="secondary">
+            {plotLabel}
+          </ThemedText>
+        </Column>
+      </Row>
+      <ActionButton
+        variant="outlined"
+        icon="check-bold"
+        label={t('home.harvestAnswer')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ActionDialog
+          title={plotLabel}
+          message={t('home.harvestEffect')}
+          confirmLabel={t('home.markHarvested')}
+          onConfirm={saving.run}
+          onCancel={() => setIsConfirming(false)}
+        >
+          <ErrorBanner error={saving.error} />
+        </ActionDialog>
+      )}
+    </Panel>
+  );
+}

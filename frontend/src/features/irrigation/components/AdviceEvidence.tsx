@@ -1,0 +1,34 @@
+import type { DatedIrrigationStatus, Plot } from '@ritumitra/domain';
+import { useTranslation } from 'react-i18next';
+import { useAppSelector, useToday } from '../../../hooks';
+import { useDateFormats } from '../../../i18n';
+import { selectHasUnsentInputs } from '../store/adviceSelectors';
+import { AdviceNote } from './AdviceNote';
+import { SoilGauge } from './SoilGauge';
+
+/** What the advice rests on. Of an earlier day's status, only the date is shown. */
+export function AdviceEvidence({ plot, status }: { plot: Plot; status: DatedIrrigationStatus }) {
+  const { t } = useTranslation();
+  const { formatDayMonth } = useDateFormats();
+  const today = useToday();
+  const hasUnsentInputs = useAppSelector((state) => selectHasUnsentInputs(state, plot));
+
+  if (status.date < today) {
+    const text = t('irrigation.outdated', { date: formatDayMonth(status.date) });
+    return <AdviceNote isWarning icon="history" text={text} />;
+  }
+  return (
+    <>
+      <SoilGauge status={status} />
+      {status.dataSource === 'forecast' && status.vwcPct !== null && (
+        <AdviceNote icon="weather-cloudy-clock" text={t('irrigation.forecastBased')} />
+      )}
+      {status.hasProbeFault && (
+        <AdviceNote isWarning icon="alert" text={t('irrigation.probeFault')} />
+      )}
+      {hasUnsentInputs && (
+        <AdviceNote isWarning icon="cloud-upload-outline" text={t('irrigation.unsentInputs')} />
+      )}
+    </>
+  );
+}
