@@ -5,4 +5,5 @@ export * from './farmWeather';
 export * from './forecastDigest';
 export * from './forecastGrid';
 export * from './parseForecast';
-export { getHourlyCondition } from './skyCondition';
+export { DAYTIME_HOURS, getHourlyCondition } from './skyCondition';
+export { getSprayOutlook, listSprayAdvisoryReasons, type SprayOutlook } from './sprayAdvisory';

@@ -5,6 +5,7 @@ import type { HourlyWeather, SkyCondition } from '../schemas/weather';
 import { listKnownValues, sumRain } from './hourlyValues';
 
 export const HEAVY_RAIN_MM_PER_DAY = 64.5;
+export const DAYTIME_HOURS = { start: 6, end: 18 };
 
 const HOURLY_RAIN_THRESHOLDS_MM = { light: 0.1, moderate: 2.5, heavy: 7.6 };
 const DAILY_RAIN_THRESHOLDS_MM = { light: 1, moderate: 15.6, heavy: HEAVY_RAIN_MM_PER_DAY };
@@ -15,7 +16,7 @@ const CLOUDY_PCT = 70;
 /** Returns whether `hour` is from 06:00 to before 18:00 in Asia/Kolkata. */
 export function isDaytime(hour: HourlyWeather): boolean {
   const clockHour = toIndiaHour(new Date(hour.time));
-  return clockHour >= 6 && clockHour < 18;
+  return clockHour >= DAYTIME_HOURS.start && clockHour < DAYTIME_HOURS.end;
 }
 
 export function getHourlyCondition(hour: HourlyWeather): SkyCondition | null {

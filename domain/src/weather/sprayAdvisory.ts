@@ -40,6 +40,20 @@ export function findSprayWindows(hours: HourlyWeather[]): SprayWindow[] {
     }));
 }
 
+export interface SprayOutlook {
+  verdict: 'do_not_spray' | 'suitable' | 'windows_ended' | 'rain_chance_unknown' | 'no_window';
+  /** The day's windows that have not ended. On a `do_not_spray` day they are its exceptions. */
+  windows: SprayWindow[];
+}
+
+export function getSprayOutlook(day: DailyWeather, now: Date): SprayOutlook {
+  const windows = day.sprayWindows.filter(({ end }) => Date.parse(end) > now.getTime());
+  if (day.hasSprayAdvisory) return { verdict: 'do_not_spray', windows };
+  if (windows.length > 0) return { verdict: 'suitable', windows };
+  if (day.sprayWindows.length > 0) return { verdict: 'windows_ended', windows };
+  return { verdict: day.precipProbPct === null ? 'rain_chance_unknown' : 'no_window', windows };
+}
+
 function isSuitableForSpraying(hour: HourlyWeather, index: number, hours: HourlyWeather[]) {
   if (!isDaytime(hour) || hour.precipProbPct === null || hour.windKmh === null) return false;
   if (listSprayAdvisoryReasons(hour.precipProbPct, hour.windKmh).length > 0) return false;

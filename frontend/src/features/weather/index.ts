@@ -1,2 +1,3 @@
-export const WeatherDayScreen = () => null;
-export const WeatherScreen = () => null;
+export { WeatherSummaryCard } from './components/WeatherSummaryCard';
+export { WeatherDayScreen } from './screens/WeatherDayScreen';
+export { WeatherScreen } from './screens/WeatherScreen';

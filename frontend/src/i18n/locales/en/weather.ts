@@ -1,1 +1,58 @@
-export {};
+export const skyConditions = {
+  sunny: 'Sunny',
+  clear_night: 'Clear sky',
+  partly_cloudy: 'Partly cloudy',
+  cloudy: 'Cloudy',
+  light_rain: 'Light rain',
+  rain: 'Rain',
+  heavy_rain: 'Heavy rain',
+  windy: 'Windy',
+} as const;
+
+export const weather = {
+  now: 'Now',
+  rainChance: 'Rain chance',
+  rainChanceValue: 'Rain chance {{chance}}',
+  rainSoFar: 'Rain so far',
+  windUnit: 'km/h',
+  windValue: 'Wind {{speed}}',
+  highest: 'Highest',
+  lowest: 'Lowest',
+  temperatureRange: 'Lowest {{min}}, highest {{max}}',
+  forecast: 'Forecast',
+  measured: 'Measured by your station',
+  nextHours: 'The next 24 hours',
+  days_one: '{{count, number}} day',
+  days_other: '{{count, number}} days',
+  tapDay: 'Tap a day for more',
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
+  hourlyRain: 'Rain each hour',
+  hourByHour: 'Hour by hour',
+  outdated: 'This forecast is over 12 hours old. The weather may have changed.',
+  outdatedTag: 'Old forecast',
+  short: 'There is no forecast after {{date}} yet.',
+  noCurrentHour: 'There is no forecast for this hour.',
+  missingTitle: 'No forecast yet',
+  missingMessage: 'The weather for this farm will appear here as soon as we have it.',
+  unsyncedTitle: 'Weather is on its way',
+  unsyncedMessage:
+    'This farm is saved on your phone. Its weather will appear by itself once the farm is sent over the internet.',
+  dayTitle: 'The day’s weather',
+} as const;
+
+export const spraying = {
+  doNotSpray: 'Do not spray',
+  except: 'Except {{windows}}',
+  window: '{{start}} to {{end}}',
+  good: 'Good time to spray',
+  noWindow: 'No good time to spray',
+  explanations: {
+    rain: 'Rain washes the spray off.',
+    wind: 'Wind blows the spray away.',
+    suitable: 'The wind is light and rain is unlikely.',
+    windows_ended: 'The good hours of today are over. Look at tomorrow.',
+    rain_chance_unknown: 'The chance of rain is not known. Look at the sky before you spray.',
+    no_window: 'The forecast shows no two calm, dry hours in a row.',
+  },
+} as const;

@@ -1,1 +1,60 @@
-export {};
+import type { Translation } from '../../translation';
+import type * as en from '../en/weather';
+
+export const skyConditions: Translation<typeof en.skyConditions> = {
+  sunny: 'धूप',
+  clear_night: 'साफ़ आसमान',
+  partly_cloudy: 'हल्के बादल',
+  cloudy: 'बादल',
+  light_rain: 'हल्की बारिश',
+  rain: 'बारिश',
+  heavy_rain: 'भारी बारिश',
+  windy: 'तेज़ हवा',
+};
+
+export const weather: Translation<typeof en.weather> = {
+  now: 'अभी',
+  rainChance: 'बारिश की संभावना',
+  rainChanceValue: 'बारिश की संभावना {{chance}}',
+  rainSoFar: 'अब तक बारिश',
+  windUnit: 'किमी/घंटा',
+  windValue: 'हवा {{speed}}',
+  highest: 'अधिकतम',
+  lowest: 'न्यूनतम',
+  temperatureRange: 'न्यूनतम {{min}}, अधिकतम {{max}}',
+  forecast: 'पूर्वानुमान',
+  measured: 'आपके मौसम केंद्र का माप',
+  nextHours: 'अगले 24 घंटे',
+  days_one: '{{count, number}} दिन',
+  days_other: '{{count, number}} दिन',
+  tapDay: 'जानकारी के लिए दिन दबाएँ',
+  previousDay: 'पिछला दिन',
+  nextDay: 'अगला दिन',
+  hourlyRain: 'हर घंटे की बारिश',
+  hourByHour: 'हर घंटे का मौसम',
+  outdated: 'यह पूर्वानुमान 12 घंटे से ज़्यादा पुराना है। मौसम बदल सकता है।',
+  outdatedTag: 'पुराना पूर्वानुमान',
+  short: '{{date}} के बाद का पूर्वानुमान अभी नहीं है।',
+  noCurrentHour: 'इस घंटे का पूर्वानुमान नहीं है।',
+  missingTitle: 'अभी पूर्वानुमान नहीं है',
+  missingMessage: 'इस खेत का मौसम मिलते ही यहाँ दिखेगा।',
+  unsyncedTitle: 'मौसम जल्द दिखेगा',
+  unsyncedMessage: 'यह खेत आपके फ़ोन में सेव है। इंटरनेट से इसकी जानकारी जाते ही मौसम अपने आप दिखेगा।',
+  dayTitle: 'दिन का मौसम',
+};
+
+export const spraying: Translation<typeof en.spraying> = {
+  doNotSpray: 'छिड़काव न करें',
+  except: 'सिर्फ़ {{windows}} कर सकते हैं',
+  window: '{{start}} से {{end}} बजे तक',
+  good: 'छिड़काव का अच्छा समय',
+  noWindow: 'छिड़काव का अच्छा समय नहीं है',
+  explanations: {
+    rain: 'बारिश से दवा धुल जाती है।',
+    wind: 'हवा से दवा उड़ जाती है।',
+    suitable: 'हवा धीमी है और बारिश की संभावना कम है।',
+    windows_ended: 'आज का अच्छा समय निकल गया। कल का मौसम देखें।',
+    rain_chance_unknown: 'बारिश की संभावना पता नहीं है। छिड़काव से पहले आसमान देखें।',
+    no_window: 'पूर्वानुमान में लगातार दो घंटे भी शांत और सूखे नहीं हैं।',
+  },
+};
