@@ -1,4 +1,5 @@
 export * from './cropProgress';
+export * from './doseAlert';
 export * from './taskDetails';
 export * from './taskSchedule';
 export * from './taskStatus';

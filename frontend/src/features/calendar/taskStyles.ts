@@ -8,7 +8,7 @@ export interface IconStyle {
 }
 
 export const TASK_CATEGORY_STYLES: Record<TaskCategory, IconStyle> = {
-  sowing: { icon: 'seed', tone: 'primary' },
+  sowing: { icon: 'sprout', tone: 'primary' },
   intercultural: { icon: 'grass', tone: 'primary' },
   nutrient: { icon: 'sack', tone: 'nutrition' },
   irrigation: { icon: 'water', tone: 'water' },

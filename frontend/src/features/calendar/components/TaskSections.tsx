@@ -1,4 +1,10 @@
-import type { CalendarTask, Plot, TaskSchedule, TaskWeek } from '@ritumitra/domain';
+import {
+  type CalendarTask,
+  getMonth,
+  type Plot,
+  type TaskSchedule,
+  type TaskWeek,
+} from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
 import { Panel, RowGroup, SectionHeading, ThemedText } from '../../../components/ui';
 import { useDateFormats } from '../../../i18n';
@@ -54,6 +60,8 @@ function WeekSection({ plot, week }: { plot: Plot; week: TaskWeek }) {
   const { t } = useTranslation();
   const { formatDayMonth } = useDateFormats();
   const { weekOffset, startDate, endDate, tasks } = week;
+  const isWithinMonth = getMonth(startDate) === getMonth(endDate);
+  const startText = isWithinMonth ? new Date(startDate).getUTCDate() : formatDayMonth(startDate);
   const namedWeekTitles = [t('calendar.thisWeek'), t('calendar.nextWeek')];
 
   return (
@@ -61,7 +69,7 @@ function WeekSection({ plot, week }: { plot: Plot; week: TaskWeek }) {
       <SectionHeading
         title={namedWeekTitles[weekOffset] ?? t('calendar.inWeeks', { count: weekOffset })}
         icon={weekOffset === 0 ? 'calendar-today' : 'calendar-arrow-right'}
-        detail={`${formatDayMonth(startDate)} – ${formatDayMonth(endDate)}`}
+        detail={`${startText} – ${formatDayMonth(endDate)}`}
       />
       {tasks.length > 0 ? (
         <TaskGroup plot={plot} tasks={tasks} />

@@ -5,7 +5,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { LabeledField, NumberField, OptionField } from '../../../components/forms';
-import { OptionGrid } from '../../../components/ui';
+import { FilterChip, OptionGrid, Row } from '../../../components/ui';
 import { usePlotLabels } from '../../../hooks';
 import { PlotDescription, PlotSheet } from '../../calendar';
 import type { ActivityForm } from '../activityForm';
@@ -86,13 +86,16 @@ export function QuantityField({ form: { control } }: { form: ActivityForm }) {
         unit={formatUnit(unitField.value, t)}
       />
       {units.length > 1 && (
-        <OptionGrid
-          label={t('activity.unit')}
-          options={units.map((unit) => ({ value: unit, label: formatUnit(unit, t) }))}
-          columnCount={Math.min(units.length, 4)}
-          value={unitField.value}
-          onChange={unitField.onChange}
-        />
+        <Row wrap role="radiogroup" aria-label={t('activity.unit')}>
+          {units.map((unit) => (
+            <FilterChip
+              key={unit}
+              label={formatUnit(unit, t)}
+              isSelected={unit === unitField.value}
+              onPress={() => unitField.onChange(unit)}
+            />
+          ))}
+        </Row>
       )}
     </>
   );

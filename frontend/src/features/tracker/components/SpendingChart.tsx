@@ -2,29 +2,33 @@ import type { SpendingSummary } from '@ritumitra/domain';
 import sumBy from 'lodash/sumBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { type CategoryBar, CategoryBarChart } from '../../../components/charts';
 import {
-  type ChoiceOption,
   CropIllustration,
-  OptionGrid,
+  Icon,
+  OptionCard,
   Panel,
+  Row,
   SectionHeading,
   ThemedText,
 } from '../../../components/ui';
 import { usePlotLabels } from '../../../hooks';
+import { spacing } from '../../../theme';
 import { formatPaise } from '../activityFormats';
 
-type Grouping = 'crop' | 'season' | 'year';
+const GROUPINGS = [
+  { value: 'crop', labelKey: 'terms.crop', icon: 'sprout' },
+  { value: 'season', labelKey: 'terms.season', icon: 'weather-pouring' },
+  { value: 'year', labelKey: 'tracker.year', icon: 'calendar' },
+] as const;
+
+type Grouping = (typeof GROUPINGS)[number]['value'];
 
 export function SpendingChart({ summary }: { summary: SpendingSummary }) {
   const { t } = useTranslation();
   const { getCropName } = usePlotLabels();
   const [grouping, setGrouping] = useState<Grouping>('crop');
-  const groupingOptions: ChoiceOption<Grouping>[] = [
-    { value: 'crop', label: t('terms.crop'), icon: 'sprout' },
-    { value: 'season', label: t('terms.season'), icon: 'weather-pouring' },
-    { value: 'year', label: t('tracker.year'), icon: 'calendar' },
-  ];
   const barsByGrouping: Record<Grouping, CategoryBar[]> = {
     crop: summary.byCrop.map(({ cropId, totalPaise }) => ({
       key: cropId,
@@ -48,12 +52,22 @@ export function SpendingChart({ summary }: { summary: SpendingSummary }) {
   return (
     <Panel>
       <SectionHeading title={t('spending.groupedBy')} icon="chart-bar" />
-      <OptionGrid
-        label={t('spending.groupedBy')}
-        options={groupingOptions}
-        value={grouping}
-        onChange={setGrouping}
-      />
+      <Row wrap role="radiogroup" aria-label={t('spending.groupedBy')}>
+        {GROUPINGS.map(({ value, labelKey, icon }) => (
+          <OptionCard
+            key={value}
+            label={t(labelKey)}
+            isSelected={value === grouping}
+            onPress={() => setGrouping(value)}
+            style={styles.option}
+          >
+            <Icon name={icon} color="primary" size={18} />
+            <ThemedText size="label" bold color={value === grouping ? 'primary' : 'secondary'}>
+              {t(labelKey)}
+            </ThemedText>
+          </OptionCard>
+        ))}
+      </Row>
       <CategoryBarChart
         key={grouping}
         label={t('spending.total')}
@@ -68,3 +82,7 @@ export function SpendingChart({ summary }: { summary: SpendingSummary }) {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  option: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs },
+});

@@ -1,0 +1,118 @@
+import { addDays, buildTemplateTasks } from '@ritumitra/domain';
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  buildFarm,
+  buildPlot,
+  CROPS,
+  enterText,
+  getCurrentRouteName,
+  getToday,
+  openScreen,
+  pressControl,
+  renderApp,
+} from '../../../__tests__/support';
+import { getDateFormats } from '../../../i18n';
+
+const COTTON = CROPS.find((crop) => crop.id === 'cotton');
+const GUIDANCE = [
+  { translationGroupId: 'gap-filling', lang: 'en', body: 'Walk each row.\n\nSow the gaps.' },
+  { translationGroupId: 'gap-filling', lang: 'mr', body: 'प्रत्येक ओळ पाहा.' },
+];
+
+/** Opens the calendar of one acre of cotton that was added today, `cropDay` days after sowing. */
+async function renderCalendar({ cropDay = 10, language = 'en' } = {}) {
+  const farm = buildFarm();
+  const plot = buildPlot(farm, { sowingDate: addDays(getToday(), -cropDay) });
+  const tasks = buildTemplateTasks(plot, COTTON, 'en').map((task) => ({ ...task, revision: 1 }));
+  const app = await renderApp({
+    language,
+    records: { farms: [farm], plots: [plot], tasks },
+    routes: { 'GET /crops/cotton/guidance': { items: GUIDANCE, nextCursor: null } },
+    route: ['FarmerTabs', { screen: 'Calendar' }],
+  });
+  const openTask = (guidanceId) =>
+    openScreen('TaskDetail', { taskId: tasks.find((task) => task.guidanceId === guidanceId).id });
+  return { ...app, openTask };
+}
+
+async function saveOwnTask(title) {
+  await enterText('What is to be done?', title);
+  await pressControl('Save task');
+}
+
+async function openNewOwnTask() {
+  await renderCalendar();
+  await pressControl('Add my own task');
+  await saveOwnTask('Clean the filter');
+  await pressControl(/Clean the filter/);
+}
+
+describe('calendar', () => {
+  it("dates the current stage's tasks from the sowing date", async () => {
+    await renderCalendar();
+    const expectedDate = getDateFormats('en').formatWeekdayDate(addDays(getToday(), 10));
+    const row = await screen.findByRole('button', { name: /Do the first weeding/ });
+    expect(row).toHaveTextContent(expectedDate, { exact: false });
+  });
+
+  it('collapses the earlier stages of a plot added mid-season', async () => {
+    await renderCalendar({ cropDay: 45 });
+    expect(screen.queryByText('Do the first weeding')).toBeNull();
+    await pressControl(/Earlier stages/);
+    expect(screen.getByText('Do the first weeding')).toBeOnTheScreen();
+  });
+
+  it('closes a plot that is past its calendar', async () => {
+    await renderCalendar({ cropDay: 200 });
+    await pressControl('Yes, it is harvested');
+    expect(await screen.findByRole('button', { name: 'Reopen plot' })).toBeOnTheScreen();
+  });
+});
+
+describe('a template task', () => {
+  it('shows guidance that was never opened, offline after a restart', async () => {
+    const { api, services, restartApp, openTask } = await renderCalendar({ language: 'mr' });
+    await waitFor(() => expect([...services.storage.values].join()).toContain(GUIDANCE[1].body));
+    api.isOffline = true;
+    await restartApp();
+    await openTask('gap-filling');
+    expect(await screen.findByText(GUIDANCE[1].body)).toBeOnTheScreen();
+  });
+
+  it('shows English guidance when the language is missing', async () => {
+    const { openTask } = await renderCalendar({ language: 'te' });
+    await openTask('gap-filling');
+    expect(await screen.findByText('Sow the gaps.')).toBeOnTheScreen();
+  });
+
+  it("shows the plot's dose", async () => {
+    const { openTask } = await renderCalendar();
+    await openTask('top-dressing');
+    expect(await screen.findByText(/35 kg urea.*bags/)).toBeOnTheScreen();
+  });
+
+  it('is completed by logging it as an activity', async () => {
+    await renderCalendar();
+    await pressControl(/Do the first weeding/);
+    await pressControl('Log as activity');
+    await pressControl('Save entry');
+    expect(await screen.findByRole('button', { name: 'Not done' })).toBeOnTheScreen();
+  });
+});
+
+describe("a user's task", () => {
+  it('can be renamed', async () => {
+    await openNewOwnTask();
+    await pressControl('Edit task');
+    await saveOwnTask('Flush the pipes');
+    expect(await screen.findByRole('heading', { name: 'Flush the pipes' })).toBeOnTheScreen();
+  });
+
+  it('can be deleted', async () => {
+    await openNewOwnTask();
+    await pressControl('Delete task');
+    await pressControl('Delete');
+    await waitFor(() => expect(getCurrentRouteName()).toBe('Calendar'));
+    expect(screen.queryByText('Clean the filter')).toBeNull();
+  });
+});
