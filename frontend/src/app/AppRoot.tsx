@@ -10,6 +10,7 @@ import { RuntimeContext } from '../hooks';
 import { RootNavigator } from '../navigation/RootNavigator';
 import type { DeviceServices } from '../services/deviceServices';
 import { FONT_ASSETS, PAPER_THEME } from '../theme';
+import { RenderErrorBoundary } from './RenderErrorBoundary';
 import { useCurrentRuntime } from './useCurrentRuntime';
 
 export function AppRoot({ services, overlay }: { services: DeviceServices; overlay?: ReactNode }) {
@@ -25,7 +26,9 @@ export function AppRoot({ services, overlay }: { services: DeviceServices; overl
             <PaperProvider theme={PAPER_THEME}>
               <ToastProvider>
                 <StatusBar style="light" />
-                <RootNavigator />
+                <RenderErrorBoundary>
+                  <RootNavigator />
+                </RenderErrorBoundary>
                 {overlay}
               </ToastProvider>
             </PaperProvider>

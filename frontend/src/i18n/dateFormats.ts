@@ -6,20 +6,12 @@ import {
   MINUTE_MS,
   toIndiaDate,
 } from '@ritumitra/domain';
-import identity from 'lodash/identity';
 import memoize from 'lodash/memoize';
 import moment from 'moment';
-import 'moment/locale/gu';
-import 'moment/locale/hi';
-import 'moment/locale/kn';
-import 'moment/locale/mr';
-import 'moment/locale/te';
 import { i18n, useLanguage } from './i18n';
+import { configureMomentLocales } from './momentLocales';
 
-// These locales rewrite digits into their own script, and loading one changes the global locale.
-for (const language of ['gu', 'hi', 'kn', 'mr'])
-  moment.updateLocale(language, { postformat: identity });
-moment.locale('en');
+configureMomentLocales();
 
 /** A day, a timestamp or epoch milliseconds. Every format shows India's day and time. */
 type Instant = string | number;
