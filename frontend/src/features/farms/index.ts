@@ -1,6 +1,6 @@
-export const FarmDetailScreen = () => null;
-export const FarmFormScreen = () => null;
-export const FarmListScreen = () => null;
 export { FarmChip } from './components/FarmChip';
 export { FirstFarmCard } from './components/FirstFarmCard';
 export { NoPlotView } from './components/NoPlotView';
+export { FarmDetailScreen } from './screens/FarmDetailScreen';
+export { FarmFormScreen } from './screens/FarmFormScreen';
+export { FarmListScreen } from './screens/FarmListScreen';

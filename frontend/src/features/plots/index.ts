@@ -1,2 +1,4 @@
-export const PlotDetailScreen = () => null;
-export const PlotFormScreen = () => null;
+export { CascadeDeleteButton } from './components/CascadeDeleteButton';
+export { PlotRow } from './components/PlotRow';
+export { PlotDetailScreen } from './screens/PlotDetailScreen';
+export { PlotFormScreen } from './screens/PlotFormScreen';

@@ -1,2 +1,2 @@
-export const ProfileSetupScreen = () => null;
-export const ProfileFormScreen = () => null;
+export { ProfileFormScreen } from './screens/ProfileFormScreen';
+export { ProfileSetupScreen } from './screens/ProfileSetupScreen';

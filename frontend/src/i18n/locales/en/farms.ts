@@ -25,13 +25,10 @@ export const farms = {
       'The phone could not find where you are. Try under open sky, or choose the place on the map.',
   },
   plots: 'Crop plots',
-  plotCount_one: '{{count, number}} plot',
-  plotCount_other: '{{count, number}} plots',
   allPlots: 'See all plots',
   current: 'Shown on Home',
   stationLinked: 'Linked. See its readings.',
   stationNotLinked: 'If you have one, link it here.',
   delete: 'Delete farm',
   stationUnlinked: 'Its field station will be unlinked.',
-  deleted: 'Farm deleted',
 } as const;

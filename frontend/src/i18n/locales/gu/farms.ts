@@ -26,13 +26,10 @@ export const farms: Translation<typeof en.farms> = {
     unavailable: 'ફોનને તમારી જગ્યા મળી નહીં. ખુલ્લામાં પ્રયાસ કરો, અથવા નકશા પર જગ્યા પસંદ કરો.',
   },
   plots: 'પાકના પ્લોટ',
-  plotCount_one: '{{count, number}} પ્લોટ',
-  plotCount_other: '{{count, number}} પ્લોટ',
   allPlots: 'બધા પ્લોટ જુઓ',
   current: 'હોમ પર દેખાય છે',
   stationLinked: 'જોડાયેલું છે. રીડિંગ જુઓ.',
   stationNotLinked: 'તમારી પાસે હોય તો અહીં જોડો.',
   delete: 'ખેતર કાઢી નાખો',
   stationUnlinked: 'તેનું હવામાન કેન્દ્ર અલગ થઈ જશે.',
-  deleted: 'ખેતર કાઢી નાખ્યું',
 };

@@ -26,13 +26,10 @@ export const farms: Translation<typeof en.farms> = {
     unavailable: 'फ़ोन आपकी जगह नहीं खोज पाया। खुले में कोशिश करें, या नक्शे पर जगह चुनें।',
   },
   plots: 'फसल के प्लॉट',
-  plotCount_one: '{{count, number}} प्लॉट',
-  plotCount_other: '{{count, number}} प्लॉट',
   allPlots: 'सभी प्लॉट देखें',
   current: 'होम पर दिख रहा है',
   stationLinked: 'जुड़ा है। इसकी रीडिंग देखें।',
   stationNotLinked: 'आपके पास हो तो यहाँ जोड़ें।',
   delete: 'खेत हटाएँ',
   stationUnlinked: 'इसका मौसम केंद्र अलग हो जाएगा।',
-  deleted: 'खेत हटा दिया',
 };

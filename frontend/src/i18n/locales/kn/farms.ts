@@ -26,13 +26,10 @@ export const farms: Translation<typeof en.farms> = {
     unavailable: 'ಫೋನ್‌ಗೆ ನಿಮ್ಮ ಸ್ಥಳ ಸಿಗಲಿಲ್ಲ. ಬಯಲಿನಲ್ಲಿ ಪ್ರಯತ್ನಿಸಿ, ಅಥವಾ ನಕ್ಷೆಯಲ್ಲಿ ಸ್ಥಳ ಆರಿಸಿ.',
   },
   plots: 'ಬೆಳೆ ತಾಕುಗಳು',
-  plotCount_one: '{{count, number}} ತಾಕು',
-  plotCount_other: '{{count, number}} ತಾಕುಗಳು',
   allPlots: 'ಎಲ್ಲಾ ತಾಕುಗಳನ್ನು ನೋಡಿ',
   current: 'ಮುಖಪುಟದಲ್ಲಿದೆ',
   stationLinked: 'ಜೋಡಿಸಲಾಗಿದೆ. ರೀಡಿಂಗ್ ನೋಡಿ.',
   stationNotLinked: 'ನಿಮ್ಮ ಬಳಿ ಇದ್ದರೆ ಇಲ್ಲಿ ಜೋಡಿಸಿ.',
   delete: 'ಹೊಲ ಅಳಿಸಿ',
   stationUnlinked: 'ಇದರ ಹವಾಮಾನ ಕೇಂದ್ರ ಬೇರ್ಪಡುತ್ತದೆ.',
-  deleted: 'ಹೊಲ ಅಳಿಸಲಾಗಿದೆ',
 };

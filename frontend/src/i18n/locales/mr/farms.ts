@@ -26,13 +26,10 @@ export const farms: Translation<typeof en.farms> = {
     unavailable: 'फोनला तुमची जागा सापडली नाही. मोकळ्या जागेत प्रयत्न करा किंवा नकाशावर जागा निवडा.',
   },
   plots: 'पिकांचे प्लॉट',
-  plotCount_one: '{{count, number}} प्लॉट',
-  plotCount_other: '{{count, number}} प्लॉट',
   allPlots: 'सर्व प्लॉट पहा',
   current: 'होमवर दिसत आहे',
   stationLinked: 'जोडलेले आहे. नोंदी पहा.',
   stationNotLinked: 'तुमच्याकडे असल्यास इथे जोडा.',
   delete: 'शेत काढून टाका',
   stationUnlinked: 'याचे हवामान केंद्र वेगळे होईल.',
-  deleted: 'शेत काढून टाकले',
 };

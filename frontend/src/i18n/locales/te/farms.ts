@@ -26,13 +26,10 @@ export const farms: Translation<typeof en.farms> = {
     unavailable: 'మీరు ఎక్కడ ఉన్నారో ఫోన్‌కు తెలియలేదు. ఆరుబయట ప్రయత్నించండి, లేదా మ్యాప్‌లో చోటు ఎంచుకోండి.',
   },
   plots: 'పంట మడులు',
-  plotCount_one: '{{count, number}} మడి',
-  plotCount_other: '{{count, number}} మడులు',
   allPlots: 'అన్ని మడులు చూడండి',
   current: 'హోమ్‌లో కనిపిస్తోంది',
   stationLinked: 'కలిపి ఉంది. రీడింగ్‌లు చూడండి.',
   stationNotLinked: 'మీ దగ్గర ఉంటే ఇక్కడ కలపండి.',
   delete: 'పొలాన్ని తొలగించండి',
   stationUnlinked: 'దీని వాతావరణ కేంద్రం విడిపోతుంది.',
-  deleted: 'పొలం తొలగించబడింది',
 };

@@ -1,0 +1,1 @@
+[["Port Blair",65440,64811,112050],["Bamboo Flat",65396,64761,7410],["Prothrapur",65408,64883,0],["Garacharma",65377,64889,0],["Kanchangarh",65477,64039],["Herbertabad",65251,64736],["Mathura",65348,64736]]

@@ -1,0 +1,32 @@
+import type { GeoLocation } from '@ritumitra/domain';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { cornerRadius } from '../../../theme';
+import { useInitialCamera } from '../hooks/useInitialCamera';
+import { useMapScene } from '../hooks/useMapScene';
+import { MAP_COLORS } from '../mapStyle';
+import { CentrePin } from './CentrePin';
+import { MapDrawing } from './MapDrawing';
+
+const PREVIEW_HEIGHT = 148;
+
+/** A still map with a pin at `location`. Without one it shows the user's district. */
+export function MapPreview({ location }: { location?: GeoLocation }) {
+  const { width } = useWindowDimensions();
+  const scene = useMapScene(useInitialCamera(location), { width, height: PREVIEW_HEIGHT });
+  return (
+    <View style={styles.preview}>
+      {scene.value && <MapDrawing scene={scene.value} />}
+      {location && <CentrePin />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    height: PREVIEW_HEIGHT,
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderRadius: cornerRadius.control,
+    backgroundColor: MAP_COLORS.land,
+  },
+});

@@ -1,0 +1,31 @@
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { type Camera, getScale } from '../geometry/camera';
+import type { MapScene } from '../hooks/useMapScene';
+import { MapDrawing } from './MapDrawing';
+
+interface MovingMapProps {
+  scene: MapScene;
+  liveCamera: SharedValue<Camera>;
+}
+
+/** Shifts and scales the drawing of `scene` to follow `liveCamera` until the next scene is ready. */
+export function MovingMap({ scene, liveCamera }: MovingMapProps) {
+  const drawnCamera = scene.camera;
+  const animatedStyle = useAnimatedStyle(() => {
+    const camera = liveCamera.get();
+    const scale = getScale(camera);
+    return {
+      position: 'absolute',
+      transform: [
+        { translateX: (drawnCamera.x - camera.x) * scale },
+        { translateY: (drawnCamera.y - camera.y) * scale },
+        { scale: scale / getScale(drawnCamera) },
+      ],
+    };
+  });
+  return (
+    <Animated.View renderToHardwareTextureAndroid style={animatedStyle}>
+      <MapDrawing scene={scene} />
+    </Animated.View>
+  );
+}

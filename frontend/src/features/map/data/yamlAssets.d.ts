@@ -1,0 +1,4 @@
+declare module '*.yaml' {
+  const assetId: number;
+  export default assetId;
+}
