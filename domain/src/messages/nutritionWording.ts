@@ -20,6 +20,9 @@ export function describeNutrientDose(dose: NutrientDose, language: Language) {
     .join(', ');
   return {
     nutrientText: formatMessage(language, 'nutrientReason', { nutrients }),
+    productTitles: dose.products.map((amount) =>
+      formatMessage(language, 'productTitle', formatAmount(amount, language)),
+    ),
     productTexts: dose.products.map((amount) =>
       formatMessage(
         language,

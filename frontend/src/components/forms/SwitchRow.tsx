@@ -1,7 +1,6 @@
 import { type FieldValues, useController } from 'react-hook-form';
-import { Switch } from 'react-native-paper';
-import { spacing, type Tone } from '../../theme';
-import { IconTile, ListRow, RowGroup } from '../ui';
+import type { Tone } from '../../theme';
+import { IconTile, ListRow, RowGroup, Touchable } from '../ui';
 import type { BoundFieldProps, FieldLabelProps } from './LabeledField';
 
 interface SwitchRowProps extends FieldLabelProps {
@@ -12,14 +11,25 @@ interface SwitchRowProps extends FieldLabelProps {
 
 export function SwitchRow({ label, icon, hint, tone, value, onChange }: SwitchRowProps) {
   return (
-    <ListRow
-      title={label}
-      subtitle={hint}
-      leading={icon && <IconTile name={icon} tone={tone} />}
-      trailing={
-        <Switch aria-label={label} hitSlop={spacing.md} value={value} onValueChange={onChange} />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+    >
+      <ListRow
+        title={label}
+        subtitle={hint}
+        leading={icon && <IconTile name={icon} tone={tone} />}
+        trailing={
+          <Icon
+            name={value ? 'toggle-switch' : 'toggle-switch-off-outline'}
+            color={value ? 'primary' : 'secondary'}
+            size={52}
+          />
+        }
+      />
+    </Touchable>
   );
 }
 

@@ -10,6 +10,7 @@ interface FilterChipProps {
   onPress: () => void;
   icon?: IconName;
   tone?: Tone;
+  role?: 'radio' | 'checkbox';
 }
 
 export function FilterChip({
@@ -18,11 +19,12 @@ export function FilterChip({
   onPress,
   icon,
   tone = 'primary',
+  role = 'radio',
 }: FilterChipProps) {
   const iconName = isSelected ? 'check-bold' : icon;
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}

@@ -11,7 +11,7 @@ interface LayoutProps extends ViewProps {
 
 export function Column({ gap = 'none', align, justify, fill, style, ...viewProps }: LayoutProps) {
   const layout = {
-    gap: gap === 'none' ? 0 : spacing[gap],
+    gap: gap === 'none' ? undefined : spacing[gap],
     alignItems: align,
     justifyContent: justify,
   };

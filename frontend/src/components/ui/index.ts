@@ -2,6 +2,7 @@ export * from './ActionButton';
 export * from './ActionDialog';
 export * from './ActionSheet';
 export * from './FilterChip';
+export * from './FilterMenu';
 export * from './Icon';
 export * from './IconAction';
 export * from './Illustration';

@@ -1,1 +1,2 @@
+export { RefusalActions } from './components/RefusalActions';
 export { PendingWritesScreen } from './screens/PendingWritesScreen';

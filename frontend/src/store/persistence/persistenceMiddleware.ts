@@ -1,5 +1,6 @@
 import type { Middleware } from '@reduxjs/toolkit';
 import { QueryStatus } from '@reduxjs/toolkit/query/react';
+import get from 'lodash/get';
 import pickBy from 'lodash/pickBy';
 import type { RootState } from '../rootReducer';
 import type { ThunkContext } from '../thunk';
@@ -26,6 +27,7 @@ export function createPersistenceMiddleware({
         api.queries,
         (query, cacheKey) =>
           query?.status === QueryStatus.fulfilled &&
+          !isSearch(query.originalArgs) &&
           query !== previous.api.queries[cacheKey] &&
           JSON.stringify(query).length <= MAX_CACHED_QUERY_LENGTH,
       );
@@ -35,4 +37,8 @@ export function createPersistenceMiddleware({
     }
     return result;
   };
+}
+
+function isSearch(queryArgs: unknown): boolean {
+  return Boolean(get(queryArgs, 'search'));
 }

@@ -1,11 +1,10 @@
 import { type Language, LANGUAGES } from '@ritumitra/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyView, Row } from '../../../components/ui';
+import { FilterMenu, EmptyView, Row } from '../../../components/ui';
 import { LANGUAGE_ENDONYMS, useLanguage } from '../../../i18n';
 import { useCropFilter } from '../hooks/useCropFilter';
 import { ContentFeed } from './ContentFeed';
-import { FilterMenu } from './FilterMenu';
 import { VideoCard } from './VideoCard';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_ENDONYMS[value] }));

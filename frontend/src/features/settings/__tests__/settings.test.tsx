@@ -1,13 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { pressControl, refuseWith, renderApp } from '../../../__tests__/support';
 
 const renderSettings = (routes) => renderApp({ route: ['Settings'], routes });
 
-async function muteWeatherAlerts() {
-  const toggle = await screen.findByRole('switch', { name: 'Weather' });
-  await act(async () => fireEvent(toggle, 'valueChange', false));
-}
+const muteWeatherAlerts = () => pressControl('Weather', 'switch');
 
 describe('Settings', () => {
   it('changes the language without the network', async () => {

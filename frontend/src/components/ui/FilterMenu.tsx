@@ -1,15 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  ActionSheet,
-  type ChoiceProps,
-  Icon,
-  type IconName,
-  OptionGrid,
-  ThemedText,
-  Touchable,
-} from '../../../components/ui';
-import { colors, cornerRadius, spacing } from '../../../theme';
+import { colors, cornerRadius, spacing } from '../../theme';
+import { ActionSheet } from './ActionSheet';
+import { Icon, type IconName } from './Icon';
+import { type ChoiceProps, OptionGrid } from './OptionGrid';
+import { ThemedText } from './ThemedText';
+import { Touchable } from './Touchable';
 
 /** Shows the chosen option, and opens a sheet of all the options. */
 export function FilterMenu<Value>({
