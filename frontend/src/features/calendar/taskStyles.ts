@@ -17,7 +17,7 @@ export const TASK_CATEGORY_STYLES: Record<TaskCategory, IconStyle> = {
   harvest: { icon: 'sickle', tone: 'caution' },
 };
 
-const UNCATEGORIZED_STYLE: IconStyle = { icon: 'clipboard-text', tone: 'neutral' };
+const UNCATEGORIZED_STYLE: IconStyle = { icon: 'clipboard-text', tone: 'primary' };
 
 export function getTaskStyle(template: TaskTemplate | undefined): IconStyle {
   return template ? TASK_CATEGORY_STYLES[template.category] : UNCATEGORIZED_STYLE;

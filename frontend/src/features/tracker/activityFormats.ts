@@ -18,7 +18,10 @@ export function formatUnit(unit: string | null, t: TFunction): string {
 }
 
 /** Returns "2 bags", or null for an activity without a quantity. */
-export function formatQuantity({ inputQty, inputUnit }: Activity, t: TFunction): string | null {
+export function formatQuantity(
+  { inputQty, inputUnit }: Pick<Activity, 'inputQty' | 'inputUnit'>,
+  t: TFunction,
+): string | null {
   if (inputQty === null) return null;
   return isKnownUnit(inputUnit)
     ? t(`inputQuantities.${inputUnit}`, { count: inputQty })

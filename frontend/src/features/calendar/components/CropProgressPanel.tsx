@@ -46,7 +46,7 @@ export function CropProgressPanel({ plot, crop, progress }: CropProgressPanelPro
           {isGrowing && nextStageText ? `${sowingText} · ${nextStageText}` : sowingText}
         </ThemedText>
       </Column>
-      <StageTimeline stages={crop.stages} progress={progress} />
+      <StageTimeline crop={crop} progress={progress} />
     </Panel>
   );
 }

@@ -1,13 +1,13 @@
 import {
+  type Crop,
   type CropProgress,
-  type CropStage,
   getElapsedStageFraction,
   localizeText,
 } from '@ritumitra/domain';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
-import { Column, Illustration, ThemedText } from '../../../components/ui';
+import { Column, CropIllustration, Illustration, ThemedText } from '../../../components/ui';
 import { useLanguage } from '../../../i18n';
 import { colors, cornerRadius, spacing, tones } from '../../../theme';
 
@@ -18,13 +18,7 @@ const ILLUSTRATION_SIZE = 44;
 const SCROLL_MARGIN = 110;
 
 /** The crop's stages side by side, with today's marker. Stages that do not fit scroll sideways. */
-export function StageTimeline({
-  stages,
-  progress,
-}: {
-  stages: CropStage[];
-  progress: CropProgress;
-}) {
+export function StageTimeline({ crop, progress }: { crop: Crop; progress: CropProgress }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const scrollRef = useRef<ScrollView>(null);
@@ -45,7 +39,7 @@ export function StageTimeline({
       aria-label={t('calendar.stages')}
       contentContainerStyle={styles.timeline}
     >
-      {stages.map((stage) => {
+      {crop.stages.map((stage) => {
         const isCurrent = !isHarvested && stage.key === progress.stage?.key;
         const fraction = isHarvested ? 1 : getElapsedStageFraction(stage, progress.cropDay);
         return (
@@ -55,7 +49,11 @@ export function StageTimeline({
             style={styles.stage}
           >
             <Column align="center">
-              <Illustration name={`stage-${stage.illustration}`} size={ILLUSTRATION_SIZE} />
+              {stage.illustration === 'harvest' ? (
+                <CropIllustration cropId={crop.id} size={ILLUSTRATION_SIZE} />
+              ) : (
+                <Illustration name={`stage-${stage.illustration}`} size={ILLUSTRATION_SIZE} />
+              )}
               <ThemedText
                 size="caption"
                 bold={isCurrent}
@@ -118,7 +116,7 @@ const styles = StyleSheet.create({
   markerLine: { width: 2, height: spacing.sm, backgroundColor: colors.primaryPressed },
   markerLabel: {
     marginTop: -1,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 6,
     borderRadius: cornerRadius.pill,
     backgroundColor: colors.primaryPressed,
   },

@@ -28,7 +28,8 @@ export function TaskRow({ task, plot, detail }: TaskRowProps) {
   const { title, template, dose } = useTaskDetails(task, plot);
   const toggle = useTaskToggle(task);
   const { icon, tone } = getTaskStyle(template);
-  const productTexts = dose && !task.done ? describeNutrientDose(dose, language).productTexts : [];
+  const productTitles =
+    dose && !task.done ? describeNutrientDose(dose, language).productTitles : [];
 
   return (
     <>
@@ -54,9 +55,9 @@ export function TaskRow({ task, plot, detail }: TaskRowProps) {
         }
       >
         <TaskStatusText task={task} plot={plot} detail={detail} />
-        {productTexts.map((productText) => (
-          <ThemedText key={productText} size="label" color="nutrition">
-            {productText}
+        {productTitles.map((productTitle) => (
+          <ThemedText key={productTitle} size="label" color="nutrition">
+            {productTitle}
           </ThemedText>
         ))}
         <WriteStatusTag recordId={task.id} />

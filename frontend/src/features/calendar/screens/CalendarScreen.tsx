@@ -32,7 +32,8 @@ export function CalendarScreen({
   const { requestSync } = useRuntime();
   const { getPlotLabel } = usePlotLabels();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const defaultPlot = useAppSelector(selectDefaultPlot);
+  const today = useToday();
+  const defaultPlot = useAppSelector((state) => selectDefaultPlot(state, today));
   const plot = useRecord('plots', route.params?.plotId) ?? defaultPlot;
 
   return (

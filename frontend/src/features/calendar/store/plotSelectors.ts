@@ -1,9 +1,10 @@
-import type { Plot } from '@ritumitra/domain';
+import type { IsoDate, Plot } from '@ritumitra/domain';
 import { type RootState, selectCurrentFarm, selectPlots } from '../../../store';
 
-/** The plot that a screen starts with: the current farm's first, or else another farm's. */
-export function selectDefaultPlot(state: RootState): Plot | undefined {
+/** The plot that a screen starts with: preferably one that is growing on the current farm. */
+export function selectDefaultPlot(state: RootState, today: IsoDate): Plot | undefined {
   const plots = selectPlots(state);
   const farmId = selectCurrentFarm(state)?.id;
-  return plots.find((plot) => plot.farmId === farmId) ?? plots[0];
+  const activePlots = plots.filter((plot) => plot.farmId === farmId && plot.status === 'active');
+  return activePlots.find((plot) => plot.sowingDate <= today) ?? activePlots[0] ?? plots[0];
 }

@@ -17,7 +17,7 @@ export function useActivityDraft({
   const today = useToday();
   const activity = useRecord('activities', activityId);
   const task = useRecord('tasks', taskId);
-  const suggestedPlot = useAppSelector(selectSuggestedPlot);
+  const suggestedPlot = useAppSelector((state) => selectSuggestedPlot(state, today));
   const plot = useRecord('plots', task?.plotId ?? plotId) ?? suggestedPlot;
   const crop = useAppSelector((state) => selectCrop(state, plot?.cropId));
 
