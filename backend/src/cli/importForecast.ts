@@ -77,7 +77,7 @@ async function storeForecastFile(
 
   if (forecasts.every(({ hourly }) => listUpcomingHours(hourly, now).length === 0)) {
     console.warn(
-      `${filePath}: warning: every hour is in the past, so it adds history but no forecast`,
+      `${filePath}: warning: no hour is in the coming days, so no farm gets a forecast from it`,
     );
   }
 }

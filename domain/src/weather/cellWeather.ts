@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { addDays, getIndiaDayStart, toIndiaDate } from '../dates';
+import type { IsoDate } from '../schemas/common';
 import type { HourlyWeather } from '../schemas/weather';
 import { type DailySummary, summarizeDay } from './dailySummaries';
 import {
@@ -41,7 +42,7 @@ export function mergeCellWeather(
     valueCount: sumBy(REQUIRED_FIELDS, (field) => listKnownValues(hours, field).length),
   }));
 
-  const endDate = addDays(today, MAX_FORECAST_DAYS);
+  const endDate = getEndDate(now);
   const firstSummaryDate = addDays(today, -SUMMARY_HISTORY_DAYS);
   return {
     hourly: selectHours(
@@ -55,9 +56,15 @@ export function mergeCellWeather(
   };
 }
 
-/** Returns the hours from `now` on that have a value. */
+/** Returns the hours after `now` that `mergeCellWeather` keeps. */
 export function listUpcomingHours(hourly: HourlyWeather[], now: Date): HourlyWeather[] {
-  return selectHours(hourly, now.getTime(), Infinity).filter(hasWeatherValue);
+  return selectHours(hourly, now.getTime(), getIndiaDayStart(getEndDate(now)).getTime()).filter(
+    hasWeatherValue,
+  );
+}
+
+function getEndDate(now: Date): IsoDate {
+  return addDays(toIndiaDate(now), MAX_FORECAST_DAYS);
 }
 
 /** A forecast starts at 05:30 in India, so its partial first day must not replace a whole one. */

@@ -1,5 +1,4 @@
 import max from 'lodash/max.js';
-import minBy from 'lodash/minBy.js';
 import { DAY_MS, HOUR_MS, getIndiaDayStart, toIndiaDate } from '../dates';
 import type { IsoDate, Timestamp } from '../schemas/common';
 import type { CurrentWeather, DailyWeather, FarmWeather, HourlyWeather } from '../schemas/weather';
@@ -14,7 +13,7 @@ import {
 import { getDailyCondition, getHourlyCondition } from './skyCondition';
 import { findSprayWindows, listSprayAdvisoryReasons } from './sprayAdvisory';
 
-export const FORECAST_DAY_COUNT = 7;
+const FORECAST_DAY_COUNT = 7;
 const OUTDATED_AFTER_MS = 12 * HOUR_MS;
 
 /** Returns the weather as of `now`, from stored hours or from an earlier `FarmWeather`. */
@@ -41,10 +40,14 @@ export function isForecastOutdated(fetchedAt: Timestamp, now: Date): boolean {
   return now.getTime() - Date.parse(fetchedAt) > OUTDATED_AFTER_MS;
 }
 
+/** Returns whether the last of the 7 days is absent, or has too few hours for its extremes. */
+export function isForecastShort({ daily }: FarmWeather): boolean {
+  return daily.length < FORECAST_DAY_COUNT || daily.at(-1)?.maxTempC === null;
+}
+
 function buildCurrentWeather(hourly: HourlyWeather[], now: Date): CurrentWeather | null {
-  const nowMs = now.getTime();
-  const adjacentHours = selectHours(hourly, nowMs - HOUR_MS, nowMs + HOUR_MS);
-  const nearestHour = minBy(adjacentHours, (hour) => Math.abs(Date.parse(hour.time) - nowMs));
+  const nearestHourMs = Math.round(now.getTime() / HOUR_MS) * HOUR_MS;
+  const nearestHour = hourly.find((hour) => Date.parse(hour.time) === nearestHourMs);
   if (nearestHour === undefined) return null;
   const { precipMm, ...values } = nearestHour;
   return {

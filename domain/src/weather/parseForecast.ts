@@ -24,6 +24,11 @@ const seriesSchema = z.array(z.number().nullable(), {
   error: (issue) => (issue.input === undefined ? 'the variable is missing' : undefined),
 });
 
+const isoTimeSchema = z
+  .string()
+  .transform((text) => text.replace(' ', 'T'))
+  .pipe(z.iso.datetime({ local: true }));
+
 const locationSchema = z.object({
   latitude: z.number().min(-90).max(90),
   longitude: z.number().min(-180).max(180),
@@ -33,7 +38,7 @@ const locationSchema = z.object({
   hourly: z.object({
     time: z
       .array(
-        z.union([z.int().min(0).max(MAX_UNIX_TIME), z.iso.datetime({ local: true })], {
+        z.union([z.int().min(0).max(MAX_UNIX_TIME), isoTimeSchema], {
           error: 'expected Unix seconds or an ISO 8601 time',
         }),
       )

@@ -3,6 +3,8 @@ import {
   DAY_MS,
   HOUR_MS,
   buildFarmWeather,
+  getSprayOutlook,
+  isForecastShort,
   getHourlyCondition,
   isForecastOutdated,
   toIndiaHour,
@@ -109,5 +111,32 @@ describe('getHourlyCondition', () => {
     [null, 12, { cloudCoverPct: null }],
   ])('returns %s at hour %i with %o', (expected, hourIndex, overrides) => {
     expect(getHourlyCondition(buildHours(24, () => overrides)[hourIndex])).toBe(expected);
+  });
+});
+
+describe('isForecastShort', () => {
+  it.each([
+    [6 * 24, true],
+    [6 * 24 + 5, true],
+    [7 * 24, false],
+  ])('for %d hours is %s', (hourCount, expected) => {
+    expect(isForecastShort(buildFarmWeather({ hourly: buildHours(hourCount) }, NOW))).toBe(
+      expected,
+    );
+  });
+});
+
+describe('getSprayOutlook', () => {
+  const evening = new Date('2026-07-15T13:00:00Z');
+
+  it.each([
+    ['suitable', {}, NOW],
+    ['windows_ended', {}, evening],
+    ['do_not_spray', { windKmh: 16 }, NOW],
+    ['rain_chance_unknown', { precipProbPct: null }, NOW],
+    ['no_window', { precipMm: 0.2 }, NOW],
+  ])('is %s for hours with %o', (expected, values, now) => {
+    const [today] = buildFarmWeather({ hourly: buildHours(24, () => values) }, now).daily;
+    expect(getSprayOutlook(today, now).verdict).toBe(expected);
   });
 });

@@ -1,13 +1,13 @@
 import type { CurrentWeather } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
 import { Panel, Separator } from '../../../components/ui';
-import { useWeatherFormats } from '../hooks/useWeatherFormats';
+import { formatRainAmount, useWeatherFormats } from '../hooks/useWeatherFormats';
 import { SkySummary } from './SkySummary';
 import { WeatherValues } from './WeatherValues';
 
 export function CurrentWeatherPanel({ current }: { current: CurrentWeather }) {
   const { t } = useTranslation();
-  const { describeWind, formatPercent, formatRain } = useWeatherFormats();
+  const { describeWind, formatPercent } = useWeatherFormats();
   return (
     <Panel tone="water" testID="current-weather">
       <SkySummary isHero current={current} detail={describeWind(current.windKmh)} />
@@ -23,7 +23,8 @@ export function CurrentWeatherPanel({ current }: { current: CurrentWeather }) {
           {
             label: t('weather.rainSoFar'),
             icon: 'cup-water',
-            value: formatRain(current.rainTodayMm),
+            value: formatRainAmount(current.rainTodayMm),
+            unit: t('units.millimetre'),
           },
         ]}
       />

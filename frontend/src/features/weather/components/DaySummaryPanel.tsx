@@ -1,13 +1,13 @@
 import { type DailyWeather, formatNumber } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
 import { Column, Panel, Row, Separator, ThemedText } from '../../../components/ui';
-import { useWeatherFormats } from '../hooks/useWeatherFormats';
+import { formatRainAmount, useWeatherFormats } from '../hooks/useWeatherFormats';
 import { SkyIllustration } from './SkyIllustration';
 import { WeatherValues } from './WeatherValues';
 
 export function DaySummaryPanel({ day }: { day: DailyWeather }) {
   const { t } = useTranslation();
-  const { describeSky, formatPercent, formatRain, formatTemperature } = useWeatherFormats();
+  const { describeSky, formatPercent, formatTemperature } = useWeatherFormats();
   return (
     <Panel tone="water">
       <Row gap="xs" align="flex-start">
@@ -38,7 +38,7 @@ export function DaySummaryPanel({ day }: { day: DailyWeather }) {
       <WeatherValues
         values={[
           {
-            label: t('weather.windValue', { speed: t('weather.windUnit') }),
+            label: t('weather.windLabel'),
             icon: 'weather-windy',
             value: formatNumber(day.windKmh),
           },
@@ -47,7 +47,12 @@ export function DaySummaryPanel({ day }: { day: DailyWeather }) {
             icon: 'umbrella',
             value: formatPercent(day.precipProbPct),
           },
-          { label: t('sensors.rainMm'), icon: 'cup-water', value: formatRain(day.precipMm) },
+          {
+            label: t('sensors.rainMm'),
+            icon: 'cup-water',
+            value: formatRainAmount(day.precipMm),
+            unit: t('units.millimetre'),
+          },
         ]}
       />
     </Panel>

@@ -12,20 +12,15 @@ export function SprayAdvisoryFlag({ day, now }: { day: DailyWeather; now: Date }
   const { verdict, windows } = getSprayOutlook(day, now);
   if (verdict !== 'do_not_spray') return null;
 
+  const title = t('spraying.doNotSpray');
+  const reasons = day.sprayAdvisoryReasons.map((reason) => describeSprayReason(day, reason));
   return (
     <Row style={styles.flag}>
       <Icon name="cancel" color="caution" size={18} />
       <Column fill>
-        <Row wrap gap="none" style={styles.reasons}>
-          <ThemedText size="label" bold color="caution">
-            {t('spraying.doNotSpray')}
-          </ThemedText>
-          {day.sprayAdvisoryReasons.map((reason) => (
-            <ThemedText key={reason} size="label" color="caution">
-              {describeSprayReason(day, reason)}
-            </ThemedText>
-          ))}
-        </Row>
+        <ThemedText size="label" color="caution" emphasis={[title]}>
+          {[title, ...reasons].join(' · ')}
+        </ThemedText>
         {windows.length > 0 && (
           <ThemedText size="label" color="caution">
             {t('spraying.except', { windows: describeSprayWindows(windows) })}
@@ -44,5 +39,4 @@ const styles = StyleSheet.create({
     borderTopColor: tones.caution.border,
     backgroundColor: tones.caution.fill,
   },
-  reasons: { columnGap: spacing.sm },
 });

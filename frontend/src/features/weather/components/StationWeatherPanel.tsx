@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Column, Icon, Panel, Row, ThemedText } from '../../../components/ui';
 import { useLinkedStation } from '../../station';
-import { useWeatherFormats } from '../hooks/useWeatherFormats';
+import { formatRainAmount, useWeatherFormats } from '../hooks/useWeatherFormats';
 import { WeatherValues } from './WeatherValues';
 
 /** What the farm's station measures. Renders nothing unless the station is online. */
 export function StationWeatherPanel({ farmId }: { farmId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatPercent, formatRain, formatTemperature } = useWeatherFormats();
+  const { formatPercent, formatTemperature } = useWeatherFormats();
   const { station } = useLinkedStation(farmId);
   if (station?.status !== 'online' || !station.latestReading) return null;
 
@@ -34,7 +34,8 @@ export function StationWeatherPanel({ farmId }: { farmId: string }) {
           {
             label: t('weather.rainSoFar'),
             icon: 'cup-water',
-            value: formatRain(station.rainTodayMm),
+            value: formatRainAmount(station.rainTodayMm),
+            unit: t('units.millimetre'),
           },
         ]}
       />

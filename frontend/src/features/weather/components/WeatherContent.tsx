@@ -9,6 +9,7 @@ import {
   LoadingView,
   ScrollContent,
   StatusBanner,
+  ThemedText,
 } from '../../../components/ui';
 import { useNow } from '../../../hooks';
 import { useFarmWeather } from '../hooks/useFarmWeather';
@@ -45,6 +46,9 @@ export function WeatherContent({ farmId, renderWeather }: WeatherContentProps) {
             <StatusBanner icon="history" message={t('weather.outdated')} />
           )}
           {renderWeather(result.weather, now)}
+          <ThemedText size="caption" color="secondary" align="center">
+            {t('weather.attribution', { source: result.weather.attribution })}
+          </ThemedText>
         </>
       )}
     </ScrollContent>

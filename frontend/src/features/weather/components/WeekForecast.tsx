@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type FarmWeather, FORECAST_DAY_COUNT } from '@ritumitra/domain';
+import { type FarmWeather, isForecastShort } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
 import { SectionHeading, StatusBanner } from '../../../components/ui';
 import { useDateFormats } from '../../../i18n';
@@ -17,9 +17,9 @@ interface WeekForecastProps {
 export function WeekForecast({ farmId, weather, now }: WeekForecastProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDayMonth } = useDateFormats();
+  const { formatDateTime } = useDateFormats();
   const { current, hourly, daily } = weather;
-  const lastDay = daily.at(-1);
+  const lastHour = hourly.at(-1);
 
   return (
     <>
@@ -45,11 +45,11 @@ export function WeekForecast({ farmId, weather, now }: WeekForecastProps) {
           onPress={() => navigation.navigate('WeatherDay', { farmId, date: day.date })}
         />
       ))}
-      {lastDay && daily.length < FORECAST_DAY_COUNT && (
+      {lastHour && isForecastShort(weather) && (
         <StatusBanner
           tone="neutral"
           icon="calendar-question"
-          message={t('weather.short', { date: formatDayMonth(lastDay.date) })}
+          message={t('weather.short', { time: formatDateTime(lastHour.time, now) })}
         />
       )}
     </>

@@ -11,6 +11,10 @@ import { useDateFormats } from '../../../i18n';
 /** Rain below this amount is shown to a tenth of a millimetre. */
 const PRECISE_RAIN_LIMIT_MM = 10;
 
+export function formatRainAmount(rainMm: number | null): string {
+  return formatNumber(rainMm, rainMm !== null && rainMm < PRECISE_RAIN_LIMIT_MM ? 1 : 0);
+}
+
 function createNullableFormat(format: (value: number) => string) {
   return (value: number | null) => (value === null ? MISSING_VALUE_TEXT : format(value));
 }
@@ -32,7 +36,7 @@ export function useWeatherFormats() {
     formatPercent,
     formatTemperature: createNullableFormat((value) => `${formatNumber(value)}°`),
     formatRain: createNullableFormat((value) =>
-      t('units.millimetres', { value: formatNumber(value, value < PRECISE_RAIN_LIMIT_MM ? 1 : 0) }),
+      t('units.millimetres', { value: formatRainAmount(value) }),
     ),
     describeWind,
     describeRainChance,

@@ -31,7 +31,7 @@ export const weather = {
   hourByHour: 'Hour by hour',
   outdated: 'This forecast is over 12 hours old. The weather may have changed.',
   outdatedTag: 'Old forecast',
-  short: 'There is no forecast after {{date}} yet.',
+  short: 'There is no forecast after {{time}} yet.',
   noCurrentHour: 'There is no forecast for this hour.',
   missingTitle: 'No forecast yet',
   missingMessage: 'The weather for this farm will appear here as soon as we have it.',
@@ -39,6 +39,8 @@ export const weather = {
   unsyncedMessage:
     'This farm is saved on your phone. Its weather will appear by itself once the farm is sent over the internet.',
   dayTitle: 'The day’s weather',
+  windLabel: 'Wind (km/h)',
+  attribution: 'Weather data: {{source}}',
 } as const;
 
 export const spraying = {

@@ -34,13 +34,15 @@ export const weather: Translation<typeof en.weather> = {
   hourByHour: 'દર કલાકનું હવામાન',
   outdated: 'આ આગાહી 12 કલાકથી વધુ જૂની છે. હવામાન બદલાયું હોઈ શકે.',
   outdatedTag: 'જૂની આગાહી',
-  short: '{{date}} પછીની આગાહી હજી આવી નથી.',
+  short: '{{time}} પછીની આગાહી હજી આવી નથી.',
   noCurrentHour: 'આ કલાકની આગાહી નથી.',
   missingTitle: 'હજી આગાહી નથી',
   missingMessage: 'આ ખેતરનું હવામાન મળતાં જ અહીં દેખાશે.',
   unsyncedTitle: 'હવામાન જલદી દેખાશે',
   unsyncedMessage: 'આ ખેતર તમારા ફોનમાં સચવાયું છે. ઇન્ટરનેટથી તેની વિગત જતાં જ હવામાન આપોઆપ દેખાશે.',
   dayTitle: 'દિવસનું હવામાન',
+  windLabel: 'પવન (કિમી/કલાક)',
+  attribution: 'હવામાનની માહિતી: {{source}}',
 };
 
 export const spraying: Translation<typeof en.spraying> = {

@@ -34,13 +34,15 @@ export const weather: Translation<typeof en.weather> = {
   hourByHour: 'हर घंटे का मौसम',
   outdated: 'यह पूर्वानुमान 12 घंटे से ज़्यादा पुराना है। मौसम बदल सकता है।',
   outdatedTag: 'पुराना पूर्वानुमान',
-  short: '{{date}} के बाद का पूर्वानुमान अभी नहीं है।',
+  short: '{{time}} के बाद का पूर्वानुमान अभी नहीं है।',
   noCurrentHour: 'इस घंटे का पूर्वानुमान नहीं है।',
   missingTitle: 'अभी पूर्वानुमान नहीं है',
   missingMessage: 'इस खेत का मौसम मिलते ही यहाँ दिखेगा।',
   unsyncedTitle: 'मौसम जल्द दिखेगा',
   unsyncedMessage: 'यह खेत आपके फ़ोन में सेव है। इंटरनेट से इसकी जानकारी जाते ही मौसम अपने आप दिखेगा।',
   dayTitle: 'दिन का मौसम',
+  windLabel: 'हवा (किमी/घंटा)',
+  attribution: 'मौसम की जानकारी: {{source}}',
 };
 
 export const spraying: Translation<typeof en.spraying> = {

@@ -34,7 +34,7 @@ export const weather: Translation<typeof en.weather> = {
   hourByHour: 'ಪ್ರತಿ ಗಂಟೆಯ ಹವಾಮಾನ',
   outdated: 'ಈ ಮುನ್ಸೂಚನೆ 12 ಗಂಟೆಗಿಂತ ಹಳೆಯದು. ಹವಾಮಾನ ಬದಲಾಗಿರಬಹುದು.',
   outdatedTag: 'ಹಳೆಯ ಮುನ್ಸೂಚನೆ',
-  short: '{{date}} ನಂತರದ ಮುನ್ಸೂಚನೆ ಇನ್ನೂ ಬಂದಿಲ್ಲ.',
+  short: '{{time}} ನಂತರದ ಮುನ್ಸೂಚನೆ ಇನ್ನೂ ಬಂದಿಲ್ಲ.',
   noCurrentHour: 'ಈ ಗಂಟೆಯ ಮುನ್ಸೂಚನೆ ಇಲ್ಲ.',
   missingTitle: 'ಇನ್ನೂ ಮುನ್ಸೂಚನೆ ಇಲ್ಲ',
   missingMessage: 'ಈ ಹೊಲದ ಹವಾಮಾನ ಸಿಕ್ಕ ಕೂಡಲೇ ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತದೆ.',
@@ -42,6 +42,8 @@ export const weather: Translation<typeof en.weather> = {
   unsyncedMessage:
     'ಈ ಹೊಲವನ್ನು ನಿಮ್ಮ ಫೋನಿನಲ್ಲಿ ಉಳಿಸಲಾಗಿದೆ. ಇಂಟರ್ನೆಟ್ ಮೂಲಕ ವಿವರ ಹೋದ ಕೂಡಲೇ ಹವಾಮಾನ ತಾನಾಗಿಯೇ ಕಾಣಿಸುತ್ತದೆ.',
   dayTitle: 'ದಿನದ ಹವಾಮಾನ',
+  windLabel: 'ಗಾಳಿ (ಕಿಮೀ/ಗಂಟೆ)',
+  attribution: 'ಹವಾಮಾನ ಮಾಹಿತಿ: {{source}}',
 };
 
 export const spraying: Translation<typeof en.spraying> = {

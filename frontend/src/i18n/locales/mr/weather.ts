@@ -34,13 +34,15 @@ export const weather: Translation<typeof en.weather> = {
   hourByHour: 'दर तासाचे हवामान',
   outdated: 'हा अंदाज 12 तासांपेक्षा जुना आहे. हवामान बदललेले असू शकते.',
   outdatedTag: 'जुना अंदाज',
-  short: '{{date}} नंतरचा अंदाज अजून आलेला नाही.',
+  short: '{{time}} नंतरचा अंदाज अजून आलेला नाही.',
   noCurrentHour: 'या तासाचा अंदाज नाही.',
   missingTitle: 'अजून अंदाज नाही',
   missingMessage: 'या शेताचे हवामान मिळताच इथे दिसेल.',
   unsyncedTitle: 'हवामान लवकरच दिसेल',
   unsyncedMessage: 'हे शेत तुमच्या फोनमध्ये जतन केले आहे. इंटरनेटने त्याची माहिती जाताच हवामान आपोआप दिसेल.',
   dayTitle: 'दिवसाचे हवामान',
+  windLabel: 'वारा (किमी/तास)',
+  attribution: 'हवामानाची माहिती: {{source}}',
 };
 
 export const spraying: Translation<typeof en.spraying> = {

@@ -34,13 +34,15 @@ export const weather: Translation<typeof en.weather> = {
   hourByHour: 'గంట గంటకు వాతావరణం',
   outdated: 'ఈ సూచన 12 గంటల కంటే పాతది. వాతావరణం మారి ఉండవచ్చు.',
   outdatedTag: 'పాత సూచన',
-  short: '{{date}} తర్వాతి రోజులకు ఇంకా సూచన లేదు.',
+  short: '{{time}} తర్వాత ఇంకా సూచన లేదు.',
   noCurrentHour: 'ఈ గంటకు వాతావరణ సూచన లేదు.',
   missingTitle: 'ఇంకా సూచన లేదు',
   missingMessage: 'ఈ పొలం వాతావరణం అందగానే ఇక్కడ కనిపిస్తుంది.',
   unsyncedTitle: 'వాతావరణం త్వరలో కనిపిస్తుంది',
   unsyncedMessage: 'ఈ పొలం మీ ఫోన్‌లో సేవ్ అయింది. ఇంటర్నెట్ ద్వారా వివరాలు వెళ్లగానే వాతావరణం దానంతట అదే కనిపిస్తుంది.',
   dayTitle: 'రోజు వాతావరణం',
+  windLabel: 'గాలి (కి.మీ/గంట)',
+  attribution: 'వాతావరణ సమాచారం: {{source}}',
 };
 
 export const spraying: Translation<typeof en.spraying> = {
