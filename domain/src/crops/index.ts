@@ -1,1 +1,4 @@
+export * from './publishedChanges';
+export * from './stageEdits';
 export * from './stages';
+export * from './validateCrop';

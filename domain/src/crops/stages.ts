@@ -12,3 +12,7 @@ export function findStage(crop: Pick<Crop, 'stages'>, cropDay: number): CropStag
 export function getCropEndDay(crop: Pick<Crop, 'stages'>): number {
   return Math.max(...crop.stages.map((stage) => stage.endDay));
 }
+
+export function getStageDayCount({ startDay, endDay }: CropStage): number {
+  return endDay - startDay + 1;
+}

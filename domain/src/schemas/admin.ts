@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { pageQuerySchema, slugSchema } from './common';
 import { contentQuerySchema, contentSchema } from './content';
-import { cropSchema, taskTemplateSchema } from './crop';
+import { cropSchema, cropStageSchema, taskTemplateSchema } from './crop';
 import { ruleSchema } from './rule';
 import { phoneInputSchema, roleSchema, userNameSchema } from './user';
 
@@ -37,6 +37,20 @@ export const catalogCropSchema = cropSchema.extend({
   templates: z.array(taskTemplateSchema),
   rules: z.array(ruleSchema),
 });
+
+/** The body of `PATCH /admin/crops/:id`. */
+export const cropPatchSchema = cropSchema.omit({ id: true }).partial();
+export type CropPatch = z.infer<typeof cropPatchSchema>;
+
+export const stageParamsSchema = slugParamsSchema.extend({ key: slugSchema });
+
+/** The body of `PUT /admin/crops/:id/stages/:key`. The later stages shift to stay contiguous. */
+export const stageInputSchema = cropStageSchema.pick({ names: true, illustration: true }).extend({
+  dayCount: z.int().min(1).max(400),
+  /** The stage's position in the calendar, from 0. */
+  index: z.int().min(0),
+});
+export type StageInput = z.infer<typeof stageInputSchema>;
 
 export const userQuerySchema = pageQuerySchema.extend({
   role: roleSchema.optional(),

@@ -69,14 +69,20 @@ export const contentFieldsSchema = z.object({
     .default(null),
 });
 
-/** The field that an item of each kind needs. An article may be a link instead. */
-const REQUIRED_CONTENT_FIELD = { video: 'url', article: 'body', guidance: 'body' } as const;
+/** Returns the field that an item of this kind needs and lacks. An article may be a link alone. */
+export function findMissingContentField({
+  kind,
+  body,
+  url,
+}: Pick<Content, 'kind' | 'body' | 'url'>): 'body' | 'url' | null {
+  if (kind === 'video') return url ? null : 'url';
+  return body || (kind === 'article' && url) ? null : 'body';
+}
 
 /** The body of `POST /admin/content` and `PUT /admin/content/:id`. */
 export const contentInputSchema = contentFieldsSchema.superRefine((content, context) => {
-  const field = REQUIRED_CONTENT_FIELD[content.kind];
-  const isLinkedArticle = content.kind === 'article' && content.url !== null;
-  if (content[field] || isLinkedArticle) return;
+  const field = findMissingContentField(content);
+  if (field === null) return;
   context.addIssue({ code: 'custom', path: [field], message: `required for kind ${content.kind}` });
 });
 export type ContentInput = z.infer<typeof contentInputSchema>;

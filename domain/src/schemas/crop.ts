@@ -3,7 +3,10 @@ import { activityTypeSchema } from './activity';
 import { localizedNameSchema, slugSchema } from './common';
 import { nutritionRuleSchema, type Rule } from './rule';
 
-const dayOffsetSchema = z.int().min(0).max(1000);
+export const MAX_STAGES_PER_CROP = 12;
+export const MAX_CROP_DAY = 1000;
+
+const dayOffsetSchema = z.int().min(0).max(MAX_CROP_DAY);
 
 export const STAGE_ILLUSTRATIONS = [
   'sowing',
@@ -46,7 +49,7 @@ export type CropWaterUse = z.infer<typeof cropWaterUseSchema>;
 export const cropSchema = z.object({
   id: slugSchema,
   names: localizedNameSchema,
-  stages: z.array(cropStageSchema).min(1).max(12),
+  stages: z.array(cropStageSchema).min(1).max(MAX_STAGES_PER_CROP),
   isTransplanted: z.boolean(),
   hasRepeatedHarvests: z.boolean(),
   waterUse: cropWaterUseSchema,

@@ -10,7 +10,7 @@ import {
 } from '@ritumitra/domain';
 import type { ServerContext } from '../../common/context';
 import type { ApiServer } from '../../common/http/apiServer';
-import { deleteContent, findTranslations, listContentGroups, saveContent } from '../content';
+import { findTranslations, listContentGroups, removeContent, saveContent } from '../content';
 import { ADMIN_ACCESS as config } from './access';
 
 export function registerContentRoutes(server: ApiServer, context: ServerContext): void {
@@ -54,7 +54,7 @@ export function registerContentRoutes(server: ApiServer, context: ServerContext)
     '/admin/content/:id',
     { config, schema: { params: idParamsSchema } },
     async ({ params }, reply) => {
-      await deleteContent(context.database, params.id);
+      await removeContent(context, params.id);
       return reply.status(204).send();
     },
   );

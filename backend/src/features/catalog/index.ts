@@ -1,7 +1,8 @@
 import type { Feature } from '../../common/feature';
 import { registerRoutes } from './routes';
 
+export { deleteCatalogCrop, upsertCatalogCrop } from './repository';
 export { seedCatalog } from './seedCatalog';
-export { type Catalog, getCrop, loadCatalog, requireCrop } from './service';
+export { type Catalog, getCrop, loadCatalog, requireCrop, runCatalogEdit } from './service';
 
 export const catalogFeature: Feature = { registerRoutes };

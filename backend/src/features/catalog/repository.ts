@@ -22,26 +22,52 @@ export async function findCatalogCrops(database: Database): Promise<CatalogCrop[
   }));
 }
 
-export async function insertCatalogCrops(
+/** Creates or replaces a crop with all its templates and rules. A new crop is listed last. */
+export async function upsertCatalogCrop(
   transaction: Database,
-  crops: CatalogCrop[],
+  { templates, rules, ...crop }: CatalogCrop,
 ): Promise<void> {
-  const cropRows = crops.map(({ templates, rules, ...crop }, sortOrder) => ({
-    id: crop.id,
-    sortOrder,
-    definition: JSON.stringify(crop),
-  }));
-  await transaction.insertInto('crops').values(cropRows).execute();
+  const lastRow = await transaction
+    .selectFrom('crops')
+    .select('sortOrder')
+    .orderBy('sortOrder', 'desc')
+    .executeTakeFirst();
+  const definition = JSON.stringify(crop);
   await transaction
-    .insertInto('templates')
-    .values(crops.flatMap((crop) => crop.templates.map(toDefinitionRow)))
+    .insertInto('crops')
+    .values({ id: crop.id, sortOrder: (lastRow?.sortOrder ?? 0) + 1, definition })
+    .onDuplicateKeyUpdate({ definition })
     .execute();
-  await transaction
-    .insertInto('rules')
-    .values(crops.flatMap((crop) => crop.rules.map(toDefinitionRow)))
-    .execute();
+  await replaceDefinitions(transaction, 'templates', crop.id, templates);
+  await replaceDefinitions(transaction, 'rules', crop.id, rules);
 }
 
-function toDefinitionRow(definition: { id: string; cropId: string }) {
-  return { id: definition.id, cropId: definition.cropId, definition: JSON.stringify(definition) };
+/** Foreign keys remove the crop's templates and rules. */
+export async function deleteCatalogCrop(transaction: Database, id: string): Promise<void> {
+  await transaction.deleteFrom('crops').where('id', '=', id).execute();
+}
+
+async function replaceDefinitions(
+  transaction: Database,
+  tableName: 'templates' | 'rules',
+  cropId: string,
+  definitions: { id: string }[],
+): Promise<void> {
+  await transaction.deleteFrom(tableName).where('cropId', '=', cropId).execute();
+  if (definitions.length === 0) return;
+  const rows = definitions.map((item) => ({
+    id: item.id,
+    cropId,
+    definition: JSON.stringify(item),
+  }));
+  await transaction.insertInto(tableName).values(rows).execute();
+}
+
+export async function lockCatalogVersion(transaction: Database): Promise<void> {
+  await transaction
+    .selectFrom('configValues')
+    .select('value')
+    .where('name', '=', 'catalogVersion')
+    .forUpdate()
+    .execute();
 }

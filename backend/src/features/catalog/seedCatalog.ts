@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { LANGUAGES } from '@ritumitra/domain';
 import { SEED_CROPS, SEED_GUIDANCE } from '../../../seeds';
 import { type Database, isDuplicateKeyError, runTransaction } from '../../common/database';
-import { insertCatalogCrops } from './repository';
+import { upsertCatalogCrop } from './repository';
 
 /** Loads the seeds once per database, so a restart never overwrites an admin's edits. */
 export function seedCatalog(database: Database, now: Date): Promise<void> {
   return runTransaction(database, async (transaction) => {
     if (!(await insertFirstVersion(transaction))) return;
-    await insertCatalogCrops(transaction, SEED_CROPS);
+    for (const crop of SEED_CROPS) await upsertCatalogCrop(transaction, crop);
     await insertGuidance(transaction, now);
   });
 }

@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import type { CatalogCrop, PublishedCrop } from '@ritumitra/domain';
 import { LRUCache } from 'lru-cache';
 import { ApiError } from '../../common/apiError';
-import type { Database } from '../../common/database';
-import { findConfigValue } from '../config';
-import { findCatalogCrops } from './repository';
+import { type Database, runTransaction } from '../../common/database';
+import { findConfigValue, saveConfigValue } from '../config';
+import { findCatalogCrops, lockCatalogVersion } from './repository';
 
 export interface Catalog {
   /** A random value that every edit of a crop, template or rule replaces in its transaction. */
@@ -25,6 +26,22 @@ export async function loadCatalog(database: Database): Promise<Catalog> {
   const catalog = { version, cropsById: new Map(crops.map((crop) => [crop.id, crop])) };
   catalogsByVersion.set(version, catalog);
   return catalog;
+}
+
+/**
+ * Runs `edit` as the only writer of the catalogue, and replaces the version with it. `edit` reads
+ * the catalogue before it writes: a later read would cache uncommitted rows under the old version.
+ */
+export function runCatalogEdit<Result>(
+  database: Database,
+  edit: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(database, async (transaction) => {
+    await lockCatalogVersion(transaction);
+    const result = await edit(transaction);
+    await saveConfigValue(transaction, 'catalogVersion', randomUUID());
+    return result;
+  });
 }
 
 /** Returns the crop `cropId`, or throws `unknown_crop`. */

@@ -1,10 +1,23 @@
-import { remoteConfigSchema } from '@ritumitra/domain';
+import { remoteConfigInputSchema, remoteConfigSchema } from '@ritumitra/domain';
 import type { ServerContext } from '../../common/context';
 import type { ApiServer } from '../../common/http/apiServer';
-import { findConfigValue } from './repository';
+import { findConfigValue, saveConfigValue } from './repository';
 
 export function registerRoutes(server: ApiServer, { database }: ServerContext): void {
-  server.get('/config', { schema: { response: { 200: remoteConfigSchema } } }, async () => ({
+  const response = { 200: remoteConfigSchema };
+  const getConfig = async () => ({
     customerCareNumber: await findConfigValue(database, 'customerCareNumber'),
-  }));
+  });
+
+  server.get('/config', { schema: { response } }, getConfig);
+  server.get('/admin/config', { config: { access: ['admin'] }, schema: { response } }, getConfig);
+
+  server.put(
+    '/admin/config',
+    { config: { access: ['admin'] }, schema: { body: remoteConfigInputSchema, response } },
+    async ({ body }) => {
+      await saveConfigValue(database, 'customerCareNumber', body.customerCareNumber);
+      return body;
+    },
+  );
 }

@@ -12,14 +12,15 @@ import uniq from 'lodash/uniq.js';
 import { ApiError } from '../../common/apiError';
 import type { ServerContext } from '../../common/context';
 import { type Database, runTransaction } from '../../common/database';
-import { getCrop, requireCrop } from '../catalog';
+import { getCrop, loadCatalog, requireCrop } from '../catalog';
 import {
+  deleteContent,
   findContent,
+  findCropContent,
   findTranslations,
   insertContent,
   listPublishedContent,
   updateContent,
-  findCropContent,
 } from './repository';
 
 export async function listContent(
@@ -70,6 +71,24 @@ export function saveContent(
     else await insertContent(transaction, content, now);
     return content;
   });
+}
+
+/** Refuses to delete the last language of guidance that a template names. */
+export async function removeContent({ database }: ServerContext, id: string): Promise<void> {
+  const groupId = (await findContent(database, id))?.translationGroupId;
+  if (groupId === undefined) return;
+
+  const crops = [...(await loadCatalog(database)).cropsById.values()];
+  const template = crops
+    .flatMap((crop) => crop.templates)
+    .find(({ guidanceId }) => guidanceId === groupId);
+  if (template && (await findTranslations(database, [groupId])).length === 1) {
+    throw new ApiError(
+      'record_in_use',
+      `content/${id} is the guidance of the template "${template.id}"`,
+    );
+  }
+  await deleteContent(database, id);
 }
 
 /** Removes `cropId` from every item. One that is left without a crop becomes a draft. */

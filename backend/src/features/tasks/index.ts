@@ -1,7 +1,7 @@
 import type { Feature } from '../../common/feature';
 import { registerRoutes } from './routes';
 
-export { rebuildCalendar } from './calendars';
+export { rebuildCalendar, updateUpcomingTasks } from './calendars';
 export { findTasks } from './repository';
 
 export const tasksFeature: Feature = { registerRoutes };

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ContentGroup } from '@ritumitra/domain';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Column, Icon, Panel, Row, Separator, ThemedText } from '../../../components/ui';
+import { useContentLabels } from '../hooks/useContentLabels';
+import { ContentPicture } from './ContentPicture';
+import { TRANSLATION_STATE_STYLES } from './contentStyles';
+import { EDITING_LANGUAGES, LanguageMark } from './LanguageMark';
+
+export function ContentGroupCard({ group }: { group: ContentGroup }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { findMainItem, formatCropNames, getTranslationState } = useContentLabels();
+  const mainItem = findMainItem(group.translations);
+  if (!mainItem) return null;
+
+  return (
+    <Panel
+      onPress={() => navigation.navigate('ContentGroup', { groupId: group.translationGroupId })}
+    >
+      <Row gap="md">
+        <ContentPicture content={mainItem} />
+        <Column fill>
+          <ThemedText bold>{mainItem.title}</ThemedText>
+          <ThemedText size="label" color="secondary" numberOfLines={2}>
+            {formatCropNames(mainItem)}
+          </ThemedText>
+        </Column>
+        <Icon name="chevron-right" size={24} />
+      </Row>
+      <Separator />
+      <Row wrap gap="xs" justify="space-between">
+        {EDITING_LANGUAGES.map((language) => {
+          const state = getTranslationState(
+            group.translations.find(({ lang }) => lang === language),
+          );
+          return (
+            <View
+              key={language}
+              role="img"
+              aria-label={`${t(`languages.${language}`)}: ${t(`admin.states.${state}`)}`}
+            >
+              <LanguageMark language={language} {...TRANSLATION_STATE_STYLES[state]} />
+            </View>
+          );
+        })}
+      </Row>
+    </Panel>
+  );
+}

@@ -1,0 +1,82 @@
+import type { CatalogCrop, PestRule } from '@ritumitra/domain';
+import mapValues from 'lodash/mapValues';
+import { useTranslation } from 'react-i18next';
+import { NumberField, useSchemaForm } from '../../../components/forms';
+import { toLocalizedInput } from '../forms/localizedInput';
+import { diseaseLimitsSchema, pestFormSchema } from '../forms/ruleFormSchemas';
+import { FieldRow } from './FieldRow';
+import { LocalizedTextField } from './LocalizedTextField';
+import { RuleEditor } from './RuleEditor';
+
+export function PestRuleForm({ crop, rule }: { crop: CatalogCrop; rule: PestRule }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(pestFormSchema, {
+    ...rule,
+    actionText: toLocalizedInput(rule.actionText),
+    condition: {
+      ...rule.condition,
+      ...mapValues(diseaseLimitsSchema.parse(rule.condition), String),
+      names: toLocalizedInput(rule.condition.names),
+      symptoms: toLocalizedInput(rule.condition.symptoms),
+    },
+  });
+  const { control } = form;
+
+  return (
+    <RuleEditor crop={crop} rule={rule} schema={pestFormSchema} form={form}>
+      <LocalizedTextField
+        control={control}
+        name="condition.names"
+        icon="tag-outline"
+        label={t('admin.name')}
+      />
+      {rule.condition.trigger === 'leaf_wetness' && (
+        <>
+          <NumberField
+            control={control}
+            name="condition.leafWetnessThreshold"
+            icon="leaf"
+            label={t('sensors.leafWetness')}
+            hint={t('admin.rule.leafWetnessHint')}
+          />
+          <NumberField
+            control={control}
+            name="condition.minWetHours"
+            icon="clock-outline"
+            label={t('admin.rule.wetHours')}
+          />
+          <FieldRow>
+            <NumberField
+              control={control}
+              name="condition.minTempC"
+              icon="thermometer-low"
+              label={t('admin.rule.minTemp')}
+              unit="°C"
+            />
+            <NumberField
+              control={control}
+              name="condition.maxTempC"
+              icon="thermometer-high"
+              label={t('admin.rule.maxTemp')}
+              unit="°C"
+            />
+          </FieldRow>
+        </>
+      )}
+      <LocalizedTextField
+        multiline
+        control={control}
+        name="condition.symptoms"
+        icon="magnify"
+        label={t('admin.rule.symptoms')}
+      />
+      <LocalizedTextField
+        multiline
+        control={control}
+        name="actionText"
+        icon="lightbulb-on-outline"
+        label={t('admin.rule.advice')}
+      />
+    </RuleEditor>
+  );
+}

@@ -1,0 +1,17 @@
+export { AppointmentFormScreen } from './screens/AppointmentFormScreen';
+export { CareNumberFormScreen } from './screens/CareNumberFormScreen';
+export { ContentFormScreen } from './screens/ContentFormScreen';
+export { ContentGroupScreen } from './screens/ContentGroupScreen';
+export { ContentListScreen } from './screens/ContentListScreen';
+export { CropDetailScreen } from './screens/CropDetailScreen';
+export { CropFormScreen } from './screens/CropFormScreen';
+export { CropListScreen } from './screens/CropListScreen';
+export { RegisteredStationScreen } from './screens/RegisteredStationScreen';
+export { RuleFormScreen } from './screens/RuleFormScreen';
+export { StageDetailScreen } from './screens/StageDetailScreen';
+export { StageFormScreen } from './screens/StageFormScreen';
+export { StationListScreen } from './screens/StationListScreen';
+export { StationRegistrationScreen } from './screens/StationRegistrationScreen';
+export { TemplateFormScreen } from './screens/TemplateFormScreen';
+export { UserListScreen } from './screens/UserListScreen';
+export { WaterUseFormScreen } from './screens/WaterUseFormScreen';

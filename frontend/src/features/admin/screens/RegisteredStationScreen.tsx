@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import {
+  IconTile,
+  ListRow,
+  RowGroup,
+  ScreenFrame,
+  SectionHeading,
+  StatusBanner,
+} from '../../../components/ui';
+import { useDateFormats } from '../../../i18n';
+import type { ScreenProps } from '../../../navigation/routes';
+import { PagedList } from '../components/PagedList';
+import { StationSummary } from '../components/StationSummary';
+import { REFETCH_ON_MOUNT } from '../store/adminApi';
+import { stationAdminApi } from '../store/stationAdminApi';
+
+const STATUS_POLLING_INTERVAL_MS = 30_000;
+
+export function RegisteredStationScreen({ route }: ScreenProps<'RegisteredStation'>) {
+  const { serial } = route.params;
+  const { t } = useTranslation();
+  const { formatFullDate, formatTime } = useDateFormats();
+  const { data: station } = stationAdminApi.useGetRegisteredStationQuery(serial, {
+    ...REFETCH_ON_MOUNT,
+    pollingInterval: STATUS_POLLING_INTERVAL_MS,
+  });
+  const discardedValuesQuery = stationAdminApi.useListDiscardedValuesInfiniteQuery(
+    serial,
+    REFETCH_ON_MOUNT,
+  );
+
+  return (
+    <ScreenFrame title={t('terms.station')}>
+      <PagedList
+        query={discardedValuesQuery}
+        getKey={(_value, index) => String(index)}
+        renderItem={({ ts, field, value }) => (
+          <RowGroup>
+            <ListRow
+              title={
+                field === 'ts'
+                  ? t('admin.station.wrongClock')
+                  : `${t(`sensors.${field}`)}: ${value}`
+              }
+              subtitle={`${formatFullDate(ts)}, ${formatTime(ts)}`}
+              leading={<IconTile name="alert-outline" tone="caution" />}
+            />
+          </RowGroup>
+        )}
+        header={
+          <>
+            {station && <StationSummary station={station} />}
+            <SectionHeading
+              icon="filter-remove-outline"
+              title={t('admin.station.discardedValues')}
+            />
+          </>
+        }
+        emptyView={
+          <StatusBanner
+            tone="primary"
+            icon="check-circle"
+            message={t('admin.station.noDiscardedValues')}
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,19 @@
+import type { Appointment, Page, RemoteConfig, Role, User } from '@ritumitra/domain';
+import { adminApi, buildPageRequest, CURSOR_PAGING, invalidateOnSuccess } from './adminApi';
+
+export const peopleAdminApi = adminApi.injectEndpoints({
+  endpoints: (build) => ({
+    listUsers: build.infiniteQuery<Page<User>, { role: Role; search: string }, string>({
+      infiniteQueryOptions: CURSOR_PAGING,
+      query: ({ queryArg, pageParam }) => buildPageRequest('/admin/users', pageParam, queryArg),
+      providesTags: ['AdminUsers'],
+    }),
+    appointUser: build.mutation<User, Appointment>({
+      query: (data) => ({ method: 'POST', url: '/admin/users', data }),
+      invalidatesTags: invalidateOnSuccess('AdminUsers'),
+    }),
+    saveRemoteConfig: build.mutation<RemoteConfig, RemoteConfig>({
+      query: (data) => ({ method: 'PUT', url: '/admin/config', data }),
+    }),
+  }),
+});
