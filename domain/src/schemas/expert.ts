@@ -4,7 +4,7 @@ import { alertSchema } from './alert';
 import { languageSchema, pageQuerySchema, slugSchema } from './common';
 import { plotSchema } from './plot';
 import { questionMessageSchema, questionSchema } from './question';
-import { sensorReadingSchema } from './station';
+import { linkedStationSchema } from './station';
 
 // Responses are serialised with these schemas, so an expert receives no field that they omit.
 
@@ -14,11 +14,11 @@ export const queueQuerySchema = pageQuerySchema.extend({
 });
 export type QueueQuery = z.infer<typeof queueQuerySchema>;
 
-const assignmentGroupSchema = z.enum(['needs_reply', 'answered', 'closed']);
-export type AssignmentGroup = z.infer<typeof assignmentGroupSchema>;
+export const ASSIGNMENT_GROUPS = ['needs_reply', 'answered', 'closed'] as const;
+export type AssignmentGroup = (typeof ASSIGNMENT_GROUPS)[number];
 
 export const assignmentQuerySchema = pageQuerySchema.extend({
-  group: assignmentGroupSchema.optional(),
+  group: z.enum(ASSIGNMENT_GROUPS).optional(),
 });
 export type AssignmentQuery = z.infer<typeof assignmentQuerySchema>;
 
@@ -39,10 +39,6 @@ const plotContextSchema = plotSchema
     status: true,
   })
   .extend({
-    /** Days since sowing; negative before it. */
-    cropDay: z.int(),
-    /** Null before sowing and after the harvest. */
-    stageKey: slugSchema.nullable(),
     /** Newest first, as are `alerts`. */
     activities: z.array(
       activitySchema.pick({
@@ -55,7 +51,7 @@ const plotContextSchema = plotSchema
       }),
     ),
     alerts: z.array(alertSchema),
-    latestReading: sensorReadingSchema.nullable(),
+    station: linkedStationSchema.pick({ latestReading: true, rainTodayMm: true }).nullable(),
   });
 export type PlotContext = z.infer<typeof plotContextSchema>;
 

@@ -1,15 +1,7 @@
-import {
-  countDaysBetween,
-  type ExpertThread,
-  findStage,
-  type PlotContext,
-  type Question,
-  toIndiaDate,
-} from '@ritumitra/domain';
+import type { ExpertThread, PlotContext, Question } from '@ritumitra/domain';
 import type { ServerContext } from '../../common/context';
 import { createNotFoundError } from '../../common/records';
 import { listAlerts } from '../alerts';
-import { requireCrop } from '../catalog';
 import { findPlots } from '../plots';
 import { findLinkedStation } from '../stations';
 import { findExpertQuestion, findRecentActivities } from './expertRepository';
@@ -35,20 +27,10 @@ async function loadPlotContext(
   const [plot] = plotId ? await findPlots(database, userId, [plotId]) : [];
   if (!plot) return null;
 
-  const [crop, activities, alerts, station] = await Promise.all([
-    requireCrop(database, plot.cropId),
+  const [activities, alerts, station] = await Promise.all([
     findRecentActivities(database, plot.id, RECENT_ACTIVITY_COUNT),
     listAlerts(database, userId, { plotId: plot.id, limit: RECENT_ALERT_COUNT }),
     findLinkedStation(database, plot.farmId, clock.now()),
   ]);
-  const cropDay = countDaysBetween(plot.sowingDate, toIndiaDate(clock.now()));
-  const stage = plot.status === 'active' ? findStage(crop, cropDay) : null;
-  return {
-    ...plot,
-    cropDay,
-    stageKey: stage?.key ?? null,
-    activities,
-    alerts: alerts.items,
-    latestReading: station?.latestReading ?? null,
-  };
+  return { ...plot, activities, alerts: alerts.items, station };
 }

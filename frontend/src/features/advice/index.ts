@@ -1,1 +1,1 @@
-export const AdviceScreen = () => null;
+export { AdviceScreen } from './screens/AdviceScreen';

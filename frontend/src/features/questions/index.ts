@@ -1,2 +1,9 @@
-export const QuestionFormScreen = () => null;
-export const QuestionThreadScreen = () => null;
+export { CloseQuestionButton } from './components/CloseQuestionButton';
+export { MessageList } from './components/MessageList';
+export { QuestionCard } from './components/QuestionCard';
+export { QuestionList } from './components/QuestionList';
+export { QuestionPanel } from './components/QuestionPanel';
+export { QUESTION_STATE_STYLES } from './components/QuestionStateTag';
+export { ReplyBox } from './components/ReplyBox';
+export { QuestionFormScreen } from './screens/QuestionFormScreen';
+export { QuestionThreadScreen } from './screens/QuestionThreadScreen';

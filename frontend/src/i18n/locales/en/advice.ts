@@ -1,1 +1,5 @@
-export {};
+export const advice = {
+  askExpert: 'Ask expert',
+  videos: 'Videos',
+  news: 'News',
+} as const;

@@ -1,1 +1,62 @@
-export {};
+export const questions = {
+  heroTitle: 'Worried about a crop?',
+  heroMessage: 'Send a photo to an expert.',
+  ask: 'Ask a question',
+  listTitle: 'Your questions',
+  openCount: '{{openCount}} open, limit {{limit}}',
+  steps: {
+    title: 'How it works',
+    photo: {
+      title: 'Take a photo',
+      detail: 'Show the sick leaf or the pest from close by.',
+    },
+    write: {
+      title: 'Write what you see',
+      detail: 'Use your own language.',
+    },
+    answer: {
+      title: 'Get an answer',
+      detail: 'We will tell you when the expert replies.',
+    },
+  },
+  states: {
+    open: 'Waiting for expert',
+    claimed: 'Expert is checking',
+    answered: 'Answered',
+    closed: 'Closed',
+  },
+  form: {
+    plot: 'Which plot is it about?',
+    otherCrop: 'Another crop',
+    text: 'Your question',
+    textPlaceholder: 'What do you see, and since when?',
+    privacy:
+      "Experts see your name, your district and the chosen plot's work, alerts and sensor values. They do not see your mobile number.",
+    submit: 'Send question',
+    showOpenQuestions: 'See open questions',
+  },
+  photos: {
+    label: 'Photos (up to {{limit}})',
+    camera: 'Camera',
+    gallery: 'Gallery',
+    cameraDenied: 'The camera is not allowed. Choose photos from the gallery.',
+    addFailed: 'This photo could not be added. Choose another.',
+    name: 'Photo {{number}}',
+    remove: 'Remove photo {{number}}',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+  },
+  thread: {
+    title: 'Question',
+    you: 'You',
+    expert: 'Expert',
+    farmer: 'Farmer',
+    message: 'Write a message',
+    send: 'Send',
+    close: 'Close question',
+    closeTitle: 'Close this question?',
+    closeMessage: 'You can still read it, but no one can add a message.',
+    confirmClose: 'Yes, close it',
+    queued: 'Saved on your phone. It is sent as soon as there is a signal.',
+  },
+} as const;

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { SyncStatusLine } from '../../../components/sync';
+import { StatusBanner } from '../../../components/ui';
+import { useAppSelector } from '../../../hooks';
+import { getFailureCode } from '../../../services/httpClient';
+import { selectIsOffline } from '../../../store';
+
+interface RefreshFailureProps {
+  query: { error?: unknown; fulfilledTimeStamp?: number };
+}
+
+/** Says why the shown result of `query` is not live, and how old it is. */
+export function RefreshFailure({ query }: RefreshFailureProps) {
+  const { t } = useTranslation();
+  const isOffline = useAppSelector(selectIsOffline);
+  if (!isOffline && !query.error) return null;
+
+  const code = isOffline ? 'network_unavailable' : getFailureCode(query.error);
+  return (
+    <>
+      <SyncStatusLine updatedAt={query.fulfilledTimeStamp} />
+      <StatusBanner message={t(`errors.${code}`)} />
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  ErrorView,
+  LoadingView,
+  ScreenFrame,
+  ScrollContent,
+  SegmentedTabs,
+} from '../../../components/ui';
+import { useAutoRefetch, useFallbackPolling } from '../../../hooks';
+import type { ScreenProps } from '../../../navigation/routes';
+import { spacing } from '../../../theme';
+import { MessageList } from '../../questions';
+import { ExpertQuestionPanel } from '../components/ExpertQuestionPanel';
+import { ExpertThreadActions } from '../components/ExpertThreadActions';
+import { ExpertThreadFooter } from '../components/ExpertThreadFooter';
+import { PlotDetails } from '../components/PlotDetails';
+import { RefreshFailure } from '../components/RefreshFailure';
+import { expertApi } from '../store/expertApi';
+
+type Section = 'conversation' | 'plot';
+
+export function ExpertThreadScreen({ route }: ScreenProps<'ExpertThread'>) {
+  const { t } = useTranslation();
+  const [section, setSection] = useState<Section>('conversation');
+  const query = expertApi.useGetExpertThreadQuery(route.params.questionId, {
+    ...useFallbackPolling(),
+    refetchOnMountOrArgChange: true,
+  });
+  useAutoRefetch(query);
+  const thread = query.currentData;
+
+  if (!thread) {
+    return (
+      <ScreenFrame title={t('questions.thread.title')}>
+        {query.isError ? (
+          <ErrorView error={query.error} onRetry={query.refetch} />
+        ) : (
+          <LoadingView />
+        )}
+      </ScreenFrame>
+    );
+  }
+  return (
+    <ScreenFrame
+      title={t('questions.thread.title')}
+      footer={<ExpertThreadFooter question={thread} />}
+    >
+      <View style={styles.tabs}>
+        <SegmentedTabs<Section>
+          label={t('questions.thread.title')}
+          options={[
+            { value: 'conversation', label: t('expert.thread.conversation'), icon: 'forum' },
+            { value: 'plot', label: t('expert.thread.plotDetails'), icon: 'sprout' },
+          ]}
+          value={section}
+          onChange={setSection}
+        />
+      </View>
+      {section === 'conversation' ? (
+        <MessageList
+          question={thread}
+          messages={thread.messages}
+          onRefresh={query.refetch}
+          header={
+            <>
+              <RefreshFailure query={query} />
+              <ExpertQuestionPanel thread={thread} />
+            </>
+          }
+          footer={<ExpertThreadActions question={thread} />}
+        />
+      ) : (
+        <ScrollContent onRefresh={query.refetch}>
+          <RefreshFailure query={query} />
+          <PlotDetails plot={thread.plot} />
+        </ScrollContent>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+});

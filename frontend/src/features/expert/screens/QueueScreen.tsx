@@ -1,0 +1,82 @@
+import { type Language, LANGUAGES } from '@ritumitra/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  CropIllustration,
+  EmptyView,
+  FilterMenu,
+  Illustration,
+  Row,
+  ScreenFrame,
+  SectionHeading,
+} from '../../../components/ui';
+import { useAppSelector, usePlotLabels } from '../../../hooks';
+import { selectCrops } from '../../../store';
+import { ExpertQuestionList } from '../components/ExpertQuestionList';
+
+export function QueueScreen() {
+  const { t } = useTranslation();
+  const { getCropName } = usePlotLabels();
+  const crops = useAppSelector(selectCrops);
+  const [filter, setFilter] = useState<{ language?: Language; cropId?: string }>({});
+  const isFiltered = filter.language !== undefined || filter.cropId !== undefined;
+
+  return (
+    <ScreenFrame title={t('expert.queue.title')} hasBackButton={false}>
+      <ExpertQuestionList
+        request={{ url: '/expert/queue', filter }}
+        header={
+          <>
+            <Row wrap>
+              <FilterMenu
+                icon="translate"
+                label={t('terms.language')}
+                options={[
+                  { value: undefined, label: t('expert.queue.allLanguages') },
+                  ...LANGUAGES.map((value) => ({ value, label: t(`languages.${value}`) })),
+                ]}
+                value={filter.language}
+                onChange={(language) => setFilter({ ...filter, language })}
+              />
+              <FilterMenu
+                icon="sprout"
+                label={t('terms.crop')}
+                options={[
+                  {
+                    value: undefined,
+                    label: t('expert.queue.allCrops'),
+                    picture: <Illustration name="stage-growth" />,
+                  },
+                  ...crops.map(({ id }) => ({
+                    value: id,
+                    label: getCropName(id),
+                    picture: <CropIllustration cropId={id} />,
+                  })),
+                ]}
+                value={filter.cropId}
+                onChange={(cropId) => setFilter({ ...filter, cropId })}
+              />
+            </Row>
+            <SectionHeading
+              icon="inbox"
+              title={t('expert.queue.heading')}
+              detail={t('expert.queue.order')}
+            />
+          </>
+        }
+        emptyView={
+          <EmptyView
+            picture={<Illustration name="ask-expert" size={72} />}
+            title={t('expert.queue.emptyTitle')}
+            message={t(isFiltered ? 'expert.queue.filteredMessage' : 'expert.queue.emptyMessage')}
+            action={
+              isFiltered
+                ? { label: t('expert.queue.showAll'), onPress: () => setFilter({}) }
+                : undefined
+            }
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,98 @@
+import type {
+  AssignmentQuery,
+  ExpertQuestion,
+  ExpertThread,
+  MessageInput,
+  Page,
+  Question,
+  QuestionMessage,
+  QueueQuery,
+} from '@ritumitra/domain';
+import unionBy from 'lodash/unionBy';
+import { type AppThunk, baseApi } from '../../../store';
+
+const PAGE_SIZE = 20;
+const UNUSED_DATA_SECONDS = 300;
+
+export type QuestionListRequest =
+  | { url: '/expert/queue'; filter: Pick<QueueQuery, 'language' | 'cropId'> }
+  | { url: '/expert/questions'; filter: Pick<AssignmentQuery, 'group'> };
+
+type StateAction = 'claim' | 'release' | 'close';
+
+// A failed mutation also invalidates, so a lost claim shows the question's real state.
+export const expertApi = baseApi
+  .enhanceEndpoints({ addTagTypes: ['ExpertQuestions'] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listExpertQuestions: build.infiniteQuery<
+        Page<ExpertQuestion>,
+        QuestionListRequest,
+        string | null
+      >({
+        infiniteQueryOptions: {
+          initialPageParam: null,
+          getNextPageParam: (page) => page.nextCursor,
+        },
+        query: ({ queryArg: { url, filter }, pageParam }) => ({
+          url,
+          params: { ...filter, cursor: pageParam, limit: PAGE_SIZE },
+        }),
+        providesTags: ['ExpertQuestions'],
+        keepUnusedDataFor: UNUSED_DATA_SECONDS,
+      }),
+      getExpertThread: build.query<ExpertThread, string>({
+        query: (questionId) => ({ url: `/expert/questions/${questionId}` }),
+        providesTags: ['ExpertQuestions'],
+        keepUnusedDataFor: UNUSED_DATA_SECONDS,
+      }),
+      postQuestionAction: build.mutation<Question, { questionId: string; action: StateAction }>({
+        query: ({ questionId, action }) => ({
+          method: 'POST',
+          url: `/questions/${questionId}/${action}`,
+          data: {},
+        }),
+        invalidatesTags: ['ExpertQuestions'],
+      }),
+      postExpertReply: build.mutation<QuestionMessage, { questionId: string; data: MessageInput }>({
+        query: ({ questionId, data }) => ({
+          method: 'POST',
+          url: `/questions/${questionId}/messages`,
+          data,
+        }),
+        invalidatesTags: ['ExpertQuestions'],
+      }),
+    }),
+  });
+
+/** Shows the new state without waiting for the thread to be fetched again. */
+export function submitQuestionAction(
+  questionId: string,
+  action: StateAction,
+): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const question = await dispatch(
+      expertApi.endpoints.postQuestionAction.initiate({ questionId, action }, { track: false }),
+    ).unwrap();
+    dispatch(
+      expertApi.util.updateQueryData('getExpertThread', questionId, (thread) => ({
+        ...thread,
+        ...question,
+      })),
+    );
+  };
+}
+
+/** Shows the reply without waiting for the thread to be fetched again. */
+export function submitExpertReply(questionId: string, data: MessageInput): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const message = await dispatch(
+      expertApi.endpoints.postExpertReply.initiate({ questionId, data }, { track: false }),
+    ).unwrap();
+    dispatch(
+      expertApi.util.updateQueryData('getExpertThread', questionId, (thread) => {
+        thread.messages = unionBy(thread.messages, [message], 'id');
+      }),
+    );
+  };
+}

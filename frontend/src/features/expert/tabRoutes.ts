@@ -1,0 +1,5 @@
+export type ExpertTabRoutes = {
+  Queue: undefined;
+  Assignments: undefined;
+  ExpertSettings: undefined;
+};

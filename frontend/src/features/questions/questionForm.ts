@@ -1,0 +1,14 @@
+import { questionInputSchema } from '@ritumitra/domain';
+import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import type { LocalPhoto } from './preparePhoto';
+
+export const questionFormSchema = questionInputSchema
+  .omit({ id: true })
+  .extend({ photos: z.array(z.custom<LocalPhoto>()) });
+
+export type QuestionForm = UseFormReturn<
+  z.input<typeof questionFormSchema>,
+  unknown,
+  z.output<typeof questionFormSchema>
+>;

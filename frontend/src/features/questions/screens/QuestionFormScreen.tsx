@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormScreen, InputField, useSchemaForm } from '../../../components/forms';
+import { Icon, Row, ThemedText } from '../../../components/ui';
+import { useAppDispatch, useAppSelector, useRecord } from '../../../hooks';
+import type { ScreenProps } from '../../../navigation/routes';
+import { createUuid } from '../../../services/createUuid';
+import { selectPlots } from '../../../store';
+import { PhotoField } from '../components/PhotoField';
+import { QuestionLimitBanner } from '../components/QuestionLimitBanner';
+import { SubjectFields } from '../components/SubjectFields';
+import { questionFormSchema } from '../questionForm';
+import { selectIsQuestionLimitReached, selectQueuedPhotos } from '../store/questionSelectors';
+import { queueQuestion } from '../store/questionWrites';
+
+export function QuestionFormScreen({ route: { params }, navigation }: ScreenProps<'QuestionForm'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [questionId] = useState(() => params?.questionId ?? createUuid());
+  const isLimitReached = useAppSelector((state) => selectIsQuestionLimitReached(state, questionId));
+  const queuedPhotos = useAppSelector((state) => selectQueuedPhotos(state, questionId));
+  const refusedQuestion = useRecord('questions', params?.questionId);
+  const newestPlot = useAppSelector(selectPlots).find(({ status }) => status === 'active');
+  const plot = useRecord(
+    'plots',
+    refusedQuestion ? refusedQuestion.plotId : (params?.plotId ?? newestPlot?.id),
+  );
+  const form = useSchemaForm(questionFormSchema, {
+    plotId: plot?.id ?? null,
+    cropId: plot?.cropId ?? refusedQuestion?.cropId ?? '',
+    text: refusedQuestion?.text ?? params?.text ?? '',
+    photos: queuedPhotos,
+  });
+
+  return (
+    <FormScreen
+      title={t('questions.ask')}
+      form={form}
+      submitLabel={t('questions.form.submit')}
+      submitIcon="send"
+      onSubmit={({ photos, ...input }) =>
+        dispatch(queueQuestion({ ...input, id: questionId }, photos))
+      }
+      onSaved={() =>
+        refusedQuestion ? navigation.goBack() : navigation.replace('QuestionThread', { questionId })
+      }
+    >
+      {isLimitReached && <QuestionLimitBanner />}
+      <SubjectFields form={form} />
+      <InputField
+        multiline
+        control={form.control}
+        name="text"
+        icon="pencil"
+        label={t('questions.form.text')}
+        placeholder={t('questions.form.textPlaceholder')}
+      />
+      <PhotoField form={form} />
+      <Row align="flex-start">
+        <Icon name="shield-check" color="primary" />
+        <ThemedText size="label" color="secondary">
+          {t('questions.form.privacy')}
+        </ThemedText>
+      </Row>
+    </FormScreen>
+  );
+}
