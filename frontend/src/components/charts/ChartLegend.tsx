@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { spacing, type Tone } from '../../theme';
-import { Icon, type IconName, Row, ThemedText } from '../ui';
+import Svg, { Line, type StrokeProps } from 'react-native-svg';
+import { spacing, type Tone, tones } from '../../theme';
+import { Row, ThemedText } from '../ui';
 
 interface LegendItem {
   /** An item without a label is omitted. */
   label: string | undefined;
-  icon: IconName;
+  stroke: StrokeProps;
   tone: Tone;
 }
 
@@ -14,9 +15,11 @@ export function ChartLegend({ items }: { items: LegendItem[] }) {
     <Row wrap gap="none" justify="flex-end" style={styles.legend}>
       {items
         .filter((item) => item.label)
-        .map(({ label, icon, tone }) => (
+        .map(({ label, stroke, tone }) => (
           <Row key={label} gap="xs" style={styles.item}>
-            <Icon name={icon} color={tone} size={18} />
+            <Svg width={24} height={12}>
+              <Line x1={2} x2={22} y1={6} y2={6} stroke={tones[tone].foreground} {...stroke} />
+            </Svg>
             <ThemedText size="label" bold color={tone}>
               {label}
             </ThemedText>

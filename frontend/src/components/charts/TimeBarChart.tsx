@@ -18,6 +18,7 @@ import { TimeAxis } from './TimeAxis';
 const CHART_HEIGHT = 168;
 /** Tells a value of 0 from a gap. */
 const MIN_BAR_HEIGHT = 2;
+const BAR_SWATCH_STROKE = { strokeWidth: 12 };
 
 interface TimeBarChartProps extends TimeChartProps {
   /** `stackedValue` is drawn in green on top of `value`. */
@@ -54,8 +55,8 @@ function BarPlot({
     <>
       <ChartLegend
         items={[
-          { label: valueLabel, icon: 'square-rounded', tone: 'water' },
-          { label: stackedLabel, icon: 'square-rounded', tone: 'primary' },
+          { label: valueLabel, stroke: BAR_SWATCH_STROKE, tone: 'water' },
+          { label: stackedLabel, stroke: BAR_SWATCH_STROKE, tone: 'primary' },
         ]}
       />
       <View style={styles.plot}>

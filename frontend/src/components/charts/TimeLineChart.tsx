@@ -17,6 +17,12 @@ import { TimeAxis } from './TimeAxis';
 import { ValueMarker } from './ValueMarker';
 
 const CHART_HEIGHT = 156;
+const FORECAST_STROKE = {
+  strokeWidth: 3,
+  strokeDasharray: [1, 6],
+  strokeLinecap: 'round',
+} as const;
+const REFERENCE_STROKE = { strokeWidth: 2, strokeDasharray: [8, 4] };
 
 interface TimeLineChartProps extends TimeChartProps {
   /** Follows each number. */
@@ -62,11 +68,21 @@ function LinePlot({
   const formatValue = (value: number) => `${formatNumber(value, 1)}${symbol ?? ''}`;
 
   function renderDot({ dataIndex, seriesKey, x, y, value }: LineChartDotRenderProps) {
+    const previousValue = points[dataIndex - 1]?.value;
     if (dataIndex === markedIndex && seriesKey === 'pastValue' && !isNil(value)) {
-      return <ValueMarker x={x} y={y} color={color} text={formatValue(value)} chartWidth={width} />;
+      return (
+        <ValueMarker
+          x={x}
+          y={y}
+          color={color}
+          text={formatValue(value)}
+          isFalling={value < (previousValue ?? value)}
+          chartSize={{ width, height: CHART_HEIGHT }}
+        />
+      );
     }
     // A value between two gaps has no line to show it.
-    const isIsolated = isNil(points[dataIndex - 1]?.value) && isNil(points[dataIndex + 1]?.value);
+    const isIsolated = isNil(previousValue) && isNil(points[dataIndex + 1]?.value);
     return isIsolated ? <Circle cx={x} cy={y} r={3} fill={color} /> : null;
   }
 
@@ -74,8 +90,8 @@ function LinePlot({
     <>
       <ChartLegend
         items={[
-          { label: forecastLabel, icon: 'dots-horizontal', tone },
-          { label: referenceLine?.label, icon: 'minus', tone: 'caution' },
+          { label: forecastLabel, stroke: FORECAST_STROKE, tone },
+          { label: referenceLine?.label, stroke: REFERENCE_STROKE, tone: 'caution' },
         ]}
       />
       <LineChart
@@ -88,13 +104,12 @@ function LinePlot({
             area: true,
             areaFill: { fromOpacity: 0.12, toOpacity: 0.12 },
           },
-          { yKey: 'forecastValue', color, strokeDasharray: [1, 6] },
+          { yKey: 'forecastValue', color, ...FORECAST_STROKE },
         ]}
         referenceLines={referenceValues.map((y) => ({
           y,
           color: tones.caution.foreground,
-          strokeWidth: 2,
-          strokeDasharray: [8, 4],
+          ...REFERENCE_STROKE,
         }))}
         width={width}
         height={CHART_HEIGHT}

@@ -4,21 +4,24 @@ import { colors, fontSizes, getFontFamily } from '../../theme';
 const BADGE_WIDTH = 48;
 const BADGE_HEIGHT = 20;
 /** From the centre of the dot to the centre of its badge. */
-const BADGE_OFFSET = 19;
+const BADGE_OFFSET = 18;
 
 interface ValueMarkerProps {
   x: number;
   y: number;
   color: string;
   text: string;
-  chartWidth: number;
+  /** True when the line comes down to the dot, so that the free side is below it. */
+  isFalling: boolean;
+  chartSize: { width: number; height: number };
 }
 
 /** A dot with its value on a badge that stays inside the chart. */
-export function ValueMarker({ x, y, color, text, chartWidth }: ValueMarkerProps) {
-  const badgeX = Math.min(x, chartWidth - BADGE_WIDTH / 2);
-  const hasSpaceAbove = y >= BADGE_OFFSET + BADGE_HEIGHT / 2;
-  const badgeY = hasSpaceAbove ? y - BADGE_OFFSET : y + BADGE_OFFSET;
+export function ValueMarker({ x, y, color, text, isFalling, chartSize }: ValueMarkerProps) {
+  const badgeX = Math.min(x, chartSize.width - BADGE_WIDTH / 2);
+  const clearance = BADGE_OFFSET + BADGE_HEIGHT / 2;
+  const isBadgeBelow = y < clearance || (isFalling && y + clearance <= chartSize.height);
+  const badgeY = isBadgeBelow ? y + BADGE_OFFSET : y - BADGE_OFFSET;
   return (
     <>
       <Circle cx={x} cy={y} r={6} fill={color} stroke={colors.surface} strokeWidth={2} />

@@ -9,6 +9,7 @@ export const VALUE_LABEL_LENGTH = 4;
 export const VALUE_AXIS_WIDTH = 35;
 
 const MIN_DOMAIN_SPAN = 4;
+const DOMAIN_MARGIN_RATIO = 0.2;
 
 export interface ChartPoint {
   /** The point's time, for the horizontal axis. */
@@ -17,12 +18,17 @@ export interface ChartPoint {
   value: number | null;
 }
 
-/** Returns a range around `values` that is wide enough for whole-number ticks. */
+/**
+ * Returns a range around `values` that is wide enough for whole-number ticks. It leaves a margin
+ * under the lowest value, but passes 0 only when a value does.
+ */
 export function getValueDomain(values: number[]) {
-  const lowestValue = Math.floor(Math.min(...values));
-  const highestValue = Math.ceil(Math.max(...values));
-  const min = Math.min(lowestValue, Math.max(0, highestValue - MIN_DOMAIN_SPAN));
-  return { min, max: Math.max(highestValue, min + MIN_DOMAIN_SPAN), nice: true };
+  const lowestValue = Math.min(...values);
+  const highestValue = Math.max(...values);
+  const span = highestValue - lowestValue;
+  const margin = Math.max(MIN_DOMAIN_SPAN - span, span * DOMAIN_MARGIN_RATIO);
+  const min = Math.floor(Math.max(lowestValue - margin, Math.min(0, lowestValue)));
+  return { min, max: Math.max(Math.ceil(highestValue), min + MIN_DOMAIN_SPAN), nice: true };
 }
 
 /** Returns every `step`th index below `pointCount`, one of which is `anchorIndex`. */

@@ -138,7 +138,7 @@ export const DEMO_ARTICLES: DemoItem[] = [
     ],
   },
   {
-    id: 'onion-storage',
+    id: 'onion-storage-advice',
     cropIds: ['onion'],
     texts: [
       {
@@ -213,7 +213,7 @@ export const DEMO_ARTICLES: DemoItem[] = [
     ],
   },
   {
-    id: 'grain-storage',
+    id: 'grain-storage-advice',
     cropIds: ['wheat', 'rice', 'maize'],
     texts: [
       {

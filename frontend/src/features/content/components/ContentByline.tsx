@@ -1,5 +1,4 @@
-import compact from 'lodash/compact';
-import { ThemedText } from '../../../components/ui';
+import { Column, ThemedText } from '../../../components/ui';
 import { useDateFormats } from '../../../i18n';
 import { useCropListLabel } from '../hooks/useCropListLabel';
 import type { DisplayedContent } from '../types';
@@ -9,8 +8,15 @@ export function ContentByline({ item }: { item: DisplayedContent }) {
   const { formatFullDate } = useDateFormats();
   const cropLabel = useCropListLabel(item.cropIds);
   return (
-    <ThemedText size="label" color="secondary">
-      {compact([cropLabel, item.publishedAt && formatFullDate(item.publishedAt)]).join(' · ')}
-    </ThemedText>
+    <Column style={{ flexShrink: 1 }}>
+      <ThemedText size="label" color="primary">
+        {cropLabel}
+      </ThemedText>
+      {item.publishedAt ? (
+        <ThemedText size="label" color="secondary">
+          {formatFullDate(item.publishedAt)}
+        </ThemedText>
+      ) : null}
+    </Column>
   );
 }

@@ -34,7 +34,7 @@ export function SelectedSensorTile({ station, field, refillPointPct }: SelectedS
         </Column>
         <ThemedText size="metric" bold>
           {value}
-          {unit ? <ThemedText bold>{unit}</ThemedText> : null}
+          {unit ? <ThemedText bold>{` ${unit}`}</ThemedText> : null}
         </ThemedText>
       </Row>
     </Panel>

@@ -44,6 +44,9 @@ export function StationDashboard({ link, farmName }: { link: StationLink; farmNa
   }
 
   const isUnconfirmed = isOffline || query.error !== undefined;
+  // An old cached response looks like a silent station until the request in flight has ended.
+  const isCheckingStatus =
+    query.isFetching && !isUnconfirmed && station.status !== query.currentData?.status;
   const refillPointPct =
     selectedField === 'soilMoistureVwc' && !probe.hasFault ? probe.refillPointPct : undefined;
   // Soil moisture takes the selected sensor's cell, so that no other tile moves.
@@ -66,7 +69,7 @@ export function StationDashboard({ link, farmName }: { link: StationLink; farmNa
       >
         {isUnconfirmed && <SyncStatusLine updatedAt={query.fulfilledTimeStamp} />}
         <StationSummary station={station} farmName={farmName} />
-        <StationNotice station={station} isUnconfirmed={isUnconfirmed} />
+        {!isCheckingStatus && <StationNotice station={station} isUnconfirmed={isUnconfirmed} />}
         {probe.hasFault && <StatusBanner tone="danger" message={t('station.probeFault')} />}
       </Column>
       <SelectedSensorTile station={station} field={selectedField} refillPointPct={refillPointPct} />

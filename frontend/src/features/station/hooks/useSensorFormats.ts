@@ -35,7 +35,7 @@ export function useSensorFormats() {
     return {
       label: isRain ? t('station.rainToday') : t(`sensors.${field}`),
       value: formatSensorNumber(field, value),
-      unit: value === null ? undefined : unitSuffixes[field],
+      unit: value === null ? undefined : unitSuffixes[field].trim(),
     };
   }
 

@@ -17,7 +17,7 @@ export const content: Translation<typeof en.content> = {
   news: {
     title: 'लेख',
     forYourCrops: 'आपकी फसलों के लिए',
-    emptyTitle: 'अभी कोई समाचार नहीं',
+    emptyTitle: 'अभी कोई खबर नहीं',
     emptyMessage: 'आपकी फसलों के लेख यहाँ दिखेंगे। कुछ दिन बाद फिर देखें।',
     openLink: 'वेबसाइट पर पढ़ें',
   },
