@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { countDaysBetween } from '../dates';
 import type { IrrigationDose } from '../schemas/calculationInputs';
-import type { IsoDate } from '../schemas/common';
+import type { IsoDate, Timestamp } from '../schemas/common';
 import type { IrrigationStatus } from '../schemas/irrigationStatus';
 import type { AdvisedPlot, LoggedIrrigation } from './conditions';
 import { findLastWatering, PROJECTION_DAYS } from './waterBalance';
@@ -20,6 +20,8 @@ const ADVICE_KINDS = [
   'next_watering',
   /** Watered on `date`, which the status does not include yet. */
   'watered',
+  /** Watered today, and logged after the probe's last dry reading. */
+  'awaiting_reading',
   /** The app has no status for the plot. */
   'unavailable',
   'no_data',
@@ -44,7 +46,7 @@ export type DatedIrrigationStatus = IrrigationStatus & { date: IsoDate };
 interface AdviceInputs {
   plot: AdvisedPlot;
   /** The plot's irrigation activities, unsent ones included. */
-  irrigations: LoggedIrrigation[];
+  irrigations: (LoggedIrrigation & { updatedAt: Timestamp })[];
   status: DatedIrrigationStatus | null;
   /** The dose of today's active alert. It wins, so that Home and the alert show one quantity. */
   alertDose: IrrigationDose | null;
@@ -62,16 +64,7 @@ export function resolveCurrentAdvice(inputs: AdviceInputs, today: IsoDate): Curr
   if (watering.source === 'irrigation' && isNewWatering)
     return buildAdvice('watered', watering.date);
 
-  if (status?.date === today) {
-    if (status.status !== 'water_now') return interpretFreshStatus(status);
-    if (
-      watering.source === 'irrigation' &&
-      watering.date === today &&
-      status.dataSource === 'forecast'
-    )
-      return buildAdvice('watered_still_dry', today);
-    return buildAdvice('water_now', today, alertDose ?? status.dose);
-  }
+  if (status?.date === today) return interpretFreshStatus(status, inputs);
   if (alertDose) return buildAdvice('water_now', today, alertDose);
   return status ? interpretOutdatedStatus(status, today) : buildAdvice('unavailable', today);
 }
@@ -81,15 +74,24 @@ export function sortAdviceByUrgency<Advice extends CurrentAdvice>(items: Advice[
   return sortBy(items, ({ kind }) => ADVICE_KINDS.indexOf(kind), 'date');
 }
 
-function interpretFreshStatus({
-  cause,
-  date,
-  nextWateringDate,
-  dose,
-}: DatedIrrigationStatus): CurrentAdvice {
+function interpretFreshStatus(
+  { status, cause, date, nextWateringDate, dose, readingTs }: DatedIrrigationStatus,
+  { irrigations, alertDose }: AdviceInputs,
+): CurrentAdvice {
+  const sameDayIrrigation = irrigations.find((irrigation) => irrigation.date === date);
   switch (cause) {
     case 'soil_dry':
-      return buildAdvice('wait_for_rain', date);
+      if (status === 'wait_for_rain') return buildAdvice('wait_for_rain', date);
+      return sameDayIrrigation
+        ? buildAdvice('watered_still_dry', date)
+        : buildAdvice('water_now', date, alertDose ?? dose);
+    case 'watered_probe_dry': {
+      const isReadingOlder =
+        sameDayIrrigation &&
+        readingTs &&
+        Date.parse(readingTs) < Date.parse(sameDayIrrigation.updatedAt);
+      return buildAdvice(isReadingOlder ? 'awaiting_reading' : cause, date);
+    }
     case 'soil_moist':
       return nextWateringDate
         ? buildAdvice('next_watering', nextWateringDate, dose)

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type Alert, describeAlert, isAlertActive, type Plot } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
 import { IconTile, Illustration, ListRow, RowGroup } from '../../../components/ui';
+import { useToday } from '../../../hooks';
 import { useLanguage } from '../../../i18n';
 import { BalanceCorrections } from '../../irrigation';
 
@@ -10,6 +11,7 @@ export function AlertFollowUp({ alert, plot }: { alert: Alert; plot: Plot }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLanguage();
+  const today = useToday();
 
   if (alert.type === 'pest') {
     const pests = describeAlert(alert, language)
@@ -32,6 +34,21 @@ export function AlertFollowUp({ alert, plot }: { alert: Alert; plot: Plot }) {
       </RowGroup>
     );
   }
+  const inputs = alert.calculationInputs;
+  const hazard = inputs.kind === 'weather' && inputs.hazards.find(({ date }) => date >= today);
+  if (hazard) {
+    return (
+      <RowGroup>
+        <ListRow
+          leading={<IconTile name="weather-partly-cloudy" tone="caution" />}
+          title={t('alerts.openWeather')}
+          onPress={() =>
+            navigation.navigate('WeatherDay', { farmId: alert.farmId, date: hazard.date })
+          }
+        />
+      </RowGroup>
+    );
+  }
   if (alert.type !== 'irrigation' || plot.status !== 'active') return null;
   return (
     <>
@@ -42,7 +59,7 @@ export function AlertFollowUp({ alert, plot }: { alert: Alert; plot: Plot }) {
           onPress={() => navigation.navigate('PlotIrrigation', { plotId: plot.id })}
         />
       </RowGroup>
-      {isAlertActive(alert) && alert.calculationInputs.kind !== 'probe_check' && (
+      {isAlertActive(alert) && inputs.kind !== 'probe_check' && (
         <BalanceCorrections plot={plot} onWatered={() => navigation.goBack()} />
       )}
     </>

@@ -1,10 +1,4 @@
-import {
-  type Alert,
-  ALERT_TYPES,
-  type AlertType,
-  isAlertUnread,
-  toIndiaDate,
-} from '@ritumitra/domain';
+import { type Alert, type AlertType, isAlertUnread, toIndiaDate } from '@ritumitra/domain';
 import countBy from 'lodash/countBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +19,9 @@ import { NotificationsOffBanner } from '../../notifications';
 import { ALERT_TYPE_STYLES } from '../alertStyles';
 import { AlertCard } from '../components/AlertCard';
 import { selectAlerts } from '../store/alertSelectors';
+
+/** In an order whose chips fill two lines of a 360 px screen. */
+const FILTER_TYPES: AlertType[] = ['irrigation', 'nutrition', 'pest', 'weather'];
 
 const getCreationDate = (alert: Alert) => toIndiaDate(new Date(alert.createdAt));
 
@@ -73,7 +70,7 @@ export function AlertListScreen() {
                 isSelected={selectedType === null}
                 onPress={() => setSelectedType(null)}
               />
-              {ALERT_TYPES.map((type) => (
+              {FILTER_TYPES.map((type) => (
                 <FilterChip
                   key={type}
                   {...ALERT_TYPE_STYLES[type]}

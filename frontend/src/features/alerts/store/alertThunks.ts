@@ -1,5 +1,18 @@
-import { type Alert, type AlertState, buildAlertActivity, toIndiaDate } from '@ritumitra/domain';
-import { type AppThunk, enqueueWrite, getCorrectedTime, saveRecord } from '../../../store';
+import {
+  type Alert,
+  type AlertState,
+  buildAlertActivity,
+  isSameDose,
+  toIndiaDate,
+} from '@ritumitra/domain';
+import {
+  type AppThunk,
+  enqueueWrite,
+  getCorrectedTime,
+  saveRecord,
+  selectCrops,
+  selectTables,
+} from '../../../store';
 
 export function changeAlertState(alertId: string, state: AlertState): AppThunk<Promise<void>> {
   return enqueueWrite({
@@ -11,7 +24,10 @@ export function changeAlertState(alertId: string, state: AlertState): AppThunk<P
   });
 }
 
-/** Marks the alert done and logs its dose. Resolves to whether there was a dose to log. */
+/**
+ * Marks the alert done, logs its dose and completes the calendar task that asks for the same dose.
+ * Resolves to whether there was a dose to log.
+ */
 export function completeAlert(alert: Alert): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     const now = getCorrectedTime(getState());
@@ -20,6 +36,13 @@ export function completeAlert(alert: Alert): AppThunk<Promise<boolean>> {
       await dispatch(
         saveRecord('activities', { ...activity, updatedAt: now.toISOString(), revision: 0 }),
       );
+
+    const crops = selectCrops(getState());
+    const doseTask = Object.values(selectTables(getState()).tasks).find(
+      (task) => !task.done && isSameDose(task, alert, crops),
+    );
+    if (doseTask) await dispatch(saveRecord('tasks', { ...doseTask, done: true }));
+
     await dispatch(changeAlertState(alert.id, 'done'));
     return activity !== null;
   };

@@ -37,8 +37,8 @@ export function FarmOverview({ farmId }: { farmId: string }) {
       </Row>
       {items.length > 0 && (
         <>
-          <NotificationPrompt />
           <TodayTasks farmId={farmId} />
+          <NotificationPrompt />
         </>
       )}
       <NewestAlerts />

@@ -5,8 +5,8 @@ import {
   ActionButton,
   ActionDialog,
   Column,
+  CropIllustration,
   ErrorBanner,
-  Illustration,
   Panel,
   Row,
   ThemedText,
@@ -24,7 +24,7 @@ export function HarvestPrompt({ plot }: { plot: Plot }) {
   return (
     <Panel>
       <Row gap="md">
-        <Illustration name="stage-harvest" />
+        <CropIllustration cropId={plot.cropId} />
         <Column fill>
           <ThemedText bold>{t('home.harvestQuestion')}</ThemedText>
           <ThemedText size="label" color="secondary">

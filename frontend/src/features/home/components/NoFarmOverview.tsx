@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { IconTile, ListRow, RowGroup, ScrollContent } from '../../../components/ui';
-import { ALERT_TYPE_STYLES } from '../../alerts';
 import { FirstFarmCard } from '../../farms';
 import { CareCallRow } from '../../settings';
 
-const BENEFITS = ['irrigation', 'weather', 'pest'] as const;
+const BENEFITS = [
+  { key: 'irrigation', icon: 'water', tone: 'water' },
+  { key: 'weather', icon: 'weather-partly-cloudy', tone: 'caution' },
+  { key: 'pest', icon: 'bug', tone: 'danger' },
+] as const;
 
 export function NoFarmOverview() {
   const { t } = useTranslation();
@@ -12,16 +15,13 @@ export function NoFarmOverview() {
     <ScrollContent>
       <FirstFarmCard />
       <RowGroup>
-        {BENEFITS.map((benefit) => {
-          const { icon, tone } = ALERT_TYPE_STYLES[benefit];
-          return (
-            <ListRow
-              key={benefit}
-              leading={<IconTile name={icon} tone={tone} />}
-              title={t(`home.benefits.${benefit}`)}
-            />
-          );
-        })}
+        {BENEFITS.map(({ key, icon, tone }) => (
+          <ListRow
+            key={key}
+            leading={<IconTile name={icon} tone={tone} />}
+            title={t(`home.benefits.${key}`)}
+          />
+        ))}
       </RowGroup>
       <CareCallRow />
     </ScrollContent>

@@ -1,4 +1,4 @@
-import { calculatePumpMinutes } from '@ritumitra/domain';
+import { type AdviceKind, calculatePumpMinutes } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
 import { Column, CropIllustration, Icon, Panel, Row, ThemedText } from '../../../components/ui';
 import { usePlotLabels } from '../../../hooks';
@@ -9,6 +9,9 @@ import type { PlotAdvice } from '../store/adviceSelectors';
 import { AdviceEvidence } from './AdviceEvidence';
 import { LitresFigure } from './LitresFigure';
 import { PictureTile } from './PictureTile';
+
+/** The status's soil moisture does not describe the plot in these states. */
+const KINDS_WITHOUT_EVIDENCE: AdviceKind[] = ['watered', 'awaiting_reading', 'not_sown'];
 
 interface AdviceCardProps {
   advice: PlotAdvice;
@@ -55,7 +58,7 @@ export function AdviceCard({ advice, query, onPress }: AdviceCardProps) {
         <Icon name={pumpTime ? 'timer-outline' : icon} color={tone} size={22} />
         <ThemedText emphasis={pumpTime ? [pumpTime] : []}>{getMessage()}</ThemedText>
       </Row>
-      {status && kind !== 'watered' && kind !== 'not_sown' && (
+      {status && !KINDS_WITHOUT_EVIDENCE.includes(kind) && (
         <AdviceEvidence plot={plot} status={status} />
       )}
     </Panel>

@@ -15,6 +15,7 @@ const ADVICE_STYLES: Record<AdviceKind, { icon: IconName; tone: Tone }> = {
   expired: { icon: 'history', tone: 'caution' },
   next_watering: { icon: 'water', tone: 'primary' },
   watered: { icon: 'check-circle', tone: 'primary' },
+  awaiting_reading: { icon: 'check-circle', tone: 'primary' },
   unavailable: { icon: 'cloud-sync-outline', tone: 'neutral' },
   no_data: { icon: 'cloud-question-outline', tone: 'neutral' },
   none_today: { icon: 'check-circle', tone: 'primary' },
@@ -33,6 +34,7 @@ export function useAdviceWording({ kind, date, dose, plot, status }: PlotAdvice)
     if (kind === 'water_now' && isRainfed) return 'rainfed_now';
     if (kind === 'next_watering' && isRainfed) return 'rainfed_next';
     if (kind === 'next_watering' && date === addDays(today, 1)) return 'water_tomorrow';
+    if (kind === 'watered' && date === today) return 'watered_today';
     return kind;
   }
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { DeletedRecordScreen, SyncStatusLine } from '../../../components/sync';
 import {
   ActionButton,
+  CropIllustration,
   EmptyView,
-  Illustration,
   ScreenFrame,
   ScrollContent,
 } from '../../../components/ui';
@@ -35,7 +35,7 @@ function PlotIrrigation({ plot }: { plot: Plot }) {
     return (
       <ScreenFrame title={t('activityTypes.irrigation')}>
         <EmptyView
-          picture={<Illustration name="stage-harvest" size={72} />}
+          picture={<CropIllustration cropId={plot.cropId} size={72} />}
           title={t('irrigation.harvestedTitle')}
           message={t('irrigation.harvestedMessage')}
         />

@@ -44,16 +44,15 @@ export const selectFarmAdvice = createSelector(
       farmStatus,
   ],
   (plots, irrigationsByPlot, alerts, today, farmStatus): PlotAdvice[] => {
-    const statuses = farmStatus ? listDatedStatuses(farmStatus) : [];
     const activePlots = sortBy(
       plots.filter((plot) => plot.status === 'active'),
-      (plot) => statuses.findIndex(({ plotId }) => plotId === plot.id),
+      (plot) => farmStatus?.items.findIndex(({ plotId }) => plotId === plot.id),
     );
     return sortAdviceByUrgency(
       activePlots.map((plot) => {
-        const status = statuses.find(({ plotId }) => plotId === plot.id) ?? null;
         const alert = alerts[getAlertId(plot.id, 'irrigation', today)];
         const activeAlert = alert && isAlertActive(alert) ? alert : null;
+        const status = farmStatus ? findPlotStatus(farmStatus, plot.id, activeAlert) : null;
         const irrigations = irrigationsByPlot[plot.id] ?? [];
         const alertDose = activeAlert && findIrrigationDose(activeAlert);
         const advice = resolveCurrentAdvice({ plot, status, irrigations, alertDose }, today);
@@ -68,9 +67,15 @@ export function selectHasUnsentInputs(state: RootState, plot: Plot): boolean {
   return [plot.id, plot.farmId].some((id) => selectWriteStatus(state, id) === 'pending');
 }
 
-function listDatedStatuses({ items, calculatedAt }: FarmIrrigationStatus): DatedIrrigationStatus[] {
-  const date = toIndiaDate(new Date(calculatedAt));
-  return items.map((status) => ({ ...status, date }));
+/** Returns null when the plot has no status, or `activeAlert` was raised after it. */
+function findPlotStatus(
+  { items, calculatedAt }: FarmIrrigationStatus,
+  plotId: string,
+  activeAlert: Alert | null,
+): DatedIrrigationStatus | null {
+  const status = items.find((item) => item.plotId === plotId);
+  if (!status || (activeAlert && activeAlert.createdAt > calculatedAt)) return null;
+  return { ...status, date: toIndiaDate(new Date(calculatedAt)) };
 }
 
 function findIrrigationDose({ calculationInputs: inputs }: Alert): IrrigationDose | null {

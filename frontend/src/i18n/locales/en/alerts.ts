@@ -52,4 +52,5 @@ export const alerts = {
   empty: 'No alerts yet',
   emptyFiltered: 'No alerts of this kind',
   emptyMessage: 'When a crop needs your attention, we will tell you here.',
+  openWeather: 'That day’s weather by the hour',
 } as const;

@@ -55,4 +55,5 @@ export const alerts: Translation<typeof en.alerts> = {
   empty: 'હજી કોઈ સૂચના નથી',
   emptyFiltered: 'આ પ્રકારની કોઈ સૂચના નથી',
   emptyMessage: 'પાક પર ધ્યાન આપવાની જરૂર હશે ત્યારે અમે અહીં જણાવીશું.',
+  openWeather: 'તે દિવસનું દર કલાકનું હવામાન',
 };

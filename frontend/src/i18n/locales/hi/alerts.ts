@@ -55,4 +55,5 @@ export const alerts: Translation<typeof en.alerts> = {
   empty: 'अभी कोई सूचना नहीं',
   emptyFiltered: 'इस तरह की कोई सूचना नहीं',
   emptyMessage: 'फसल पर ध्यान देने की ज़रूरत होगी तो हम यहाँ बताएँगे।',
+  openWeather: 'उस दिन का हर घंटे का मौसम',
 };

@@ -55,4 +55,5 @@ export const alerts: Translation<typeof en.alerts> = {
   empty: 'ಇನ್ನೂ ಸೂಚನೆಗಳಿಲ್ಲ',
   emptyFiltered: 'ಈ ಬಗೆಯ ಸೂಚನೆಗಳಿಲ್ಲ',
   emptyMessage: 'ಬೆಳೆಗೆ ಗಮನ ಬೇಕಾದಾಗ ಇಲ್ಲಿ ತಿಳಿಸುತ್ತೇವೆ.',
+  openWeather: 'ಆ ದಿನದ ಗಂಟೆವಾರು ಹವಾಮಾನ',
 };

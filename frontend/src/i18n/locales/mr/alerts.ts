@@ -55,4 +55,5 @@ export const alerts: Translation<typeof en.alerts> = {
   empty: 'अजून सूचना नाही',
   emptyFiltered: 'या प्रकारची सूचना नाही',
   emptyMessage: 'पिकाकडे लक्ष द्यायची गरज असेल तेव्हा आम्ही इथे सांगू.',
+  openWeather: 'त्या दिवसाचे दर तासाचे हवामान',
 };

@@ -55,4 +55,5 @@ export const alerts: Translation<typeof en.alerts> = {
   empty: 'ఇంకా హెచ్చరికలు లేవు',
   emptyFiltered: 'ఈ రకం హెచ్చరికలు లేవు',
   emptyMessage: 'పంటను చూడాల్సిన అవసరం వస్తే ఇక్కడ చెబుతాం.',
+  openWeather: 'ఆ రోజు గంట గంటకూ వాతావరణం',
 };
