@@ -15,7 +15,7 @@ export default defineConfig({
         test: {
           ...sharedOptions,
           name: 'mysql',
-          include: [...API_TESTS, 'dev/server/**/*.test.ts'],
+          include: [...API_TESTS, '{dev/server,frontend/src/store}/**/*.test.ts'],
           globalSetup: 'backend/src/__tests__/support/mysqlGlobalSetup.ts',
         },
       },

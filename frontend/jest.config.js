@@ -17,6 +17,8 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
+    // The store imports no React Native, and Vitest runs it against the real server.
+    testPathIgnorePatterns: ['<rootDir>/src/store/'],
     setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/nativeMocks.ts'],
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     moduleNameMapper: { '^axios$': require.resolve('axios') },

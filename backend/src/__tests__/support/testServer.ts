@@ -85,7 +85,10 @@ export async function createTestServer({ editsCatalog = false, ...optionOverride
       name: `User ${userCount}`,
       role,
     });
-    return { ...createClient(await createSession(context.database, user.id, clock.now())), user };
+    return {
+      ...createClient(await createSession(context.database, user.id, context.clock.now())),
+      user,
+    };
   }
 
   return {

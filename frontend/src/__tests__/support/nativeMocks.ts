@@ -59,3 +59,8 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
+jest.mock('expo-speech', () => ({
+  getAvailableVoicesAsync: jest.fn(async () => [{ language: 'en-IN' }]),
+  speak: jest.fn(),
+  stop: jest.fn(),
+}));

@@ -10,10 +10,10 @@ import {
   type IconName,
   ScreenFrame,
   type ScreenHeaderProps,
-  ScrollContent,
   StatusBanner,
 } from '../ui';
 import { DiscardGuard } from './DiscardGuard';
+import { FormContent } from './FormContent';
 
 interface FormScreenProps<Values extends FieldValues, Output> extends ScreenHeaderProps {
   form: UseFormReturn<Values, unknown, Output>;
@@ -38,7 +38,7 @@ export function FormScreen<Values extends FieldValues, Output>({
 }: FormScreenProps<Values, Output>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isDirty, errors } = useFormState({ control: form.control });
+  const { isDirty, errors, submitCount } = useFormState({ control: form.control });
   const [isSaved, setIsSaved] = useState(false);
 
   const submission = useAction(
@@ -70,7 +70,7 @@ export function FormScreen<Values extends FieldValues, Output>({
         </>
       }
     >
-      <ScrollContent>{children}</ScrollContent>
+      <FormContent submitCount={submitCount}>{children}</FormContent>
       <DiscardGuard hasChanges={isDirty && !isSaved} />
     </ScreenFrame>
   );

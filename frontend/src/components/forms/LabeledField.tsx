@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext, useEffect, useRef } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, cornerRadius, spacing } from '../../theme';
-import { Column, Icon, type IconName, Row, ThemedText } from '../ui';
+import { Icon, type IconName, Row, ThemedText } from '../ui';
+import { RevealFieldContext } from './FormContent';
 
 export interface FieldLabelProps {
   label: string;
@@ -27,8 +28,14 @@ export function LabeledField({
   errorMessage,
   children,
 }: FieldLabelProps & { errorMessage?: string; children: ReactNode }) {
+  const fieldRef = useRef<View>(null);
+  const revealField = useContext(RevealFieldContext);
+  useEffect(() => {
+    if (errorMessage && fieldRef.current) revealField?.(fieldRef.current);
+  }, [errorMessage, revealField]);
+
   return (
-    <Column gap="xs" style={fieldStyles.field}>
+    <View ref={fieldRef} style={fieldStyles.field}>
       <Row gap="xs">
         {icon && <Icon name={icon} color="primary" size={18} />}
         <ThemedText bold>{label}</ThemedText>
@@ -47,12 +54,12 @@ export function LabeledField({
           </ThemedText>
         </Row>
       ) : null}
-    </Column>
+    </View>
   );
 }
 
 export const fieldStyles = StyleSheet.create({
-  field: { paddingBottom: spacing.xs },
+  field: { gap: spacing.xs, paddingBottom: spacing.xs },
   inputBox: {
     borderRadius: cornerRadius.control,
     borderWidth: 1,

@@ -1,6 +1,6 @@
 import { type FieldValues, useController } from 'react-hook-form';
 import type { Tone } from '../../theme';
-import { IconTile, ListRow, RowGroup, Touchable } from '../ui';
+import { Icon, IconTile, ListRow, RowGroup, Touchable } from '../ui';
 import type { BoundFieldProps, FieldLabelProps } from './LabeledField';
 
 interface SwitchRowProps extends FieldLabelProps {

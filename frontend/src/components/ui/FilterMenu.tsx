@@ -12,35 +12,53 @@ export function FilterMenu<Value>({
   icon,
   ...choiceProps
 }: ChoiceProps<Value> & { icon: IconName }) {
-  const { label, options, value, onChange } = choiceProps;
+  const { label, options, value } = choiceProps;
   const [isOpen, setIsOpen] = useState(false);
   const valueLabel = options.find((option) => option.value === value)?.label ?? label;
-
   return (
     <>
-      <Touchable
-        aria-label={`${label}: ${valueLabel}`}
-        onPress={() => setIsOpen(true)}
-        style={styles.button}
-      >
-        <Icon name={icon} color="primary" />
-        <ThemedText size="label" bold style={styles.value}>
-          {valueLabel}
-        </ThemedText>
-        <Icon name="chevron-down" />
-      </Touchable>
-      {isOpen && (
-        <ActionSheet title={label} onClose={() => setIsOpen(false)}>
-          <OptionGrid
-            {...choiceProps}
-            onChange={(nextValue) => {
-              setIsOpen(false);
-              onChange(nextValue);
-            }}
-          />
-        </ActionSheet>
-      )}
+      <FilterButton label={label} value={valueLabel} icon={icon} onPress={() => setIsOpen(true)} />
+      {isOpen && <OptionSheet {...choiceProps} onClose={() => setIsOpen(false)} />}
     </>
+  );
+}
+
+interface FilterButtonProps {
+  /** What the button filters by, for screen readers. */
+  label: string;
+  value: string;
+  icon: IconName;
+  onPress: () => void;
+}
+
+export function FilterButton({ label, value, icon, onPress }: FilterButtonProps) {
+  return (
+    <Touchable aria-label={`${label}: ${value}`} onPress={onPress} style={styles.button}>
+      <Icon name={icon} color="primary" />
+      <ThemedText size="label" bold style={styles.value}>
+        {value}
+      </ThemedText>
+      <Icon name="chevron-down" />
+    </Touchable>
+  );
+}
+
+/** A sheet of options that closes when one is chosen. */
+export function OptionSheet<Value>({
+  onChange,
+  onClose,
+  ...choiceProps
+}: ChoiceProps<Value> & { onClose: () => void }) {
+  return (
+    <ActionSheet title={choiceProps.label} onClose={onClose}>
+      <OptionGrid
+        {...choiceProps}
+        onChange={(value) => {
+          onClose();
+          onChange(value);
+        }}
+      />
+    </ActionSheet>
   );
 }
 

@@ -1,4 +1,4 @@
-import { getCorrectedTime } from '../selectors';
+import { getCorrectedTime, selectTables } from '../selectors';
 import type { AppThunk } from '../thunk';
 import type { EntityName } from '../records/recordTables';
 import type { OutboxEntry, QueuedWrite } from './outboxEntry';
@@ -33,10 +33,20 @@ export function retryEntry(entry: OutboxEntry): AppThunk<Promise<void>> {
   };
 }
 
-/** Drops a refused entry. Entries that depend on it stay, and are refused on their own. */
+/**
+ * Drops a refused entry, with the patches of a record that exists only in that entry. The record's
+ * children stay, to be moved or discarded on their own.
+ */
 export function discardEntry(entry: OutboxEntry): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { requestSync }) => {
+  return async (dispatch, getState, { requestSync }) => {
     await dispatch(removeEntries([entry]));
+    const { entity, recordId } = entry;
+    if (!(recordId in selectTables(getState())[entity])) {
+      const orphanedPatches = getState().outbox.entries.filter(
+        (other) => other.recordId === recordId && other.localChange.type === 'patch',
+      );
+      await dispatch(removeEntries(orphanedPatches));
+    }
     void requestSync();
   };
 }

@@ -40,5 +40,5 @@ export function createPersistenceMiddleware({
 }
 
 function isSearch(queryArgs: unknown): boolean {
-  return Boolean(get(queryArgs, 'search'));
+  return typeof queryArgs === 'object' && Boolean(get(queryArgs, 'search'));
 }

@@ -1,17 +1,11 @@
 import { closesPlot } from '@ritumitra/domain';
-import { type RequestFailure, toRequestFailure } from '../../services/httpClient';
 import { selectCrops } from '../cropsApi';
-import type { OutboxEntry, WriteRequest } from '../outbox/outboxEntry';
+import type { OutboxEntry } from '../outbox/outboxEntry';
 import { removeEntries, storeEntry } from '../outbox/outboxThunks';
 import { deleteRecord, isOutdated, putRecord } from '../records/recordMutations';
-import type { EntityName, RecordTypes } from '../records/recordTables';
-import type { AppThunk, ThunkContext } from '../thunk';
+import type { AppThunk } from '../thunk';
 import { commitRecords } from './commitRecords';
-
-const PHOTO_UPLOAD_TIMEOUT_MS = 120_000;
-
-type ReplyRecord = RecordTypes[EntityName];
-type SendResult = { reply: ReplyRecord } | { failure: RequestFailure };
+import { isTransient, sendWriteRequest } from './sendWriteRequest';
 
 /** Sends each unblocked entry once, in order. Resolves to false when one must be retried. */
 export function pushOutbox(): AppThunk<Promise<boolean>> {
@@ -57,7 +51,7 @@ function findHarvestedPlotId({ localChange, refusalCode }: OutboxEntry): string 
 function pushEntry(entry: OutboxEntry): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, context) => {
     const { entity, recordId, localChange } = entry;
-    const result = await sendRequest(entry.request, context);
+    const result = await sendWriteRequest(entry.request, context);
 
     if ('failure' in result) {
       if (isTransient(result.failure)) return false;
@@ -81,28 +75,4 @@ function pushEntry(entry: OutboxEntry): AppThunk<Promise<boolean>> {
     await dispatch(removeEntries([entry]));
     return true;
   };
-}
-
-async function sendRequest(
-  { photo, ...request }: WriteRequest,
-  { http, services }: ThunkContext,
-): Promise<SendResult> {
-  try {
-    if (!photo) return { reply: (await http.request<ReplyRecord>(request)).data };
-
-    const form = new FormData();
-    form.append('id', photo.id);
-    await services.photoFiles.appendToForm(form, 'photo', photo.uri);
-    return {
-      reply: (
-        await http.postForm<ReplyRecord>(request.url, form, { timeout: PHOTO_UPLOAD_TIMEOUT_MS })
-      ).data,
-    };
-  } catch (error) {
-    return { failure: toRequestFailure(error) };
-  }
-}
-
-function isTransient({ status }: RequestFailure): boolean {
-  return status === null || status === 401 || status === 429 || status >= 500;
 }
