@@ -1,6 +1,7 @@
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import cors from '@fastify/cors';
+import staticFiles from '@fastify/static';
 import {
   buildServer,
   createDirectoryPhotoStore,
@@ -10,6 +11,7 @@ import {
   prepareDatabase,
   systemClock,
 } from '@ritumitra/backend';
+import { idParamsSchema } from '@ritumitra/domain';
 import { FixedForecastFeed } from './fakes/fixedForecastFeed';
 import { RecordingPushSender } from './fakes/recordingPushSender';
 import { RecordingSmsSender } from './fakes/recordingSmsSender';
@@ -37,6 +39,20 @@ export async function buildDevServer(database: Database, smsSender = new Recordi
     maxAge: 3600,
   });
   server.get('/dev/sms', () => smsSender.messages);
+  server.post(
+    '/dev/users/:id/replay-notifications',
+    { schema: { params: idParamsSchema } },
+    async ({ params }, reply) => {
+      if (context.pushSender instanceof RecordingPushSender)
+        await context.pushSender.replay(params.id);
+      return reply.status(204).send();
+    },
+  );
+  await server.register(staticFiles, {
+    root: new URL('../media', import.meta.url),
+    prefix: '/dev/media/',
+    setHeaders: (reply) => void reply.header('cross-origin-resource-policy', 'cross-origin'),
+  });
 
   return { server, context, smsSender };
 }
