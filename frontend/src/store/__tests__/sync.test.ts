@@ -164,10 +164,9 @@ describe('a change of session', () => {
     await device.restart();
     expect(device.runtime.session).toBeNull();
 
-    await device.switchUser({
-      user: farmer.user,
-      token: await createSession(api.database, farmer.user.id, new Date()),
-    });
+    const token = await createSession(api.database, farmer.user.id, new Date());
+    farmer = { ...farmer, ...api.createClient(token) };
+    await device.switchUser(farmer);
     await device.sync();
     expect(await listServerCosts()).toEqual([100, 200, 300]);
   });
