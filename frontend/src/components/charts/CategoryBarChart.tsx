@@ -11,7 +11,9 @@ import { useLayoutWidth } from './useLayoutWidth';
 const PLOT_HEIGHT = 140;
 const BAR_WIDTH = 48;
 const MIN_COLUMN_WIDTH = 72;
+// Estimates that keep a value, and each word of a label, on one line.
 const VALUE_CHARACTER_WIDTH = 8.2;
+const LABEL_CHARACTER_WIDTH = 9.2;
 
 export interface CategoryBar {
   key: string;
@@ -34,7 +36,10 @@ export function CategoryBarChart({ label, bars, formatValue }: CategoryBarChartP
   const { width, onLayout } = useLayoutWidth();
   const maxValue = Math.max(1, ...bars.map((bar) => bar.value));
   const valueWidths = bars.map((bar) => formatValue(bar.value).length * VALUE_CHARACTER_WIDTH);
-  const minColumnWidth = Math.max(MIN_COLUMN_WIDTH, ...valueWidths) * fontScale;
+  const wordWidths = bars
+    .flatMap((bar) => bar.label.split(/\s/))
+    .map((word) => word.length * LABEL_CHARACTER_WIDTH);
+  const minColumnWidth = Math.max(MIN_COLUMN_WIDTH, ...valueWidths, ...wordWidths) * fontScale;
   const columnWidth = width / getVisibleColumnCount(bars.length, width / minColumnWidth);
   const baselineY = PLOT_HEIGHT + fontSizes.label * lineHeightRatio * fontScale;
   if (bars.length === 0) return null;
