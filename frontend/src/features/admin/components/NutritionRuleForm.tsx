@@ -10,6 +10,12 @@ import { FormulaField } from './FormulaField';
 import { LocalizedTextField } from './LocalizedTextField';
 import { RuleEditor } from './RuleEditor';
 
+const NUTRIENTS = [
+  { key: 'nitrogen', formula: 'N' },
+  { key: 'phosphorus', formula: 'P2O5' },
+  { key: 'potassium', formula: 'K2O' },
+] as const;
+
 const RATE_GROUPS = [
   { name: 'irrigatedKgPerAcre', icon: 'water' },
   { name: 'rainfedKgPerAcre', icon: 'weather-pouring' },
@@ -36,9 +42,14 @@ export function NutritionRuleForm({ crop, rule }: { crop: CatalogCrop; rule: Nut
           errorMessage={errors.condition?.[name]?.message}
         >
           <FieldRow>
-            <NumberField control={control} name={`condition.${name}.nitrogen`} label="N" />
-            <NumberField control={control} name={`condition.${name}.phosphorus`} label="P2O5" />
-            <NumberField control={control} name={`condition.${name}.potassium`} label="K2O" />
+            {NUTRIENTS.map(({ key, formula }) => (
+              <NumberField
+                key={key}
+                control={control}
+                name={`condition.${name}.${key}`}
+                label={formula}
+              />
+            ))}
           </FieldRow>
         </LabeledField>
       ))}

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { buildSampleAlert, type CatalogCrop, type Rule } from '@ritumitra/domain';
+import { buildSampleAlert, type CatalogCrop, describeAlert, type Rule } from '@ritumitra/domain';
 import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { SectionHeading, StatusBanner } from '../../../components/ui';
+import { IconTile, ListRow, RowGroup, SectionHeading } from '../../../components/ui';
 import { useNow } from '../../../hooks';
 import { useLanguage } from '../../../i18n';
-import { AlertExplanation } from '../../alerts';
+import { ALERT_TYPE_STYLES, AlertExplanation } from '../../alerts';
 import { catalogAdminApi } from '../store/catalogAdminApi';
 import { AdminForm } from './AdminForm';
 import { ConfirmedAction } from './ConfirmedAction';
@@ -22,17 +22,24 @@ interface RuleEditorProps<Values extends FieldValues, Output extends Rule> {
   children: ReactNode;
 }
 
-/** What the three rule forms share: saving, deleting and the preview under their fields. */
+/** What the three rule forms share: saving, deleting, and the alert in brief and in full. */
 export function RuleEditor<Values extends FieldValues, Output extends Rule>({
+  crop,
+  rule,
+  schema,
+  form,
   children,
-  ...props
 }: RuleEditorProps<Values, Output>) {
-  const { crop, rule, form } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
   const [saveRule] = catalogAdminApi.useSaveRuleMutation();
   const [deleteRule] = catalogAdminApi.useDeleteRuleMutation();
+  const now = useNow();
+  const { data: editedRule } = schema.safeParse(useWatch({ control: form.control }));
+  const alert = editedRule && buildSampleAlert(editedRule, crop, now);
+  const wording = alert && describeAlert(alert, language);
+  const { icon, tone } = ALERT_TYPE_STYLES[rule.type];
   const isDeletable = rule.type !== 'irrigation' && crop.rules.some(({ id }) => id === rule.id);
 
   return (
@@ -41,14 +48,26 @@ export function RuleEditor<Values extends FieldValues, Output extends Rule>({
       form={form}
       onSubmit={(values) => saveRule(values).unwrap()}
     >
-      <StageHero crop={crop} stageKey={rule.stageKey} />
+      <StageHero crop={crop} stageKey={rule.stageKey}>
+        <RowGroup>
+          <ListRow
+            leading={<IconTile name={icon} tone={tone} />}
+            title={wording?.title ?? t('admin.preview')}
+            subtitle={wording?.summary ?? t('admin.rule.noPreview')}
+          />
+        </RowGroup>
+      </StageHero>
       {children}
-      <SectionHeading
-        icon="eye-outline"
-        title={t('admin.preview')}
-        detail={t('admin.rule.previewBasis')}
-      />
-      <RulePreview {...props} />
+      {alert && (
+        <>
+          <SectionHeading
+            icon="eye-outline"
+            title={t('admin.preview')}
+            detail={t('admin.rule.previewBasis')}
+          />
+          <AlertExplanation alert={alert} />
+        </>
+      )}
       {isDeletable && (
         <ConfirmedAction
           label={t('admin.rule.delete')}
@@ -59,17 +78,4 @@ export function RuleEditor<Values extends FieldValues, Output extends Rule>({
       )}
     </AdminForm>
   );
-}
-
-function RulePreview<Values extends FieldValues, Output extends Rule>({
-  crop,
-  schema,
-  form,
-}: Omit<RuleEditorProps<Values, Output>, 'children'>) {
-  const { t } = useTranslation();
-  const now = useNow();
-  const { data: rule } = schema.safeParse(useWatch({ control: form.control }));
-  const alert = rule && buildSampleAlert(rule, crop, now);
-  if (alert) return <AlertExplanation alert={alert} />;
-  return <StatusBanner tone="neutral" icon="eye-off-outline" message={t('admin.rule.noPreview')} />;
 }

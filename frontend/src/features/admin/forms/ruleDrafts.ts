@@ -22,6 +22,7 @@ export function buildRuleDrafts(crop: CatalogCrop, stageKey: string): Rule[] {
     actionText: BLANK_TEXT,
     quantityFormula: '',
   };
+  const pestRules = crop.rules.filter((rule) => rule.type === 'pest');
   const candidates: Rule[] = [
     {
       ...blankRule,
@@ -35,10 +36,12 @@ export function buildRuleDrafts(crop: CatalogCrop, stageKey: string): Rule[] {
       condition: { ...BLANK_PEST, ...diseaseLimitsSchema.parse({}), trigger: 'leaf_wetness' },
     },
     { ...blankRule, type: 'pest', condition: { ...BLANK_PEST, trigger: 'stage_start' } },
-    ...crop.rules,
+    ...uniqBy(pestRules, getRuleSubject),
   ];
   const stageRules = crop.rules.filter((rule) => rule.stageKey === stageKey);
-  return differenceBy(uniqBy(candidates, getRuleSubject), stageRules, getRuleSubject).map(
-    (rule) => ({ ...rule, id: createUuid(), stageKey }),
-  );
+  return differenceBy(candidates, stageRules, getRuleSubject).map((rule) => ({
+    ...rule,
+    id: createUuid(),
+    stageKey,
+  }));
 }

@@ -1,14 +1,16 @@
+import isEmpty from 'lodash/isEmpty';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PickerField, SwitchField, useSchemaForm } from '../../../components/forms';
-import { Panel, SegmentedTabs, ThemedText } from '../../../components/ui';
+import { SegmentedTabs } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/routes';
 import { ArticleView, VideoDetails } from '../../content';
 import { AdminForm } from '../components/AdminForm';
 import { ConfirmedAction } from '../components/ConfirmedAction';
 import { ContentFields } from '../components/ContentFields';
 import { EDITING_LANGUAGES } from '../components/LanguageMark';
+import { SourceText } from '../components/SourceText';
 import {
   type ContentFormOutput,
   contentFormSchema,
@@ -23,10 +25,12 @@ export function ContentFormScreen({ navigation, route }: ScreenProps<'ContentFor
   const { t } = useTranslation();
   const [saveContent] = contentAdminApi.useSaveContentMutation();
   const [deleteContent] = contentAdminApi.useDeleteContentMutation();
-  const [isPreview, setIsPreview] = useState(false);
+  const [isPreviewSelected, setIsPreviewSelected] = useState(false);
   const form = useSchemaForm(contentFormSchema, toContentFormValues(content));
   const { control } = form;
   const isPublished = useWatch({ control, name: 'isPublished' });
+  // An invalid field must stay visible.
+  const isPreview = isEmpty(useFormState({ control }).errors) && isPreviewSelected;
 
   const isNewGroup = groupItems.length === 0;
   const isStored = groupItems.some(({ id }) => id === content.id);
@@ -58,7 +62,7 @@ export function ContentFormScreen({ navigation, route }: ScreenProps<'ContentFor
       <SegmentedTabs
         label={t('admin.tabs.content')}
         value={isPreview}
-        onChange={setIsPreview}
+        onChange={setIsPreviewSelected}
         options={[
           { value: false, label: t('admin.content.write'), icon: 'pencil-outline' },
           { value: true, label: t('admin.preview'), icon: 'eye-outline' },
@@ -86,18 +90,7 @@ export function ContentFormScreen({ navigation, route }: ScreenProps<'ContentFor
               }))}
             />
           )}
-          {sourceItem && !isStored && (
-            <Panel tone="neutral">
-              <ThemedText bold selectable>
-                {sourceItem.title}
-              </ThemedText>
-              {sourceItem.body ? (
-                <ThemedText size="label" selectable>
-                  {sourceItem.body}
-                </ThemedText>
-              ) : null}
-            </Panel>
-          )}
+          {sourceItem && !isStored && <SourceText content={sourceItem} />}
           <ContentFields control={control} kind={content.kind} />
           {isStored && (
             <ConfirmedAction

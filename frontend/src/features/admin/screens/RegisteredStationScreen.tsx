@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import {
+  ErrorBanner,
   IconTile,
   ListRow,
   RowGroup,
@@ -20,7 +21,7 @@ export function RegisteredStationScreen({ route }: ScreenProps<'RegisteredStatio
   const { serial } = route.params;
   const { t } = useTranslation();
   const { formatFullDate, formatTime } = useDateFormats();
-  const { data: station } = stationAdminApi.useGetRegisteredStationQuery(serial, {
+  const { data: station, error } = stationAdminApi.useGetRegisteredStationQuery(serial, {
     ...REFETCH_ON_MOUNT,
     pollingInterval: STATUS_POLLING_INTERVAL_MS,
   });
@@ -49,7 +50,7 @@ export function RegisteredStationScreen({ route }: ScreenProps<'RegisteredStatio
         )}
         header={
           <>
-            {station && <StationSummary station={station} />}
+            {station ? <StationSummary station={station} /> : <ErrorBanner error={error} />}
             <SectionHeading
               icon="filter-remove-outline"
               title={t('admin.station.discardedValues')}

@@ -54,6 +54,7 @@ export function StationRegistrationScreen({ navigation }: ScreenProps<'StationRe
     <AdminForm
       title={t('admin.station.register')}
       form={form}
+      submitLabel={t('admin.station.register')}
       onSubmit={(values) => registerStation(values).unwrap().then(setCredentials)}
       onSaved={noop}
     >

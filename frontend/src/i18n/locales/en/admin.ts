@@ -147,7 +147,7 @@ export const admin = {
     formula: 'Quantity formula',
     formulaHint: 'Use numbers, + - * / ( ) and these names: {{variableNames}}',
     previewBasis: 'For 1 irrigated acre',
-    noPreview: 'The alert appears here when the fields above are filled in correctly.',
+    noPreview: 'Fill in every field correctly.',
   },
   ruleProblems: {
     refill_point_too_high: 'The refill point must be below field capacity.',

@@ -147,7 +147,7 @@ export const admin: Translation<typeof en.admin> = {
     formula: 'માત્રાનું સૂત્ર',
     formulaHint: 'સંખ્યા, + - * / ( ) અને આ નામ વાપરો: {{variableNames}}',
     previewBasis: '1 એકર પિયત માટે',
-    noPreview: 'ઉપર બધું સાચું ભરશો એટલે સૂચના અહીં દેખાશે.',
+    noPreview: 'બધાં ખાનાં સાચાં ભરો.',
   },
   ruleProblems: {
     refill_point_too_high: 'લઘુતમ સ્તર પૂરા સ્તરથી ઓછું હોવું જોઈએ.',

@@ -147,7 +147,7 @@ export const admin: Translation<typeof en.admin> = {
     formula: 'मात्रा का सूत्र',
     formulaHint: 'संख्याएँ, + - * / ( ) और ये नाम लिखें: {{variableNames}}',
     previewBasis: '1 एकड़ सिंचित के लिए',
-    noPreview: 'ऊपर सब सही भरने पर सूचना यहाँ दिखेगी।',
+    noPreview: 'सब खाने सही भरें।',
   },
   ruleProblems: {
     refill_point_too_high: 'न्यूनतम स्तर पूरे स्तर से कम होना चाहिए।',

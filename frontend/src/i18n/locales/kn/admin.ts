@@ -147,7 +147,7 @@ export const admin: Translation<typeof en.admin> = {
     formula: 'ಪ್ರಮಾಣದ ಸೂತ್ರ',
     formulaHint: 'ಸಂಖ್ಯೆ, + - * / ( ) ಮತ್ತು ಈ ಹೆಸರುಗಳನ್ನು ಬಳಸಿ: {{variableNames}}',
     previewBasis: '1 ಎಕರೆ ನೀರಾವರಿಗೆ',
-    noPreview: 'ಮೇಲಿನದೆಲ್ಲ ಸರಿಯಾಗಿ ತುಂಬಿದಾಗ ಸೂಚನೆ ಇಲ್ಲಿ ಕಾಣುತ್ತದೆ.',
+    noPreview: 'ಎಲ್ಲವನ್ನೂ ಸರಿಯಾಗಿ ತುಂಬಿ.',
   },
   ruleProblems: {
     refill_point_too_high: 'ಕನಿಷ್ಠ ಮಟ್ಟ ಪೂರ್ಣ ಮಟ್ಟಕ್ಕಿಂತ ಕಡಿಮೆ ಇರಬೇಕು.',

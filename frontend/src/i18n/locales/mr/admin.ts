@@ -148,7 +148,7 @@ export const admin: Translation<typeof en.admin> = {
     formula: 'मात्रेचे सूत्र',
     formulaHint: 'संख्या, + - * / ( ) आणि ही नावे वापरा: {{variableNames}}',
     previewBasis: '1 एकर बागायतीसाठी',
-    noPreview: 'वरील सर्व बरोबर भरल्यावर सूचना इथे दिसेल.',
+    noPreview: 'सर्व रकाने बरोबर भरा.',
   },
   ruleProblems: {
     refill_point_too_high: 'किमान पातळी पूर्ण पातळीपेक्षा कमी हवी.',

@@ -147,7 +147,7 @@ export const admin: Translation<typeof en.admin> = {
     formula: 'మోతాదు సూత్రం',
     formulaHint: 'సంఖ్యలు, + - * / ( ), ఈ పేర్లు వాడండి: {{variableNames}}',
     previewBasis: '1 ఎకరం సాగునీటి మడికి',
-    noPreview: 'పైవన్నీ సరిగ్గా నింపాక హెచ్చరిక ఇక్కడ కనిపిస్తుంది.',
+    noPreview: 'అన్నీ సరిగ్గా నింపండి.',
   },
   ruleProblems: {
     refill_point_too_high: 'కనీస స్థాయి పూర్తి స్థాయి కన్నా తక్కువ ఉండాలి.',

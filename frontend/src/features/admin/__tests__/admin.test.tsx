@@ -1,0 +1,140 @@
+import { screen } from '@testing-library/react-native';
+import { SEED_CROPS } from '../../../../../backend/seeds';
+import {
+  buildUser,
+  enterText,
+  pressControl,
+  refuseWith,
+  renderApp,
+} from '../../../__tests__/support';
+
+const [COTTON] = SEED_CROPS;
+const IRRIGATION_RULE = COTTON.rules.find(({ id }) => id === 'cotton-sowing-irrigation');
+const STAGE_ROUTE = ['StageDetail', { cropId: 'cotton', stageKey: 'growth' }];
+
+const ARTICLE = {
+  id: 'traps-en',
+  translationGroupId: 'traps',
+  kind: 'article',
+  lang: 'en',
+  cropIds: ['cotton'],
+  title: 'Pheromone traps',
+  body: 'Set two traps an acre.',
+  url: null,
+  thumbnailUrl: null,
+  publishedAt: '2026-07-01T00:00:00.000Z',
+};
+
+const toPage = (...items) => ({ items, nextCursor: null });
+
+function renderAdminApp(route, routes = {}) {
+  return renderApp({
+    user: buildUser({ role: 'admin' }),
+    route,
+    routes: { 'GET /admin/content': toPage(), 'GET /admin/crops/cotton': COTTON, ...routes },
+  });
+}
+
+const findRequestBody = (api, route) =>
+  api.requests.find((request) => request.route === route)?.body;
+
+describe('content', () => {
+  it('shows a withdrawn article as a draft', async () => {
+    let storedArticle = ARTICLE;
+    await renderAdminApp(['ContentGroup', { groupId: 'traps' }], {
+      'GET /admin/content/groups/traps': () => toPage(storedArticle),
+      'PUT /admin/content/traps-en': ({ body }) => (storedArticle = { ...ARTICLE, ...body }),
+    });
+    await pressControl(/Published/);
+    await pressControl('Show to farmers', 'switch');
+    await pressControl('Withdraw');
+    expect(await screen.findByText('Draft')).toBeOnTheScreen();
+  });
+
+  it('keeps the typed text when a save finds no network', async () => {
+    await renderAdminApp(['ContentForm', { content: ARTICLE, groupItems: [ARTICLE] }]);
+    await enterText('Text', 'Change the lure monthly.');
+    await pressControl('Publish');
+    expect(await screen.findByText(/This needs the internet/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Text')).toHaveDisplayValue('Change the lure monthly.');
+  });
+});
+
+describe('thresholds', () => {
+  const route = ['RuleForm', { crop: COTTON, rule: IRRIGATION_RULE }];
+
+  it('previews the litres of a threshold as it is typed', async () => {
+    await renderAdminApp(route);
+    await enterText('Refill point', '२९');
+    expect(screen.getAllByText(/1,21,410/)).not.toHaveLength(0);
+  });
+
+  it.each([
+    ['Refill point', '40', 'The refill point must be below field capacity.'],
+    ['Quantity formula', 'depth * 2', 'depth is not one of the listed names.'],
+  ])('refuses %s %s with its cause', async (label, text, expectedMessage) => {
+    const { api } = await renderAdminApp(route);
+    await enterText(label, text);
+    await pressControl('Save');
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(findRequestBody(api, 'POST /admin/rules')).toBeUndefined();
+  });
+
+  it("derives a new insect's key and drops its blank translations", async () => {
+    const { api } = await renderAdminApp(STAGE_ROUTE);
+    await pressControl('Add alert');
+    await pressControl('New insect');
+    await enterText('Name: English', 'Red bug');
+    await enterText('What to look for: English', 'Stained lint.');
+    await enterText('Advice for the farmer: English', 'Check ten plants.');
+    await pressControl('Save');
+
+    const { pestKey, names } = findRequestBody(api, 'POST /admin/rules').condition;
+    expect({ pestKey, names }).toEqual({ pestKey: 'red_bug', names: { en: 'Red bug' } });
+  });
+});
+
+describe('templates', () => {
+  it("converts the crop's age into an offset from the stage's start", async () => {
+    const { api } = await renderAdminApp(STAGE_ROUTE);
+    await pressControl('Add task');
+    await enterText('Title: English', 'Spread mulch');
+    await enterText('Age of the crop in days', '35');
+    await pressControl('Publish');
+    expect(findRequestBody(api, 'POST /admin/templates')).toMatchObject({
+      stageKey: 'growth',
+      stageDayOffset: 5,
+    });
+  });
+});
+
+describe('stations', () => {
+  it('shares a new key without storing it on the phone', async () => {
+    const { services } = await renderAdminApp(['StationRegistration'], {
+      'POST /admin/stations': { serial: 'RM-1', stationKey: 'secret-key' },
+    });
+    await enterText('Serial number', 'rm-1');
+    await pressControl('Register station');
+    await pressControl('Share key');
+
+    const storedEntries = await services.storage.multiGet(await services.storage.getAllKeys());
+    expect(services.shareSheet.shareText).toHaveBeenCalledWith('Key of station RM-1: secret-key');
+    expect(JSON.stringify(storedEntries)).not.toContain('secret-key');
+  });
+
+  it('reports a missing forecast on the first screen', async () => {
+    await renderAdminApp(undefined, { 'GET /admin/forecast-status': { state: 'missing' } });
+    expect(await screen.findByText(/Farmers have no weather forecast/)).toBeOnTheScreen();
+  });
+});
+
+describe('people', () => {
+  it('explains why the last admin cannot be demoted', async () => {
+    await renderAdminApp(['AppointmentForm', { user: buildUser({ role: 'admin' }) }], {
+      'POST /admin/users': refuseWith(409, 'last_admin'),
+    });
+    await pressControl('Farmer', 'radio');
+    await pressControl('Save');
+    expect(await screen.findByText('Appoint another admin first.')).toBeOnTheScreen();
+  });
+});
