@@ -11,12 +11,6 @@ import {
 } from '../../../__tests__/support';
 import { buildAlert, findRequestBody } from '../../irrigation/__tests__/dryPlot';
 
-jest.mock('expo-speech', () => ({
-  getAvailableVoicesAsync: async () => [{ language: 'en-IN' }],
-  speak: jest.fn(),
-  stop: jest.fn(),
-}));
-
 const farm = buildFarm();
 const plots = [buildPlot(farm), buildPlot(farm)];
 const irrigationAlert = buildAlert(plots[0], 'irrigation');

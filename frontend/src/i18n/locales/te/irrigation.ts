@@ -76,7 +76,7 @@ export const irrigation: Translation<typeof en.irrigation> = {
   wettedAreas: {
     '40': 'సగం లోపు',
     '70': 'చాలా భాగం',
-    '100': 'మొత્తం',
+    '100': 'మొత్తం',
   },
   questionHint: 'మీ జవాబుతో నీటి లెక్క మరింత కచ్చితం అవుతుంది.',
   answerSaved: 'సేవ్ అయింది. నీటిని మళ్లీ లెక్కిస్తాం.',
