@@ -9,6 +9,7 @@ import {
 } from './appFormat';
 import { buildDistrictList } from './districts';
 import { readLand, readRivers, readStateOutlines } from './shapes';
+import { groupStatesByColor } from './stateGroups';
 import { readTowns } from './towns';
 import { readVillages } from './villages';
 
@@ -53,7 +54,7 @@ const placesByTile = groupBy([...towns, ...villages], getTileKey);
 const tileKeys = Object.keys(placesByTile).toSorted();
 const overview: OverviewFile = {
   land: readLand(),
-  states: readStateOutlines(),
+  stateGroups: groupStatesByColor(readStateOutlines()),
   rivers: readRivers(),
   cities: towns.filter((town) => town.population >= MIN_CITY_POPULATION).map(toPlaceRow),
 };

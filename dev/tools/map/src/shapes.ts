@@ -11,16 +11,17 @@ const DRAWING_SCALE = (DRAWING_SOUTH_EAST.x - DRAWING_NORTH_WEST.x) / DRAWING_WI
 
 const lineSchema = z.array(z.tuple([z.number(), z.number()]));
 
-export function readStateOutlines(): Polyline[] {
+/** Returns the rings of each state. */
+export function readStateOutlines(): Polyline[][] {
   const drawing = readText('node_modules/@svg-maps/india/india.svg');
-  return [...drawing.matchAll(/\sd="([^"]+)"/g)]
-    .flatMap(([, pathData = '']) => parsePathData(pathData))
-    .map((ring) =>
+  return [...drawing.matchAll(/\sd="([^"]+)"/g)].map(([, pathData = '']) =>
+    parsePathData(pathData).map((ring) =>
       ring.map(({ x, y }) => [
         Math.round(DRAWING_NORTH_WEST.x + x * DRAWING_SCALE),
         Math.round(DRAWING_NORTH_WEST.y + y * DRAWING_SCALE),
       ]),
-    );
+    ),
+  );
 }
 
 export function readRivers(): Polyline[] {

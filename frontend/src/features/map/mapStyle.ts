@@ -2,10 +2,12 @@ export const MAP_COLORS = {
   sea: '#BFE3F7',
   river: '#7CC0EA',
   foreignLand: '#ECEEF0',
-  land: '#EAF4DC',
+  land: '#E8F3D8',
+  states: ['#F3F5D9', '#DFF1DC', '#F8F2D8', '#E8F3D8', '#D8EFE2', '#EFF1E4'],
+  grid: '#47556914',
   border: '#94AD8B',
-  builtUpArea: '#F6E2B8',
-  builtUpAreaBorder: '#EBCF96',
+  builtUpArea: '#F7DCA6',
+  builtUpAreaBorder: '#E8C47E',
 };
 
 export const PLACE_STYLES = {

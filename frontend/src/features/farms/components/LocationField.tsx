@@ -40,13 +40,9 @@ export function LocationField({ location, isInvalid, onChange }: LocationFieldPr
   }
 
   return (
-    <LabeledField
-      icon="map-marker"
-      label={t('farms.location')}
-      hint={t('farms.locationHint')}
-      errorMessage={isInvalid ? t('farms.locationRequired') : undefined}
-    >
+    <LabeledField icon="map-marker" label={t('farms.location')} hint={t('farms.locationHint')}>
       <Column gap="sm">
+        {isInvalid && <StatusBanner tone="danger" message={t('farms.locationRequired')} />}
         <ActionButton
           variant="outlined"
           icon="crosshairs-gps"

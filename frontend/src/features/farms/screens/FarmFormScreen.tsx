@@ -1,5 +1,5 @@
 import { MAX_FARMS_PER_USER } from '@ritumitra/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeletedRecordScreen } from '../../../components/sync';
 import { EmptyView, ScreenFrame } from '../../../components/ui';
@@ -15,7 +15,13 @@ export function FarmFormScreen({ navigation, route }: ScreenProps<'FarmForm'>) {
   const farmCount = useAppSelector(selectFarms).length;
   // Read once, so that saving the last permitted farm does not replace its form.
   const [isAtLimit] = useState(farmCount >= MAX_FARMS_PER_USER);
-  const openFarmList = () => navigation.popTo('FarmList');
+  const [isDone, setIsDone] = useState(false);
+  const openFarmList = () => setIsDone(true);
+
+  // Leaves after the render that unmounts a deleted farm's form, and its discard guard with it.
+  useEffect(() => {
+    if (isDone) navigation.popTo('FarmList');
+  }, [isDone, navigation]);
 
   if (farm) return <FarmForm key={farm.id} farm={farm} onDone={openFarmList} />;
   if (farmId) return <DeletedRecordScreen title={t('terms.farm')} />;

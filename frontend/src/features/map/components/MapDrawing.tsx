@@ -4,7 +4,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { ThemedText } from '../../../components/ui';
 import { useLanguage } from '../../../i18n';
 import { colors, spacing } from '../../../theme';
-import { getPointsPerKm } from '../geometry/camera';
+import { DISTRICT_ZOOM, getPointsPerKm } from '../geometry/camera';
 import { layOutLabels, type PlaceLabel } from '../geometry/labelLayout';
 import { buildPathData } from '../geometry/shapes';
 import type { MapScene } from '../hooks/useMapScene';
@@ -19,13 +19,19 @@ export const MapDrawing = memo(function MapDrawing({ scene }: { scene: MapScene 
     <View aria-hidden style={[styles.drawing, size]}>
       <Svg {...size}>
         <Path d={buildPathData(overview.land, camera, size)} fill={MAP_COLORS.foreignLand} />
-        <Path
-          d={buildPathData(overview.states, camera, size)}
-          fill={MAP_COLORS.land}
-          stroke={MAP_COLORS.border}
-          strokeWidth={1.25}
-          strokeLinejoin="round"
-        />
+        {overview.stateGroups.map((outlines, index) => (
+          <Path
+            key={index}
+            d={buildPathData(outlines, camera, size)}
+            fill={MAP_COLORS.states[index]}
+            stroke={MAP_COLORS.border}
+            strokeWidth={1.25}
+            strokeLinejoin="round"
+          />
+        ))}
+        {camera.zoom >= DISTRICT_ZOOM && (
+          <Path d={buildPathData(overview.grid, camera, size)} stroke={MAP_COLORS.grid} />
+        )}
         {labels.map(
           ({ place, dot }, index) =>
             place.radiusKm > 0 && (

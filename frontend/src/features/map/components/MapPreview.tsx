@@ -1,5 +1,6 @@
 import type { GeoLocation } from '@ritumitra/domain';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { cornerRadius } from '../../../theme';
 import { useInitialCamera } from '../hooks/useInitialCamera';
 import { useMapScene } from '../hooks/useMapScene';
@@ -11,10 +12,10 @@ const PREVIEW_HEIGHT = 148;
 
 /** A still map with a pin at `location`. Without one it shows the user's district. */
 export function MapPreview({ location }: { location?: GeoLocation }) {
-  const { width } = useWindowDimensions();
+  const [width, setWidth] = useState(0);
   const scene = useMapScene(useInitialCamera(location), { width, height: PREVIEW_HEIGHT });
   return (
-    <View style={styles.preview}>
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.preview}>
       {scene.value && <MapDrawing scene={scene.value} />}
       {location && <CentrePin />}
     </View>
@@ -24,7 +25,6 @@ export function MapPreview({ location }: { location?: GeoLocation }) {
 const styles = StyleSheet.create({
   preview: {
     height: PREVIEW_HEIGHT,
-    alignItems: 'center',
     overflow: 'hidden',
     borderRadius: cornerRadius.control,
     backgroundColor: MAP_COLORS.land,

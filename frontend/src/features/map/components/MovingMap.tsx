@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { type Camera, getScale } from '../geometry/camera';
 import type { MapScene } from '../hooks/useMapScene';
@@ -15,7 +16,6 @@ export function MovingMap({ scene, liveCamera }: MovingMapProps) {
     const camera = liveCamera.get();
     const scale = getScale(camera);
     return {
-      position: 'absolute',
       transform: [
         { translateX: (drawnCamera.x - camera.x) * scale },
         { translateY: (drawnCamera.y - camera.y) * scale },
@@ -24,8 +24,10 @@ export function MovingMap({ scene, liveCamera }: MovingMapProps) {
     };
   });
   return (
-    <Animated.View renderToHardwareTextureAndroid style={animatedStyle}>
+    <Animated.View renderToHardwareTextureAndroid style={[styles.drawing, animatedStyle]}>
       <MapDrawing scene={scene} />
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({ drawing: { position: 'absolute' } });

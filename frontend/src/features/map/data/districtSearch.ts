@@ -63,14 +63,24 @@ const listDistricts = once((): DistrictEntry[] =>
   ),
 );
 
-/** Matches `text` as a whole name, as its start, as a part of it, then word by word; best first. */
+/** Returns the districts whose name starts with `text`, best first, or else looser matches. */
 export function searchDistricts(text: string): DistrictEntry[] {
   const query = toSearchKey(text);
   if (query === '') return [];
-  return uniq([
+  const districts = listDistricts();
+  const startsWithQuery = (key: string) => key.startsWith(query);
+
+  const closeMatches = uniq([
     ...findNamedDistricts(text),
-    ...listDistricts().filter(({ nameKeys }) => nameKeys.some((key) => key.startsWith(query))),
-    ...listDistricts().filter(({ allKeys }) => allKeys.some((key) => key.includes(query))),
+    // The script that the farmer types in tells their state.
+    ...districts.filter(({ localName }) => localName?.startsWith(text.trim())),
+    ...districts.filter(({ nameKeys }) => nameKeys.some(startsWithQuery)),
+    ...districts.filter(({ allKeys }) => allKeys.some(startsWithQuery)),
+  ]);
+  if (closeMatches.length > 0) return closeMatches;
+
+  return uniq([
+    ...districts.filter(({ allKeys }) => allKeys.some((key) => key.includes(query))),
     ...text.split(/[\s,.]+/).flatMap(findNamedDistricts),
   ]);
 }

@@ -16,7 +16,8 @@ export type Polyline = [x: number, y: number][];
 export interface OverviewFile {
   /** The land around India. */
   land: Polyline[];
-  states: Polyline[];
+  /** The states' outlines, in groups that share a colour and hold no two neighbours. */
+  stateGroups: Polyline[][];
   rivers: Polyline[];
   cities: PlaceRow[];
 }

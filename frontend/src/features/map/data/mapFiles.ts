@@ -4,13 +4,14 @@ import range from 'lodash/range';
 import { OVERVIEW_ASSET, TILE_ASSETS } from '../../../../assets/map';
 import type { Bounds } from '../geometry/camera';
 import { getTileKey, TILE_SIZE } from '../geometry/projection';
-import { createShape, type Shape } from '../geometry/shapes';
+import { createGrid, createShape, type Shape } from '../geometry/shapes';
 import type { OverviewFile, PlaceRow } from './fileFormats';
 import { parsePlaceRow, type Place } from './places';
 
 export interface Overview {
   land: Shape[];
-  states: Shape[];
+  stateGroups: Shape[][];
+  grid: Shape[];
   rivers: Shape[];
   cities: Place[];
 }
@@ -20,10 +21,11 @@ const cachedTiles = new Map<number, Place[]>();
 
 export async function loadOverview(): Promise<Overview> {
   if (cachedOverview) return cachedOverview;
-  const { land, states, rivers, cities } = await readJsonAsset<OverviewFile>(OVERVIEW_ASSET);
+  const { land, stateGroups, rivers, cities } = await readJsonAsset<OverviewFile>(OVERVIEW_ASSET);
   cachedOverview = {
     land: land.map(createShape),
-    states: states.map(createShape),
+    stateGroups: stateGroups.map((outlines) => outlines.map(createShape)),
+    grid: createGrid(),
     rivers: rivers.map(createShape),
     cities: cities.map(parsePlaceRow),
   };

@@ -18,7 +18,7 @@ export interface Bounds {
 }
 
 export const MIN_ZOOM = 5;
-export const MAX_ZOOM = 13;
+export const MAX_ZOOM = 12;
 /** Towns and villages are drawn from this zoom on; below it, only cities are. */
 export const MIN_DETAIL_ZOOM = 8;
 export const DISTRICT_ZOOM = 9;
@@ -81,6 +81,15 @@ export function createBounds(centre: Point, { width, height }: Size): Bounds {
 export function getVisibleBounds(camera: Camera, size: Size): Bounds {
   const scale = getScale(camera);
   return createBounds(camera, { width: size.width / scale, height: size.height / scale });
+}
+
+export function isWithin(inner: Bounds, outer: Bounds): boolean {
+  return (
+    inner.left >= outer.left &&
+    inner.right <= outer.right &&
+    inner.top >= outer.top &&
+    inner.bottom <= outer.bottom
+  );
 }
 
 export function areOverlapping(first: Bounds, second: Bounds): boolean {

@@ -7,6 +7,7 @@ import {
   type Bounds,
   type Camera,
   createBounds,
+  isWithin,
   type Size,
   toScreenPoint,
 } from './camera';
@@ -23,6 +24,7 @@ export interface PlaceLabel {
 /** A generous mean width of a character, as a share of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.62;
 const LABEL_PADDING = 16;
+const LABEL_GAP = 2;
 const DOT_CLEARANCE = { width: 24, height: 20 };
 
 /**
@@ -40,18 +42,20 @@ export function layOutLabels(
   const pinBounds = createBounds({ x: centre.x, y: centre.y - PIN_SIZE.height / 2 }, PIN_SIZE);
   const occupiedBounds: Bounds[] = [];
   const isFree = (bounds: Bounds) =>
+    isWithin(bounds, viewBounds) &&
     !occupiedBounds.some((occupied) => areOverlapping(bounds, occupied));
   const labels: PlaceLabel[] = [];
 
   for (const place of places) {
     const dot = toScreenPoint(place, camera, size);
     const dotBounds = createBounds(dot, DOT_CLEARANCE);
-    if (!areOverlapping(dotBounds, viewBounds) || !isFree(dotBounds)) continue;
+    if (!isFree(dotBounds)) continue;
 
     const text = localizePlaceName(place, language);
-    const bounds = listLabelPositions(place, text, dot).find(
-      (position) => isFree(position) && !areOverlapping(position, pinBounds),
-    );
+    const freePositions = listLabelPositions(place, text, dot, pinBounds).filter(isFree);
+    const clearPosition = freePositions.find((position) => !areOverlapping(position, pinBounds));
+    // A city stays as a landmark even when the pin covers part of its name.
+    const bounds = place.kind === 'city' ? (clearPosition ?? freePositions[0]) : clearPosition;
     if (!bounds) continue;
 
     labels.push({ place, text, dot, bounds });
@@ -60,13 +64,17 @@ export function layOutLabels(
   return labels;
 }
 
-function listLabelPositions(place: Place, text: string, dot: Point): Bounds[] {
+function listLabelPositions(place: Place, text: string, dot: Point, pinBounds: Bounds): Bounds[] {
   const { textSize, dotRadius } = PLACE_STYLES[place.kind];
   const fontSize = fontSizes[textSize];
   const size = {
     width: text.length * fontSize * CHARACTER_WIDTH_RATIO + LABEL_PADDING,
     height: fontSize * lineHeightRatio,
   };
-  const offset = dotRadius + size.height / 2;
-  return [dot.y + offset, dot.y - offset].map((y) => createBounds({ x: dot.x, y }, size));
+  const offset = dotRadius + LABEL_GAP + size.height / 2;
+  const isBehindPin = areOverlapping(createBounds(dot, DOT_CLEARANCE), pinBounds);
+  const centreLines = isBehindPin
+    ? [Math.max(dot.y, pinBounds.bottom) + offset]
+    : [dot.y + offset, dot.y - offset];
+  return centreLines.map((y) => createBounds({ x: dot.x, y }, size));
 }

@@ -1,3 +1,4 @@
+import range from 'lodash/range';
 import type { Polyline } from '../data/fileFormats';
 import {
   areOverlapping,
@@ -7,7 +8,7 @@ import {
   type Size,
   toScreenPoint,
 } from './camera';
-import type { Point } from './projection';
+import { MAP_SIZE, type Point } from './projection';
 
 export interface Shape {
   points: Point[];
@@ -26,6 +27,23 @@ export function createShape(line: Polyline): Shape {
       bottom: Math.max(...yValues),
     },
   };
+}
+
+/** About 9 km. */
+const GRID_SPACING = 128;
+
+/** Returns grid lines, which show a drag's movement where the map has no places. */
+export function createGrid(): Shape[] {
+  return range(0, MAP_SIZE, GRID_SPACING).flatMap((offset) => [
+    createShape([
+      [offset, 0],
+      [offset, MAP_SIZE],
+    ]),
+    createShape([
+      [0, offset],
+      [MAP_SIZE, offset],
+    ]),
+  ]);
 }
 
 /** Returns the SVG path of those `shapes` that reach into the view. */

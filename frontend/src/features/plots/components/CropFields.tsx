@@ -77,6 +77,6 @@ export function CropFields({ control, farm }: { control: PlotFormControl; farm: 
 }
 
 const styles = StyleSheet.create({
-  date: { flexGrow: 1, minWidth: 180, maxWidth: '100%' },
-  area: { flexGrow: 1, flexBasis: 128 },
+  date: { flexGrow: 1, minWidth: 160, maxWidth: '100%' },
+  area: { flexGrow: 3, flexBasis: 128 },
 });

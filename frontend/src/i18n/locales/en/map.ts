@@ -1,7 +1,7 @@
 export const map = {
   title: 'Show us your farm',
   label: 'Map',
-  hint: 'Drag or tap the map to put the pin near your village.',
+  hint: 'Drag the map to put the pin near your village.',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   confirm: 'My farm is here',

@@ -4,7 +4,7 @@ import type * as en from '../en/map';
 export const map: Translation<typeof en.map> = {
   title: 'તમારું ખેતર બતાવો',
   label: 'નકશો',
-  hint: 'નકશો ખસેડીને કે અડીને પિન તમારા ગામ પાસે લાવો.',
+  hint: 'નકશો ખસેડીને પિન તમારા ગામ પાસે લાવો.',
   zoomIn: 'નકશો મોટો કરો',
   zoomOut: 'નકશો નાનો કરો',
   confirm: 'મારું ખેતર અહીં છે',

@@ -4,7 +4,7 @@ import type * as en from '../en/map';
 export const map: Translation<typeof en.map> = {
   title: 'अपना खेत दिखाएँ',
   label: 'नक्शा',
-  hint: 'नक्शा खिसकाकर या छूकर पिन को अपने गाँव के पास लाएँ।',
+  hint: 'नक्शा खिसकाकर पिन को अपने गाँव के पास लाएँ।',
   zoomIn: 'नक्शा बड़ा करें',
   zoomOut: 'नक्शा छोटा करें',
   confirm: 'मेरा खेत यहाँ है',

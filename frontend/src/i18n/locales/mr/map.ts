@@ -4,7 +4,7 @@ import type * as en from '../en/map';
 export const map: Translation<typeof en.map> = {
   title: 'तुमचे शेत दाखवा',
   label: 'नकाशा',
-  hint: 'नकाशा सरकवून किंवा टॅप करून पिन तुमच्या गावाजवळ आणा.',
+  hint: 'नकाशा सरकवून पिन तुमच्या गावाजवळ आणा.',
   zoomIn: 'नकाशा मोठा करा',
   zoomOut: 'नकाशा लहान करा',
   confirm: 'माझे शेत इथे आहे',
