@@ -7,4 +7,5 @@ export * from './fakes/recordingPushSender';
 export * from './fakes/recordingSmsSender';
 export * from './memoryDatabase';
 export * from './mysqlServer';
+export * from './productionServer';
 export * from './simulator';
