@@ -7,4 +7,5 @@ export { CalendarScreen } from './screens/CalendarScreen';
 export { TaskDetailScreen } from './screens/TaskDetailScreen';
 export { TaskFormScreen } from './screens/TaskFormScreen';
 export { selectDefaultPlot } from './store/plotSelectors';
+export { completeTask } from './store/taskThunks';
 export { type IconStyle, TASK_CATEGORY_STYLES } from './taskStyles';

@@ -1,5 +1,5 @@
-import { addDays, buildTemplateTasks } from '@ritumitra/domain';
-import { screen, waitFor } from '@testing-library/react-native';
+import { addDays, buildSampleAlert, buildTemplateTasks } from '@ritumitra/domain';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   buildFarm,
   buildPlot,
@@ -11,7 +11,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../__tests__/support';
-import { getDateFormats } from '../../../i18n';
+import { getDateFormats, i18n } from '../../../i18n';
 
 const COTTON = CROPS.find((crop) => crop.id === 'cotton');
 const GUIDANCE = [
@@ -20,13 +20,18 @@ const GUIDANCE = [
 ];
 
 /** Opens the calendar of one acre of cotton that was added today, `cropDay` days after sowing. */
-async function renderCalendar({ cropDay = 10, language = 'en' } = {}) {
+async function renderCalendar({ cropDay = 10, language = 'en', alerts = [] } = {}) {
   const farm = buildFarm();
   const plot = buildPlot(farm, { sowingDate: addDays(getToday(), -cropDay) });
   const tasks = buildTemplateTasks(plot, COTTON, 'en').map((task) => ({ ...task, revision: 1 }));
   const app = await renderApp({
     language,
-    records: { farms: [farm], plots: [plot], tasks },
+    records: {
+      farms: [farm],
+      plots: [plot],
+      tasks,
+      alerts: alerts.map((alert) => ({ ...alert, farmId: farm.id, plotId: plot.id })),
+    },
     routes: { 'GET /crops/cotton/guidance': { items: GUIDANCE, nextCursor: null } },
     route: ['FarmerTabs', { screen: 'Calendar' }],
   });
@@ -70,11 +75,12 @@ describe('calendar', () => {
 });
 
 describe('a template task', () => {
-  it('shows guidance that was never opened, offline after a restart', async () => {
-    const { api, services, restartApp, openTask } = await renderCalendar({ language: 'mr' });
+  it('shows guidance that was never opened, in a language chosen offline', async () => {
+    const { api, services, restartApp, openTask } = await renderCalendar();
     await waitFor(() => expect([...services.storage.values].join()).toContain(GUIDANCE[1].body));
     api.isOffline = true;
     await restartApp();
+    await act(() => i18n.changeLanguage('mr'));
     await openTask('gap-filling');
     expect(await screen.findByText(GUIDANCE[1].body)).toBeOnTheScreen();
   });
@@ -89,6 +95,23 @@ describe('a template task', () => {
     const { openTask } = await renderCalendar();
     await openTask('top-dressing');
     expect(await screen.findByText(/35 kg urea.*bags/)).toBeOnTheScreen();
+  });
+
+  it('dismisses the alert for the same dose when it is completed', async () => {
+    const sampleAlert = buildSampleAlert(COTTON.nutritionRules[0], COTTON, new Date());
+    const alert = {
+      ...sampleAlert,
+      id: 'dose',
+      type: 'nutrition',
+      state: 'new',
+      resolvedAt: null,
+      createdAt: new Date().toISOString(),
+    };
+    const { services } = await renderCalendar({ cropDay: 0, alerts: [alert] });
+    await pressControl('Apply fertiliser at sowing', 'checkbox');
+    await waitFor(() =>
+      expect([...services.storage.values].join()).toContain('"state":"dismissed"'),
+    );
   });
 
   it('is completed by logging it as an activity', async () => {

@@ -4,6 +4,7 @@ import {
   buildActivity,
   buildFarm,
   buildPlot,
+  emitSocketEvent,
   enterText,
   pressControl,
   renderApp,
@@ -22,10 +23,14 @@ function renderTracker({ plots = [cottonPlot, wheatPlot], activities = [], langu
   });
 }
 
-async function renderForm(type, options) {
-  const app = await renderTracker(options);
+async function openForm(type) {
   await pressControl(i18n.t('activity.add'));
   await pressControl(i18n.t(`activityTypes.${type}`), 'radio');
+}
+
+async function renderForm(type, options) {
+  const app = await renderTracker(options);
+  await openForm(type);
   return app;
 }
 
@@ -57,6 +62,18 @@ describe('activity form', () => {
     const { api } = await renderForm('weeding', { language: 'mr' });
     await pickDate(new Date(2026, 6, 5, 0, 10));
     expect((await submitForm(api)).date).toBe('2026-07-05');
+  });
+
+  it('dates an entry made at 00:10 IST on 1 January as 1 January', async () => {
+    const { api } = await renderTracker();
+    const getSyncPage = api.routes['GET /sync'];
+    api.routes['GET /sync'] = (request) => ({
+      ...getSyncPage(request),
+      serverTime: '2026-12-31T18:40:00Z',
+    });
+    await emitSocketEvent('sync:available');
+    await openForm('weeding');
+    expect((await submitForm(api)).date).toBe('2027-01-01');
   });
 
   it('explains the ambiguous cost 2,5', async () => {

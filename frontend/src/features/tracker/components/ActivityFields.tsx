@@ -1,17 +1,12 @@
-import { type ActivityType, INPUT_UNITS_BY_TYPE, type Plot } from '@ritumitra/domain';
+import { type ActivityType, INPUT_UNITS_BY_TYPE } from '@ritumitra/domain';
 import union from 'lodash/union';
-import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { LabeledField, NumberField, OptionField } from '../../../components/forms';
 import { FilterChip, OptionGrid, Row } from '../../../components/ui';
-import { usePlotLabels } from '../../../hooks';
-import { PlotDescription, PlotSheet } from '../../calendar';
 import type { ActivityForm } from '../activityForm';
 import { formatUnit } from '../activityFormats';
 import { useActivityTypeOptions } from '../hooks/useActivityTypeOptions';
-import { DropdownButton } from './DropdownButton';
 
 /** Choosing a type also selects its default unit, unless a quantity was typed in one that fits. */
 export function TypeField({ form }: { form: ActivityForm }) {
@@ -36,33 +31,6 @@ export function TypeField({ form }: { form: ActivityForm }) {
         value={field.value}
         onChange={selectType}
       />
-    </LabeledField>
-  );
-}
-
-export function PlotField({ form, plot }: { form: ActivityForm; plot: Plot }) {
-  const { t } = useTranslation();
-  const { getPlotLabel } = usePlotLabels();
-  const { field } = useController({ control: form.control, name: 'plotId' });
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
-  return (
-    <LabeledField label={t('terms.plot')} icon="sprout">
-      <DropdownButton label={t('terms.plot')} value={getPlotLabel(plot)} onPress={openSheet}>
-        <PlotDescription plot={plot} />
-      </DropdownButton>
-      {isSheetOpen && (
-        <PlotSheet
-          selectedPlotId={plot.id}
-          onSelect={field.onChange}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
     </LabeledField>
   );
 }

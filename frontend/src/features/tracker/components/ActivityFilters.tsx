@@ -1,13 +1,11 @@
 import type { ActivityFilter } from '@ritumitra/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HeaderChip, Icon } from '../../../components/ui';
+import { FilterButton, FilterMenu, HeaderChip, Icon, OptionSheet } from '../../../components/ui';
 import { useAppSelector, usePlotLabels, useRecord } from '../../../hooks';
 import { PlotSheet } from '../../calendar';
 import { useActivityTypeOptions } from '../hooks/useActivityTypeOptions';
 import { selectActivityYears } from '../store/activitySelectors';
-import { DropdownButton } from './DropdownButton';
-import { FilterSheet } from './FilterSheet';
 
 interface FilterProps<Name extends keyof ActivityFilter> {
   value: ActivityFilter[Name];
@@ -29,7 +27,7 @@ export function YearFilter({ value, onChange }: FilterProps<'year'>) {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <FilterSheet
+        <OptionSheet
           label={t('tracker.year')}
           options={[undefined, ...years].map((year) => ({ value: year, label: getLabel(year) }))}
           value={value}
@@ -49,7 +47,8 @@ export function PlotFilter({ value, onChange }: FilterProps<'plotId'>) {
 
   return (
     <>
-      <DropdownButton
+      <FilterButton
+        icon="sprout"
         label={t('terms.plot')}
         value={plot ? getPlotLabel(plot) : t('calendar.allPlots')}
         onPress={() => setIsSheetOpen(true)}
@@ -69,7 +68,6 @@ export function PlotFilter({ value, onChange }: FilterProps<'plotId'>) {
 export function TypeFilter({ value, onChange }: FilterProps<'type'>) {
   const { t } = useTranslation();
   const typeOptions = useActivityTypeOptions();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const allTypesOption = {
     value: undefined,
     label: t('tracker.allTypes'),
@@ -77,21 +75,12 @@ export function TypeFilter({ value, onChange }: FilterProps<'type'>) {
   };
 
   return (
-    <>
-      <DropdownButton
-        label={t('activity.type')}
-        value={value ? t(`activityTypes.${value}`) : allTypesOption.label}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && (
-        <FilterSheet
-          label={t('activity.type')}
-          options={[allTypesOption, ...typeOptions]}
-          value={value}
-          onChange={onChange}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+    <FilterMenu
+      label={t('activity.type')}
+      icon="shovel"
+      options={[allTypesOption, ...typeOptions]}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

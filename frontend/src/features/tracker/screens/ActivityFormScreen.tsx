@@ -15,19 +15,15 @@ import { useAppDispatch, useAppSelector, useRecord, useToday } from '../../../ho
 import type { ScreenProps } from '../../../navigation/routes';
 import { createUuid } from '../../../services/createUuid';
 import { saveRecord, selectCrop } from '../../../store';
-import { DeleteEntryButton } from '../../calendar';
+import { completeTask, DeleteEntryButton } from '../../calendar';
 import {
   type ActivityDraft,
   type ActivityFormOutput,
   activityFormSchema,
   toActivityFormInput,
 } from '../activityForm';
-import {
-  LastPickingField,
-  PlotField,
-  QuantityField,
-  TypeField,
-} from '../components/ActivityFields';
+import { LastPickingField, QuantityField, TypeField } from '../components/ActivityFields';
+import { PlotField } from '../components/PlotField';
 import { useActivityDraft } from '../hooks/useActivityDraft';
 
 export function ActivityFormScreen({ route: { params } }: ScreenProps<'ActivityForm'>) {
@@ -70,8 +66,7 @@ function ActivityEditor({ title, draft, taskId }: ActivityEditorProps) {
   async function saveActivity(values: ActivityFormOutput): Promise<void> {
     const version = { updatedAt: new Date().toISOString(), revision: draft.revision ?? 0 };
     await dispatch(saveRecord('activities', { ...values, ...version, id, isFinalHarvest }));
-    if (task?.plotId === values.plotId && !task.done)
-      await dispatch(saveRecord('tasks', { ...task, done: true }));
+    if (task?.plotId === values.plotId && !task.done) await dispatch(completeTask(task));
     showToast(t('common.saved'));
   }
 
