@@ -17,7 +17,9 @@ export async function buildProductionServer(
   const logger = createLogger(settings.LOG_LEVEL);
   const database = createMysqlDatabase(settings.DATABASE_URL);
   await prepareDatabase(database, systemClock.now());
-  const redis = settings.REDIS_URL ? createRedisConnections(settings.REDIS_URL, logger) : undefined;
+  const redis = settings.REDIS_URL
+    ? await createRedisConnections(settings.REDIS_URL, logger)
+    : undefined;
 
   const { server, context } = await buildServer({
     database,
@@ -33,7 +35,9 @@ export async function buildProductionServer(
     rateLimitAllowlist: settings.RATE_LIMIT_ALLOWLIST,
   });
   server.addHook('onClose', async () => {
-    await Promise.all([database.destroy(), redis?.commands.quit(), redis?.subscriber.quit()]);
+    await database.destroy();
+    redis?.commands.disconnect();
+    redis?.subscriber.disconnect();
   });
   return { server, context };
 }

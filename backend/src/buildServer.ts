@@ -5,7 +5,7 @@ import { createHttpServer, type HttpOptions } from './common/http/createHttpServ
 import type { PushSender } from './common/ports/pushSender';
 import { SocketHub } from './common/socketHub';
 import { FEATURES } from './features';
-import { enforceAccessControl, getRateLimitKey } from './features/auth';
+import { enforceAccessControl } from './features/auth';
 
 export interface ServerOptions extends HttpOptions, Omit<ServerContext, 'sockets' | 'pushSender'> {
   createPushSender?: (sockets: SocketHub) => PushSender;
@@ -25,10 +25,12 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
     createPushSender = createSocketPushSender,
     ...adapters
   } = options;
-  const server = await createHttpServer(
-    { logger: adapters.logger, redis, trustProxy, rateLimitAllowlist },
-    getRateLimitKey,
-  );
+  const server = await createHttpServer({
+    logger: adapters.logger,
+    redis,
+    trustProxy,
+    rateLimitAllowlist,
+  });
   const sockets = new SocketHub(server.server, redis);
   server.addHook('preClose', (done) => {
     sockets.close();

@@ -1,4 +1,5 @@
 import { LANGUAGES } from '@ritumitra/domain';
+import mapValues from 'lodash/mapValues.js';
 import pickBy from 'lodash/pickBy.js';
 import { z } from 'zod';
 
@@ -36,7 +37,7 @@ const settingsSchema = z.object({
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
-const smsSettingsSchema = z.object({
+const serverSettingsSchema = settingsSchema.extend({
   SMS_GATEWAY_URL: createUrlSchema(/^https?$/, 'https://host/send?to={phone}&text={text}')
     .includes('{phone}')
     .includes('{text}')
@@ -47,18 +48,21 @@ const smsSettingsSchema = z.object({
     ),
 });
 
-/** Returns the settings of the server and the admin commands. Throws naming each invalid one. */
+/** Returns the settings that the admin commands need. Throws naming each invalid one. */
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   return parseEnvironment(settingsSchema, environment);
 }
 
-/** Returns the gateway's settings, which the admin commands do not need. */
-export function readSmsSettings(environment: NodeJS.ProcessEnv) {
-  const urlTemplate = parseEnvironment(smsSettingsSchema, environment).SMS_GATEWAY_URL;
-  const templateEntries = LANGUAGES.map(
-    (language) => [language, environment[`SMS_TEMPLATE_ID_${language.toUpperCase()}`]] as const,
+/** Returns those settings and the SMS gateway's. Throws naming each invalid one. */
+export function readServerSettings(environment: NodeJS.ProcessEnv) {
+  const { SMS_GATEWAY_URL, ...settings } = parseEnvironment(serverSettingsSchema, environment);
+  const templateIds = Object.fromEntries(
+    LANGUAGES.map((language) => [
+      language,
+      environment[`SMS_TEMPLATE_ID_${language.toUpperCase()}`]?.trim(),
+    ]),
   );
-  return { urlTemplate, templateIds: Object.fromEntries(templateEntries) };
+  return { ...settings, smsGateway: { urlTemplate: SMS_GATEWAY_URL, templateIds } };
 }
 
 function createListSchema(itemSchema: z.ZodType<string, string>) {
@@ -68,12 +72,12 @@ function createListSchema(itemSchema: z.ZodType<string, string>) {
     .pipe(z.array(itemSchema));
 }
 
-/** An empty variable counts as unset. Values are never quoted, because they hold credentials. */
+/** A blank variable counts as unset. Values are never quoted, because they hold credentials. */
 function parseEnvironment<Output>(
   schema: z.ZodType<Output>,
   environment: NodeJS.ProcessEnv,
 ): Output {
-  const result = schema.safeParse(pickBy(environment));
+  const result = schema.safeParse(pickBy(mapValues(environment, (value) => value?.trim())));
   if (result.success) return result.data;
   const lines = result.error.issues.map(
     (issue) => `Invalid setting ${String(issue.path[0])}: ${issue.message}`,

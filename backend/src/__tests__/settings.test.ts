@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { readSettings, readSmsSettings } from '../settings';
+import { readServerSettings, readSettings } from '../settings';
 
 const DATABASE_URL = 'mysql://app@127.0.0.1:3306/ritumitra';
 const SMS_GATEWAY_URL = 'http://127.0.0.1:13013/send?to={phone}&text={text}';
@@ -24,25 +24,30 @@ describe('readSettings', () => {
     expect(readSettings({ DATABASE_URL, PORT: '' }).PORT).toBe(3000);
   });
 
+  it('ignores the carriage return of a file saved on Windows', () => {
+    expect(readSettings({ DATABASE_URL, HOST: '127.0.0.1\r' }).HOST).toBe('127.0.0.1');
+  });
+
   it('ignores spaces in the allowlist', () => {
     const settings = readSettings({ DATABASE_URL, RATE_LIMIT_ALLOWLIST: '127.0.0.1, ::1' });
     expect(settings.RATE_LIMIT_ALLOWLIST).toEqual(['127.0.0.1', '::1']);
   });
 });
 
-describe('readSmsSettings', () => {
-  it('names a missing SMS_GATEWAY_URL', () => {
-    expect(() => readSmsSettings({})).toThrow('SMS_GATEWAY_URL');
-  });
-
-  it('names the missing placeholder', () => {
-    expect(() => readSmsSettings({ SMS_GATEWAY_URL: 'http://127.0.0.1/send?to={phone}' })).toThrow(
-      '{text}',
+describe('readServerSettings', () => {
+  it('names every missing or invalid setting at once', () => {
+    expect(() => readServerSettings({ PORT: 'http' })).toThrow(
+      /DATABASE_URL.*\n.*PORT.*\n.*SMS_GATEWAY_URL/,
     );
   });
 
+  it('names the missing placeholder', () => {
+    const environment = { DATABASE_URL, SMS_GATEWAY_URL: 'http://127.0.0.1/send?to={phone}' };
+    expect(() => readServerSettings(environment)).toThrow('{text}');
+  });
+
   it('reads the template id of each language', () => {
-    const { templateIds } = readSmsSettings({ SMS_GATEWAY_URL, SMS_TEMPLATE_ID_MR: '1107' });
-    expect(templateIds.mr).toBe('1107');
+    const environment = { DATABASE_URL, SMS_GATEWAY_URL, SMS_TEMPLATE_ID_MR: '1107' };
+    expect(readServerSettings(environment).smsGateway.templateIds.mr).toBe('1107');
   });
 });

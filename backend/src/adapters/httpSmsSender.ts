@@ -22,9 +22,17 @@ export function createHttpSmsSender({
         .replaceAll('{phone}', encodeURIComponent(phone))
         .replaceAll('{text}', encodeURIComponent(text))
         .replaceAll('{templateId}', encodeURIComponent(templateIds[language] ?? ''));
-      const response = await fetch(url, { signal: AbortSignal.timeout(timeoutMs) });
+      const response = await fetch(url, { signal: AbortSignal.timeout(timeoutMs) }).catch(
+        throwWithoutAddress,
+      );
       await response.body?.cancel();
       if (!response.ok) throw new Error(`SMS gateway returned status ${response.status}`);
     },
   };
+}
+
+/** The messages of a `fetch` error and its cause quote the address, so only a code is kept. */
+function throwWithoutAddress({ name, cause }: Error): never {
+  const code = cause instanceof Error && 'code' in cause ? String(cause.code) : name;
+  throw new Error(`SMS gateway request failed with ${code}`);
 }

@@ -1,14 +1,43 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { Redis } from 'ioredis';
+import { Redis, type RedisOptions } from 'ioredis';
+import noop from 'lodash/noop.js';
 import type { RedisConnections } from '../common/socketHub';
 
-export function createRedisConnections(
+const REPLY_TIMEOUT_MS = 1000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+
+/** Requests wait for these commands, so they fail at once while Redis is down or silent. */
+const COMMAND_OPTIONS: RedisOptions = {
+  lazyConnect: true,
+  enableOfflineQueue: false,
+  autoResendUnfulfilledCommands: false,
+  commandTimeout: REPLY_TIMEOUT_MS,
+  socketTimeout: REPLY_TIMEOUT_MS,
+};
+
+/** A subscription waits for Redis however long it takes. */
+const SUBSCRIBER_OPTIONS: RedisOptions = { maxRetriesPerRequest: null };
+
+/** socket.io's adapter drops its commands' promises, and an unhandled rejection ends the process. */
+class RejectionSafeRedis extends Redis {
+  override sendCommand(...[command, stream]: Parameters<Redis['sendCommand']>): unknown {
+    command.promise.catch(noop);
+    return super.sendCommand(command, stream);
+  }
+}
+
+/** Resolves after the first connection attempt. A failure is logged, and retried without limit. */
+export async function createRedisConnections(
   redisUrl: string,
   logger: FastifyBaseLogger,
-): RedisConnections {
-  const connect = () =>
-    new Redis(redisUrl).on('error', (error) =>
-      logger.error({ err: error }, 'Redis connection failed'),
+): Promise<RedisConnections> {
+  const createConnection = (options: RedisOptions) =>
+    new RejectionSafeRedis(redisUrl, { ...options, keepAlive: KEEP_ALIVE_DELAY_MS }).on(
+      'error',
+      (error) => logger.error({ err: error }, 'Redis connection failed'),
     );
-  return { commands: connect(), subscriber: connect() };
+  const commands = createConnection(COMMAND_OPTIONS);
+  const subscriber = createConnection(SUBSCRIBER_OPTIONS);
+  await commands.connect().catch(noop);
+  return { commands, subscriber };
 }

@@ -4,14 +4,17 @@ import type { SmsSender } from '../common/ports/smsSender';
 import { readSettings } from '../settings';
 import { runCreateUser } from './createUser';
 import { runImportForecast } from './importForecast';
+import { runRaiseRevisions } from './raiseRevisions';
 
 const USAGE = `Usage: npm run admin -- <command>
   create-user --phone PHONE --name NAME --role farmer|expert|admin
-  import-forecast FILE...`;
+  import-forecast FILE...
+  raise-revisions`;
 
 const COMMANDS = new Map([
   ['create-user', runCreateUser],
   ['import-forecast', runImportForecast],
+  ['raise-revisions', runRaiseRevisions],
 ]);
 
 const disabledSmsSender: SmsSender = {

@@ -26,7 +26,13 @@ export class SocketHub {
       serveClient: false,
       maxHttpBufferSize: MAX_CLIENT_PACKET_BYTES,
     });
-    if (redis) this.io.adapter(createAdapter(redis.commands, redis.subscriber));
+    if (redis) {
+      this.io.adapter(createAdapter(redis.commands, redis.subscriber));
+      // Events and sign-outs are lost while Redis is down. A reconnecting app authenticates and syncs.
+      redis.subscriber.on('ready', () =>
+        this.io.sockets.sockets.forEach(({ conn }) => conn.close()),
+      );
+    }
   }
 
   /** Admits only sockets whose `auth.token` belongs to a session. */
@@ -61,15 +67,21 @@ export class SocketHub {
   }
 
   disconnectSession(tokenHash: string): void {
-    this.io.in(`session:${tokenHash}`).disconnectSockets(true);
+    this.disconnectRoom(`session:${tokenHash}`);
   }
 
   disconnectUser(userId: string): void {
-    this.io.in(`user:${userId}`).disconnectSockets(true);
+    this.disconnectRoom(`user:${userId}`);
   }
 
   /** Closes the transports of this process, after which clients reconnect by themselves. */
   close(): void {
     this.io.engine.close();
+  }
+
+  /** The Redis adapter reaches even this process's sockets through Redis, which may be down. */
+  private disconnectRoom(room: string): void {
+    this.io.local.in(room).disconnectSockets(true);
+    this.io.in(room).disconnectSockets(true);
   }
 }

@@ -33,6 +33,6 @@ describe('createHttpSmsSender', () => {
 
   it('rejects when the gateway does not answer within the timeout', async () => {
     const { sender } = await createSender(() => {}, 20);
-    await expect(sender.send(message)).rejects.toThrow('timeout');
+    await expect(sender.send(message)).rejects.toThrow('TimeoutError');
   });
 });

@@ -23,5 +23,7 @@ export function isDeadlockError(error: unknown): boolean {
 }
 
 export function isConnectionError(error: unknown): boolean {
-  return CONNECTION_ERROR_CODES.some((code) => hasErrorCode(error, code));
+  // mysql2 marks an error as fatal when it ends the connection, and gives some of those no code.
+  const isFatal = error instanceof Error && 'fatal' in error && error.fatal === true;
+  return isFatal || CONNECTION_ERROR_CODES.some((code) => hasErrorCode(error, code));
 }

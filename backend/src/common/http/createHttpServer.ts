@@ -1,20 +1,19 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
-import rateLimit from '@fastify/rate-limit';
-import fastify, { type FastifyBaseLogger, type FastifyRequest, LogController } from 'fastify';
+import fastify, { type FastifyBaseLogger, LogController } from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import { ApiError } from '../apiError';
 import type { RedisConnections } from '../socketHub';
 import type { ApiServer } from './apiServer';
-import { handleError } from './errorHandler';
+import { registerBodyParsers } from './bodyParsers';
+import { registerErrorHandlers, sendError } from './errorHandler';
 import { registerOpenApi } from './openApi';
+import { registerRateLimits } from './rateLimits';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
-const MAX_REQUESTS_PER_MINUTE = 1200;
 
 /** Longer than the app's 120 s timeout for a photo upload. */
 const REQUEST_TIMEOUT_MS = 150_000;
@@ -22,44 +21,36 @@ const REQUEST_TIMEOUT_MS = 150_000;
 export interface HttpOptions {
   logger: FastifyBaseLogger;
   redis?: RedisConnections;
-  /** Fastify's `trustProxy`: whether, or from which addresses, to read `X-Forwarded-For`. */
+  /** Whose `X-Forwarded-For` to believe: the connecting proxy if true, or the listed addresses. */
   trustProxy?: boolean | string[];
   /** Client addresses that no request rate limit applies to. */
   rateLimitAllowlist?: string[];
 }
 
 /** Returns a Fastify instance with validation, error format, rate limits and OpenAPI set up. */
-export async function createHttpServer(
-  { logger, redis, trustProxy, rateLimitAllowlist = [] }: HttpOptions,
-  getRateLimitKey: (request: FastifyRequest) => string,
-): Promise<ApiServer> {
+export async function createHttpServer({
+  logger,
+  redis,
+  trustProxy,
+  rateLimitAllowlist = [],
+}: HttpOptions): Promise<ApiServer> {
   const server = fastify({
     loggerInstance: logger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    trustProxy,
+    frameworkErrors: sendError,
+    // Fastify's `true` would also believe the entries that the client wrote.
+    trustProxy: trustProxy === true ? (_address, hopIndex) => hopIndex === 0 : trustProxy,
   }).withTypeProvider<ZodTypeProvider>();
 
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
-  server.setErrorHandler(handleError);
-  server.setNotFoundHandler((request) => {
-    throw new ApiError('not_found', `no ${request.method} route has this path`);
-  });
-
+  registerBodyParsers(server);
   await server.register(helmet);
   await server.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
-  await server.register(rateLimit, {
-    max: MAX_REQUESTS_PER_MINUTE,
-    timeWindow: '1 minute',
-    redis: redis?.commands,
-    skipOnError: true,
-    keyGenerator: getRateLimitKey,
-    allowList: (request) => rateLimitAllowlist.includes(request.ip),
-    errorResponseBuilder: (_request, { max, after }) =>
-      new ApiError('rate_limited', `limit of ${max} requests reached, retry in ${after}`),
-  });
+  await registerRateLimits(server, redis?.commands, rateLimitAllowlist);
+  registerErrorHandlers(server);
   await registerOpenApi(server);
   return server;
 }

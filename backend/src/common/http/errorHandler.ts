@@ -1,17 +1,31 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../apiError';
 import { isConnectionError, isDuplicateKeyError } from '../database';
+import type { ApiServer } from './apiServer';
+import { createAuthenticationFailureLimit } from './rateLimits';
 
 const MAX_REPORTED_ISSUES = 10;
 
-export function handleError(
-  error: FastifyError,
-  request: FastifyRequest,
-  reply: FastifyReply,
-): void {
+export function registerErrorHandlers(server: ApiServer): void {
+  const countAuthenticationFailure = createAuthenticationFailureLimit(server);
+
+  server.setErrorHandler<FastifyError>(async (error, request, reply) => {
+    const limitError =
+      error.code === 'unauthenticated' ? await countAuthenticationFailure(request, reply) : null;
+    sendError(limitError ?? error, request, reply);
+    return reply;
+  });
+  server.setNotFoundHandler((request) => {
+    throw new ApiError('not_found', `no ${request.method} route has this path`);
+  });
+}
+
+/** Replies with `{ code, message }`, and logs an error whose status is 500 or above. */
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { statusCode, code, message } = toApiError(error, request);
-  if (statusCode >= 500)
+  if (statusCode >= 500) {
     request.log.error({ err: error, route: request.routeOptions.url }, message);
+  }
   reply.status(statusCode).send({ code, message });
 }
 

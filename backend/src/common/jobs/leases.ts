@@ -1,4 +1,4 @@
-import { assignInsertedValues, type Database, runTransaction } from '../database';
+import { assignInsertedValues, type Database, type Row, runTransaction } from '../database';
 
 /** Creates the row of each job in `jobNames` that has none, due at `now`. */
 export async function insertMissingJobs(
@@ -11,6 +11,10 @@ export async function insertMissingJobs(
     .values(jobNames.map((name) => ({ name, dueAt: now, leaseExpiresAt: now })))
     .onDuplicateKeyUpdate(assignInsertedValues(['name']))
     .execute();
+}
+
+export function listJobs(database: Database): Promise<Row<'jobs'>[]> {
+  return database.selectFrom('jobs').selectAll().execute();
 }
 
 /** Commits a lease on job `name`. Returns false when it is not due or another process has it. */

@@ -1,8 +1,7 @@
-import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../../common/apiError';
 import type { ServerContext } from '../../common/context';
 import { type ApiServer, getBearerToken } from '../../common/http/apiServer';
-import { resumeSession, type Session } from './sessions';
+import { createSessionResumer, type Session } from './sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -13,7 +12,8 @@ declare module 'fastify' {
 
 /** Requires a session on every socket and route, and a role where `config.access` lists roles. */
 export function enforceAccessControl(server: ApiServer, context: ServerContext): void {
-  context.sockets.requireSession((token) => resumeSession(context, token));
+  const resumeSession = createSessionResumer(context);
+  context.sockets.requireSession(resumeSession);
 
   server.decorateRequest('session');
   server.addHook('onRequest', async (request) => {
@@ -21,7 +21,7 @@ export function enforceAccessControl(server: ApiServer, context: ServerContext):
     if (access === 'public' || request.is404) return;
 
     const token = getBearerToken(request);
-    const session = token === null ? null : await resumeSession(context, token);
+    const session = token === null ? null : await resumeSession(token);
     if (session === null) {
       throw new ApiError('unauthenticated', 'the bearer token is missing, invalid or expired');
     }
@@ -30,9 +30,4 @@ export function enforceAccessControl(server: ApiServer, context: ServerContext):
     }
     request.session = session;
   });
-}
-
-/** Signed-in requests are counted per user, because a mobile carrier shares one address widely. */
-export function getRateLimitKey(request: FastifyRequest): string {
-  return request.routeOptions.config.access === 'public' ? request.ip : request.session.user.id;
 }

@@ -4,7 +4,7 @@ import { registerRoutes } from './routes';
 import { pruneSessions } from './sessions';
 import { pruneSignInCodes } from './signInCodes';
 
-export { enforceAccessControl, getRateLimitKey } from './accessControl';
+export { enforceAccessControl } from './accessControl';
 export { createSession, type Session } from './sessions';
 
 export const authFeature: Feature = {

@@ -42,17 +42,17 @@ export async function insertSession(database: Database, session: Row<'sessions'>
   await database.insertInto('sessions').values(session).execute();
 }
 
-export function findSessionUser(
+export function findSessionUsers(
   database: Database,
-  tokenHash: string,
-): Promise<(Row<'users'> & { lastUsedAt: Date }) | undefined> {
+  tokenHashes: readonly string[],
+): Promise<(Row<'users'> & Pick<Row<'sessions'>, 'tokenHash' | 'lastUsedAt'>)[]> {
   return database
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
-    .select('sessions.lastUsedAt')
-    .where('sessions.tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+    .select(['sessions.tokenHash', 'sessions.lastUsedAt'])
+    .where('sessions.tokenHash', 'in', tokenHashes)
+    .execute();
 }
 
 export async function updateSessionUse(

@@ -1,4 +1,6 @@
 import { DAY_MS, HOUR_MS, type User } from '@ritumitra/domain';
+import DataLoader from 'dataloader';
+import keyBy from 'lodash/keyBy.js';
 import type { ServerContext } from '../../common/context';
 import type { Database } from '../../common/database';
 import { generateSecret, hashSecret } from '../../common/secrets';
@@ -6,7 +8,7 @@ import { toUser } from '../profile';
 import {
   deleteSession,
   deleteSessionsUnusedSince,
-  findSessionUser,
+  findSessionUsers,
   insertSession,
   updateSessionUse,
 } from './repository';
@@ -34,21 +36,30 @@ export async function createSession(
   return token;
 }
 
-/** Returns the unexpired session of `token` and records its use. */
-export async function resumeSession(
-  { database, clock }: ServerContext,
-  token: string,
-): Promise<Session | null> {
-  const tokenHash = hashSecret(token);
-  const row = await findSessionUser(database, tokenHash);
-  if (!row) return null;
+/**
+ * Returns a function that finds the unexpired session of a token and records its use. The calls of
+ * one event loop iteration share a query, so a flood of invalid tokens costs few queries.
+ */
+export function createSessionResumer({ database, clock }: ServerContext) {
+  const sessionLoader = new DataLoader(
+    async (tokenHashes: readonly string[]) => {
+      const rowsByHash = keyBy(await findSessionUsers(database, tokenHashes), 'tokenHash');
+      return tokenHashes.map((tokenHash) => rowsByHash[tokenHash]);
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
 
-  const { lastUsedAt, ...userRow } = row;
-  const now = clock.now();
-  const idleMs = now.getTime() - lastUsedAt.getTime();
-  if (idleMs > SESSION_IDLE_TIMEOUT_MS) return null;
-  if (idleMs > LAST_USE_RESOLUTION_MS) await updateSessionUse(database, tokenHash, now);
-  return { tokenHash, user: toUser(userRow), latestRevision: userRow.latestRevision };
+  return async function resumeSession(token: string): Promise<Session | null> {
+    const row = await sessionLoader.load(hashSecret(token));
+    if (!row) return null;
+
+    const { tokenHash, lastUsedAt, ...userRow } = row;
+    const now = clock.now();
+    const idleMs = now.getTime() - lastUsedAt.getTime();
+    if (idleMs > SESSION_IDLE_TIMEOUT_MS) return null;
+    if (idleMs > LAST_USE_RESOLUTION_MS) await updateSessionUse(database, tokenHash, now);
+    return { tokenHash, user: toUser(userRow), latestRevision: userRow.latestRevision };
+  };
 }
 
 export async function endSession(context: ServerContext, { tokenHash }: Session): Promise<void> {

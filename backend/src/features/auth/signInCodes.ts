@@ -103,7 +103,7 @@ function hashCode(phone: string, code: string): string {
 function reserveCodeRequest(database: Database, phone: string, now: Date): Promise<void> {
   return runTransaction(database, async (transaction) => {
     await insertMissingCodeRow(transaction, phone, now);
-    const requestTimesMs = (await lockCodeRow(transaction, phone))?.requestTimesMs ?? [];
+    const { requestTimesMs = [], expiresAt = now } = (await lockCodeRow(transaction, phone)) ?? {};
     const recentTimesMs = requestTimesMs.filter((timeMs) => timeMs > now.getTime() - HOUR_MS);
     if (recentTimesMs.length >= MAX_REQUESTS_PER_HOUR) {
       throw new ApiError(
@@ -113,6 +113,8 @@ function reserveCodeRequest(database: Database, phone: string, now: Date): Promi
     }
     await updateCodeRow(transaction, phone, {
       requestTimesMs: JSON.stringify([...recentTimesMs, now.getTime()]),
+      // Keeps the row from being pruned while the SMS is sent. An expired code stays expired.
+      expiresAt: expiresAt > now ? expiresAt : now,
     });
   });
 }

@@ -1,7 +1,8 @@
-import { sql } from 'kysely';
 import { z } from 'zod';
+import { ApiError } from '../../common/apiError';
 import type { ServerContext } from '../../common/context';
 import type { ApiServer } from '../../common/http/apiServer';
+import { isDatabaseReachable } from './databaseCheck';
 
 const healthSchema = z.object({ status: z.string() });
 
@@ -10,7 +11,9 @@ export function registerRoutes(server: ApiServer, context: ServerContext): void 
     '/health',
     { config: { access: 'public' }, schema: { response: { 200: healthSchema }, security: [] } },
     async () => {
-      await sql`select 1`.execute(context.database);
+      if (!(await isDatabaseReachable(context.database))) {
+        throw new ApiError('service_unavailable', 'the database is unreachable');
+      }
       return { status: 'ok' };
     },
   );

@@ -1,0 +1,1 @@
+export { buildMetricsServer } from './metricsServer';
