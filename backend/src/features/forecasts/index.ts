@@ -1,3 +1,3 @@
-export { findDailySummaries, findForecasts } from './readForecasts';
+export { type FarmLocation, findDailySummaries, findForecasts } from './readForecasts';
 export { findFreshCellIds, type ForecastCell, listCellTimes } from './repository';
 export { storeForecasts } from './storeForecasts';

@@ -21,7 +21,7 @@ const MAX_CACHED_CELLS = 1000;
 
 const cellsByVersion = new LRUCache<string, ForecastCell>({ max: MAX_CACHED_CELLS });
 
-interface FarmLocation extends GeoLocation {
+export interface FarmLocation extends GeoLocation {
   id: string;
 }
 

@@ -34,12 +34,14 @@ export async function findFarmIdsInCells(database: Database, cellIds: number[]):
   return rows.map(({ id }) => id);
 }
 
-/** Returns a farm's owner and location, with the state of its own cell: null if it is not stored. */
-export function findFarmCell(database: Database, farmId: string) {
+/** Returns each farm's owner and location, with its own cell's version: null unless it is current. */
+export function findFarmCells(database: Database, farmIds: readonly string[], now: Date) {
   return database
     .selectFrom('farms')
-    .leftJoin('forecastCells', (join) => join.on('forecastCells.id', '=', FARM_CELL_ID))
-    .select(['userId', 'lat', 'lon', 'version', 'coveredUntil'])
-    .where('farms.id', '=', farmId)
-    .executeTakeFirst();
+    .leftJoin('forecastCells', (join) =>
+      join.on('forecastCells.id', '=', FARM_CELL_ID).on('coveredUntil', '>', now),
+    )
+    .select(['farms.id', 'userId', 'lat', 'lon', 'version as cellVersion'])
+    .where('farms.id', 'in', farmIds)
+    .execute();
 }

@@ -3,14 +3,16 @@ import type { FastifyReply } from 'fastify';
 import type { ServerContext } from '../../common/context';
 import type { ApiServer } from '../../common/http/apiServer';
 import { getForecastStatus } from './forecastStatus';
-import { getWeatherResponse, type WeatherResponse } from './weatherResponse';
+import { createWeatherReader, type WeatherResponse } from './weatherResponse';
 
 export function registerRoutes(server: ApiServer, context: ServerContext): void {
+  const getWeather = createWeatherReader(context);
+
   server.get(
     '/farms/:id/weather',
     { compress: false, schema: { params: idParamsSchema, response: { 200: farmWeatherSchema } } },
     async ({ session, params }, reply) =>
-      sendWeather(reply, await getWeatherResponse(context, session.user.id, params.id)),
+      sendWeather(reply, await getWeather(session.user.id, params.id)),
   );
 
   server.get(

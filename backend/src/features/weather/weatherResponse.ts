@@ -1,11 +1,13 @@
 import { gzipSync } from 'node:zlib';
 import { buildFarmWeather, MAX_CELL_DISTANCE_KM, MINUTE_MS } from '@ritumitra/domain';
+import DataLoader from 'dataloader';
+import keyBy from 'lodash/keyBy.js';
 import { LRUCache } from 'lru-cache';
 import { ApiError } from '../../common/apiError';
 import type { ServerContext } from '../../common/context';
 import { createNotFoundError } from '../../common/records';
-import { findForecasts, type ForecastCell } from '../forecasts';
-import { findFarmCell } from './repository';
+import { type FarmLocation, findForecasts, type ForecastCell } from '../forecasts';
+import { findFarmCells } from './repository';
 
 /** The nearest hour, the rain so far and the day in India all change on a half hour. */
 const RESPONSE_PERIOD_MS = 30 * MINUTE_MS;
@@ -13,39 +15,50 @@ const RESPONSE_PERIOD_MS = 30 * MINUTE_MS;
 /** A response takes about 25 kB. */
 const MAX_CACHED_RESPONSES = 2000;
 
+/** The requests of one event loop iteration share their queries. */
+const BATCH_OPTIONS = { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate };
+
 /** A serialised `FarmWeather`, shared by every farm that uses its cell. */
 export interface WeatherResponse {
   json: Buffer;
   gzippedJson: Buffer;
 }
 
-const responseCache = new LRUCache<string, WeatherResponse>({ max: MAX_CACHED_RESPONSES });
+/** Returns the function that answers a user's request for the weather of a farm. */
+export function createWeatherReader({ database, clock }: ServerContext) {
+  const responseCache = new LRUCache<string, WeatherResponse>({ max: MAX_CACHED_RESPONSES });
 
-export async function getWeatherResponse(
-  { database, clock }: ServerContext,
-  userId: string,
-  farmId: string,
-): Promise<WeatherResponse> {
-  const now = clock.now();
-  const farm = await findFarmCell(database, farmId);
-  if (farm?.userId !== userId) throw createNotFoundError('farms', farmId);
+  const farmLoader = new DataLoader(async (farmIds: readonly string[]) => {
+    const farmsById = keyBy(await findFarmCells(database, farmIds, clock.now()), 'id');
+    return farmIds.map((farmId) => farmsById[farmId]);
+  }, BATCH_OPTIONS);
 
-  if (farm.version && farm.coveredUntil && farm.coveredUntil > now) {
-    const ownCellResponse = responseCache.get(getCacheKey(farm.version, now));
+  const cellLoader = new DataLoader(async (farms: readonly FarmLocation[]) => {
+    const cellsByFarmId = await findForecasts(database, [...farms], clock.now());
+    return farms.map(({ id }) => cellsByFarmId.get(id));
+  }, BATCH_OPTIONS);
+
+  return async function getWeather(userId: string, farmId: string): Promise<WeatherResponse> {
+    const farm = await farmLoader.load(farmId);
+    if (farm?.userId !== userId) throw createNotFoundError('farms', farmId);
+
+    const now = clock.now();
+    const ownCellResponse =
+      farm.cellVersion && responseCache.get(getCacheKey(farm.cellVersion, now));
     if (ownCellResponse) return ownCellResponse;
-  }
 
-  const cell = (await findForecasts(database, [{ ...farm, id: farmId }], now)).get(farmId);
-  if (!cell) {
-    throw new ApiError(
-      'forecast_unavailable',
-      `no current forecast within ${MAX_CELL_DISTANCE_KM} km of farms/${farmId}`,
-    );
-  }
-  const cacheKey = getCacheKey(cell.version, now);
-  const response = responseCache.get(cacheKey) ?? buildResponse(cell, now);
-  responseCache.set(cacheKey, response);
-  return response;
+    const cell = await cellLoader.load(farm);
+    if (!cell) {
+      throw new ApiError(
+        'forecast_unavailable',
+        `no current forecast within ${MAX_CELL_DISTANCE_KM} km of farms/${farmId}`,
+      );
+    }
+    const cacheKey = getCacheKey(cell.version, now);
+    const response = responseCache.get(cacheKey) ?? buildResponse(cell, now);
+    responseCache.set(cacheKey, response);
+    return response;
+  };
 }
 
 function getCacheKey(cellVersion: string, now: Date): string {

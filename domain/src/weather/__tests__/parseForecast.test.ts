@@ -61,6 +61,7 @@ describe('parseForecast', () => {
     ['2026-09-11T00:00', 19_800, '2026-09-10T19:00:00.000Z'],
     [Date.parse('2026-09-10T18:30Z') / 1000, 19_800, '2026-09-10T19:00:00.000Z'],
     ['2026-09-11T00:00', 7200, '2026-09-10T22:00:00.000Z'],
+    ['2026-09-11 00:00', 0, '2026-09-11T00:00:00.000Z'],
   ])('places the label %s at offset %i on its UTC hour', (time, offset, expected) => {
     expect(parseFirstHour({ utc_offset_seconds: offset, hourly: { time: [time] } }).time).toBe(
       expected,
@@ -82,6 +83,17 @@ describe('parseForecast', () => {
     ],
     ['unsupported unit "K"', buildResponse({ units: { temperature_2m: 'K' } })],
     ['1.latitude', [buildResponse(), buildResponse({ latitude: 200 })]],
+    [
+      'no valid value',
+      buildResponse({
+        hourly: {
+          temperature_2m: [null],
+          relative_humidity_2m: [null],
+          precipitation: [null],
+          wind_speed_10m: [null],
+        },
+      }),
+    ],
     ['Latitude must be in range', { error: true, reason: 'Latitude must be in range' }],
   ])('refuses with the cause "%s"', (expectedMessage, json) => {
     expect(() => parseForecast(json)).toThrow(expectedMessage);

@@ -36,7 +36,11 @@ export function WeatherContent({ farmId, renderWeather }: WeatherContentProps) {
           picture={<Illustration name="weather-partly-cloudy" size={80} />}
           title={t(`weather.${result.status}Title`)}
           message={t(`weather.${result.status}Message`)}
-          action={{ label: t('common.retry'), icon: 'refresh', onPress: result.refresh }}
+          action={{
+            label: t('common.retry'),
+            icon: 'refresh',
+            onPress: () => void result.refresh(),
+          }}
         />
       )}
       {result.status === 'ready' && (

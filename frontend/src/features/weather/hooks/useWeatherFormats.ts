@@ -41,7 +41,7 @@ export function useWeatherFormats() {
     describeWind,
     describeRainChance,
     describeSky: (condition: SkyCondition | null) =>
-      condition ? t(`skyConditions.${condition}`) : t('weather.forecast'),
+      condition ? t(`skyConditions.${condition}`) : t('weather.temperature'),
     describeSprayReason: (
       day: DailyWeather,
       reason: DailyWeather['sprayAdvisoryReasons'][number],

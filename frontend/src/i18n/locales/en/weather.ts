@@ -19,7 +19,7 @@ export const weather = {
   highest: 'Highest',
   lowest: 'Lowest',
   temperatureRange: 'Lowest {{min}}, highest {{max}}',
-  forecast: 'Forecast',
+  temperature: 'Temperature',
   measured: 'Measured by your station',
   nextHours: 'The next 24 hours',
   days_one: '{{count, number}} day',

@@ -22,7 +22,7 @@ export const weather: Translation<typeof en.weather> = {
   highest: 'મહત્તમ',
   lowest: 'લઘુતમ',
   temperatureRange: 'લઘુતમ {{min}}, મહત્તમ {{max}}',
-  forecast: 'આગાહી',
+  temperature: 'તાપમાન',
   measured: 'તમારા હવામાન કેન્દ્રનું માપ',
   nextHours: 'આગામી 24 કલાક',
   days_one: '{{count, number}} દિવસ',

@@ -22,7 +22,7 @@ export const weather: Translation<typeof en.weather> = {
   highest: 'अधिकतम',
   lowest: 'न्यूनतम',
   temperatureRange: 'न्यूनतम {{min}}, अधिकतम {{max}}',
-  forecast: 'पूर्वानुमान',
+  temperature: 'तापमान',
   measured: 'आपके मौसम केंद्र का माप',
   nextHours: 'अगले 24 घंटे',
   days_one: '{{count, number}} दिन',

@@ -22,7 +22,7 @@ export const weather: Translation<typeof en.weather> = {
   highest: 'ಗರಿಷ್ಠ',
   lowest: 'ಕನಿಷ್ಠ',
   temperatureRange: 'ಕನಿಷ್ಠ {{min}}, ಗರಿಷ್ಠ {{max}}',
-  forecast: 'ಮುನ್ಸೂಚನೆ',
+  temperature: 'ತಾಪಮಾನ',
   measured: 'ನಿಮ್ಮ ಕೇಂದ್ರದ ಅಳತೆ',
   nextHours: 'ಮುಂದಿನ 24 ಗಂಟೆಗಳು',
   days_one: '{{count, number}} ದಿನ',

@@ -22,7 +22,7 @@ export const weather: Translation<typeof en.weather> = {
   highest: 'कमाल',
   lowest: 'किमान',
   temperatureRange: 'किमान {{min}}, कमाल {{max}}',
-  forecast: 'अंदाज',
+  temperature: 'तापमान',
   measured: 'तुमच्या हवामान केंद्राची नोंद',
   nextHours: 'पुढील 24 तास',
   days_one: '{{count, number}} दिवस',

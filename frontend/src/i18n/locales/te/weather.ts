@@ -22,7 +22,7 @@ export const weather: Translation<typeof en.weather> = {
   highest: 'గరిష్ఠం',
   lowest: 'కనిష్ఠం',
   temperatureRange: 'కనిష్ఠం {{min}}, గరిష్ఠం {{max}}',
-  forecast: 'వాతావరణ సూచన',
+  temperature: 'ఉష్ణోగ్రత',
   measured: 'మీ కేంద్రం కొలిచినది',
   nextHours: 'రాబోయే 24 గంటలు',
   days_one: '{{count, number}} రోజు',
