@@ -9,6 +9,7 @@ import {
 } from '@ritumitra/domain';
 import type { ServerContext } from '../../common/context';
 import { type ApiServer, getBearerToken } from '../../common/http/apiServer';
+import { PER_TOKEN_RATE_LIMIT } from '../../common/http/rateLimits';
 import { registerAdminRoutes } from './adminRoutes';
 import { getLinkedStation, getReadingSeries, linkStation, unlinkStation } from './farmStation';
 import { createInvalidKeyError, createReadingIngest } from './ingest';
@@ -20,7 +21,7 @@ export function registerRoutes(server: ApiServer, context: ServerContext): void 
     '/stations/:serial/readings',
     {
       // A station has no session: its bearer token is its station key.
-      config: { access: 'public' },
+      config: { access: 'public', rateLimit: PER_TOKEN_RATE_LIMIT },
       onRequest: (request, _reply, done) =>
         done(getBearerToken(request) ? undefined : createInvalidKeyError()),
       schema: {
