@@ -2,7 +2,7 @@ import round from 'lodash/round.js';
 import sortBy from 'lodash/sortBy.js';
 import { type District, type StateDistricts, unprojectPoint } from './appFormat';
 import { DISTRICT_NAMES, LOCAL_STATE_NAMES, resolveName } from './names';
-import { DISTRICT_REGIONS, type Region, STATE_REGIONS } from './regions';
+import { DISTRICT_REGIONS, type AdministrativeRegion, STATE_REGIONS } from './regions';
 import type { Town } from './towns';
 
 /** `towns` must be sorted largest first. */
@@ -21,7 +21,11 @@ export function buildDistrictList(towns: Town[]): StateDistricts[] {
   });
 }
 
-function buildDistrict(region: Region, stateName: string, stateTowns: Town[]): District {
+function buildDistrict(
+  region: AdministrativeRegion,
+  stateName: string,
+  stateTowns: Town[],
+): District {
   const { name, localName, aliases } = resolveName(DISTRICT_NAMES, stateName, region.name);
   const districtTowns = stateTowns.filter((town) => town.districtCode === region.code);
   const mainTown =

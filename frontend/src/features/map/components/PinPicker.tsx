@@ -81,6 +81,7 @@ export function PinPicker({ initialLocation, onConfirm, onClose }: PinPickerProp
                 <ActionButton
                   icon="check-bold"
                   label={t('map.confirm')}
+                  disabled={scene.hasFailed}
                   onPress={() => onConfirm(location)}
                 />
               )}

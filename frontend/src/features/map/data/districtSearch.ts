@@ -17,6 +17,9 @@ export interface DistrictEntry extends District {
 const INDIC_BLOCK_SIZE = 0x80;
 const DEVANAGARI_BLOCK_START = 0x900;
 
+/** The nukta, the virama, and all that is neither a Latin nor a Devanagari letter. */
+const IGNORED_CHARACTERS = /\u093c|\u094d|[^\u0900-\u097fa-z]/g;
+
 /** Letters that writers, or the languages, use for one another. */
 const EQUIVALENT_LETTERS: Record<string, string> = {
   'ी': 'ि',
@@ -42,7 +45,7 @@ function toSearchKey(text: string): string {
       );
       return EQUIVALENT_LETTERS[devanagariLetter] ?? devanagariLetter;
     })
-    .replace(/[^a-z\u0900-\u097f]|\u093c|\u094d/g, ''); // Also removes the nukta and the virama.
+    .replace(IGNORED_CHARACTERS, '');
 }
 
 function listNameKeys({ name, localName }: PlaceName): string[] {
