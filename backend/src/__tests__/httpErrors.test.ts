@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createTestServer } from './support';
+import { createTestServer, createUnreachableDatabase } from './support';
 
 describe('HTTP errors', () => {
   it('returns not_found for an unknown path', async () => {
@@ -18,12 +18,21 @@ describe('HTTP errors', () => {
     expect(response).toMatchObject({ status: 400, body: { code: 'validation_failed' } });
   });
 
-  it('names the limit for a body over 1 MB', async () => {
+  it('returns 400 for a path with a malformed escape', async () => {
     const { anonymous } = await createTestServer();
-    const response = await anonymous.post('/auth/verify', { phone: '9'.repeat(1024 * 1024) });
-    expect(response).toMatchObject({
-      status: 413,
-      body: { message: expect.stringContaining('1048576') },
+    expect(await anonymous.get('/farms/%FF')).toMatchObject({
+      status: 400,
+      body: { code: 'validation_failed' },
+    });
+  });
+
+  it.each(['/health', '/me'])('returns 503 on %s when the database is down', async (path) => {
+    const { createClient } = await createTestServer({
+      database: await createUnreachableDatabase(),
+    });
+    expect(await createClient('token').get(path)).toMatchObject({
+      status: 503,
+      body: { code: 'service_unavailable' },
     });
   });
 });

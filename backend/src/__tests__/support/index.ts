@@ -3,3 +3,4 @@ export * from './sockets';
 export * from './stubHttpServer';
 export * from './testDatabase';
 export * from './testServer';
+export * from './unreachableDatabase';

@@ -127,6 +127,17 @@ describe('POST /auth/verify', () => {
 });
 
 describe('pruneSignInCodes', () => {
+  it('keeps an old row whose new code is being sent', async () => {
+    await requestCode();
+    api.clock.advanceTime(2 * HOUR_MS);
+    vi.spyOn(api.smsSender, 'send').mockImplementation(async (message) => {
+      api.smsSender.messages.push(message);
+      await pruneSignInCodes(api.context);
+    });
+    await requestCode();
+    expect((await verifyCode()).status).toBe(200);
+  });
+
   it.each([
     [30, 1],
     [120, 0],
