@@ -99,7 +99,7 @@ describe('adding a farm', () => {
   it('explains the farm limit in place of the form', async () => {
     const farms = Array.from({ length: MAX_FARMS_PER_USER }, () => buildFarm());
     await renderApp({ records: { farms }, route: ['FarmForm'] });
-    expect(await screen.findByText(/You can keep 100 farms/)).toBeOnTheScreen();
+    expect(await screen.findByText(/You can have up to 100 farms/)).toBeOnTheScreen();
   });
 });
 

@@ -75,7 +75,7 @@ describe('adding a plot', () => {
     await openNewPlotForm(
       Array.from({ length: MAX_PLOTS_PER_FARM }, () => buildPlot(farm, { status: 'harvested' })),
     );
-    expect(await screen.findByText(/A farm can have 200 plots/)).toBeOnTheScreen();
+    expect(await screen.findByText(/A farm can have up to 200 plots/)).toBeOnTheScreen();
   });
 });
 

@@ -2,12 +2,18 @@ import type { Plot } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { WriteStatusTag } from '../../../components/sync';
-import { Column, CropIllustration, Panel, Row, ThemedText } from '../../../components/ui';
+import {
+  Column,
+  CropIllustration,
+  Panel,
+  PictureTile,
+  Row,
+  ThemedText,
+} from '../../../components/ui';
 import { useAppSelector } from '../../../hooks';
 import { useDateFormats } from '../../../i18n';
 import { selectCrop } from '../../../store';
 import { cornerRadius, spacing, tones } from '../../../theme';
-import { PictureTile } from '../../irrigation';
 import { usePlotStage } from '../hooks/usePlotStage';
 
 export function PlotStagePanel({ plot }: { plot: Plot }) {
