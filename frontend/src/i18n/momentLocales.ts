@@ -10,15 +10,17 @@ type DayPart = 'night' | 'morning' | 'afternoon' | 'evening';
 
 const DAY_PART_NAMES: Record<string, Record<DayPart, string>> = {
   hi: { night: 'रात', morning: 'सुबह', afternoon: 'दोपहर', evening: 'शाम' },
-  mr: { night: 'रात्री', morning: 'सकाळी', afternoon: 'दुपारी', evening: 'सायंकाळी' },
+  mr: { night: 'रात्री', morning: 'सकाळी', afternoon: 'दुपारी', evening: 'संध्याकाळी' },
   te: { night: 'రాత్రి', morning: 'ఉదయం', afternoon: 'మధ్యాహ్నం', evening: 'సాయంత్రం' },
   gu: { night: 'રાત્રે', morning: 'સવારે', afternoon: 'બપોરે', evening: 'સાંજે' },
   kn: { night: 'ರಾತ್ರಿ', morning: 'ಬೆಳಿಗ್ಗೆ', afternoon: 'ಮಧ್ಯಾಹ್ನ', evening: 'ಸಂಜೆ' },
 };
 
+const GUJARATI_MONTH_NAMES = 'જાન્યુઆરી ફેબ્રુઆરી માર્ચ એપ્રિલ મે જૂન જુલાઈ ઑગસ્ટ સપ્ટેમ્બર ઑક્ટોબર નવેમ્બર ડિસેમ્બર';
+
 /**
  * Corrects moment's locales, which write digits in their own script, call 10 am the afternoon and
- * misspell some weekdays.
+ * misspell some weekdays and the Gujarati October.
  */
 export function configureMomentLocales(): void {
   for (const [language, names] of Object.entries(DAY_PART_NAMES)) {
@@ -30,6 +32,7 @@ export function configureMomentLocales(): void {
   moment.updateLocale('hi', { weekdaysShort: ['रवि', 'सोम', 'मंगल', 'बुध', 'गुरु', 'शुक्र', 'शनि'] });
   moment.updateLocale('mr', { weekdaysShort: ['रवि', 'सोम', 'मंगळ', 'बुध', 'गुरु', 'शुक्र', 'शनि'] });
   moment.updateLocale('gu', { weekdaysShort: ['રવિ', 'સોમ', 'મંગળ', 'બુધ', 'ગુરુ', 'શુક્ર', 'શનિ'] });
+  moment.updateLocale('gu', { months: GUJARATI_MONTH_NAMES.split(' ') });
 
   // Loading or updating a locale makes it the global one.
   moment.locale('en');

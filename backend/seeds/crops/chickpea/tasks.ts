@@ -85,7 +85,7 @@ export const CHICKPEA_IRRIGATION: TaskDefinition = {
     mr: 'माती कोरडी असल्यास हलके पाणी द्या',
     te: 'నేల ఎండితే తేలికపాటి తడి ఇవ్వండి',
     gu: 'જમીન સૂકી હોય તો હળવું પાણી આપો',
-    kn: 'ಮಣ್ಣು ಒಣಗಿದ್ದರೆ ಹಗುರ ನೀರು ಕೊಡಿ',
+    kn: 'ಮಣ್ಣು ಒಣಗಿದ್ದರೆ ಹಗುರವಾಗಿ ನೀರು ಕೊಡಿ',
   },
   steps: [
     {
@@ -138,7 +138,7 @@ export const CHICKPEA_HARVEST: TaskDefinition = {
       kn: 'ಬೆಳಿಗ್ಗೆ ನೆಲಮಟ್ಟಕ್ಕೆ ಕತ್ತರಿಸಿ, ಕಾಯಿ ಕಡಿಮೆ ಉದುರುತ್ತವೆ. ಉಳಿದ ಬೇರು ಮುಂದಿನ ಬೆಳೆಗೆ ಗೊಬ್ಬರವಾಗುತ್ತದೆ.',
     },
     {
-      en: 'Dry the plants for 4 to 5 days and thresh. Sun the grain well, or beetles will bore it in the store.',
+      en: 'Dry the plants for 4 to 5 days and thresh. Dry the grain well in the sun, or beetles will bore it in the store.',
       hi: 'पौधे 4 से 5 दिन सुखाकर गहाई करें। दाने को अच्छी धूप दिखाएँ, वरना भंडार में घुन लगेगा।',
       mr: 'झाडे 4 ते 5 दिवस वाळवून मळणी करा. दाण्यांना चांगले ऊन द्या, नाहीतर साठवणीत भुंगा लागतो.',
       te: 'మొక్కలను 4 నుంచి 5 రోజులు ఎండబెట్టి నూర్చండి. గింజ బాగా ఎండకపోతే నిల్వలో పుచ్చు పడుతుంది.',

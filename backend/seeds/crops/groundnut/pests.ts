@@ -44,7 +44,7 @@ export const GROUNDNUT_RUST: PestDefinition = {
   kind: 'disease',
   names: {
     en: 'Leaf rust',
-    hi: 'गेरुआ रोग',
+    hi: 'रतुआ रोग',
     mr: 'तांबेरा',
     te: 'తుప్పు తెగులు',
     gu: 'ગેરુ રોગ',
@@ -52,7 +52,7 @@ export const GROUNDNUT_RUST: PestDefinition = {
   },
   scoutingTitles: {
     en: 'Check the leaves for rust',
-    hi: 'पत्तों पर गेरुआ देखें',
+    hi: 'पत्तों पर रतुआ देखें',
     mr: 'पानांवर तांबेरा पाहा',
     te: 'ఆకులపై తుప్పు తెగులు చూడండి',
     gu: 'પાન પર ગેરુ જુઓ',
@@ -65,7 +65,7 @@ export const GROUNDNUT_RUST: PestDefinition = {
     mr: 'पानांच्या मागे भुकटीने भरलेले लहान नारिंगी फोड पाहा. पाने वाळतात पण झाडावरच राहतात.',
     te: 'ఆకుల అడుగున పొడితో నిండిన చిన్న నారింజ పొక్కులు చూడండి. ఆకులు ఎండినా మొక్కకే ఉంటాయి.',
     gu: 'પાન નીચે ભૂકી ભરેલા નાના નારંગી ફોલ્લા જુઓ. પાન સુકાય છે પણ છોડ પર જ રહે છે.',
-    kn: 'ಎಲೆಯ ಕೆಳಗೆ ಪುಡಿ ತುಂಬಿದ ಸಣ್ಣ ಕಿತ್ತಳೆ ಗುಳ್ಳೆ ನೋಡಿ. ಎಲೆ ಒಣಗಿದರೂ ಗಿಡದಲ್ಲೇ ಇರುತ್ತವೆ.',
+    kn: 'ಎಲೆಯ ಕೆಳಗೆ ಪುಡಿ ತುಂಬಿದ ಸಣ್ಣ ಕಿತ್ತಳೆ ಗುಳ್ಳೆ ನೋಡಿ. ಎಲೆಗಳು ಒಣಗಿದರೂ ಗಿಡದಲ್ಲೇ ಇರುತ್ತವೆ.',
   },
   actionText: {
     en: 'If 2 plants in 20 have blisters, ask an expert which spray to use. Spraying does not pay in the last 15 days before harvest.',

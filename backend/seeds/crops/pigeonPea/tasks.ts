@@ -26,7 +26,7 @@ export const PIGEON_PEA_SOWING: TaskDefinition = {
     RHIZOBIUM_STEP,
     {
       en: 'Sow 2 inches deep on ridges 3 to 4 feet apart. Leave 8 inches between plants.',
-      hi: '3 से 4 फुट दूर मेड़ों पर 2 इंच गहरा बोएँ। पौधों में 8 इंच दूरी रखें।',
+      hi: '3 से 4 फुट की दूरी पर बनी मेड़ों पर 2 इंच गहरा बोएँ। पौधों में 8 इंच दूरी रखें।',
       mr: '3 ते 4 फूट अंतराच्या वरंब्यांवर 2 इंच खोल टोका. झाडांत 8 इंच अंतर ठेवा.',
       te: '3 నుంచి 4 అడుగుల ఎడం బోదెలపై 2 అంగుళాల లోతున విత్తండి. మొక్కల మధ్య 8 అంగుళాలు ఉంచండి.',
       gu: '3 થી 4 ફૂટના અંતરે પાળા પર 2 ઇંચ ઊંડે વાવો. છોડ વચ્ચે 8 ઇંચ અંતર રાખો.',
@@ -99,7 +99,7 @@ export const PIGEON_PEA_IRRIGATION: TaskDefinition = {
     CHECK_WATER_ADVICE_STEP,
     {
       en: 'Run the water along the furrows, away from the stems. Flooding in full bloom makes flowers drop.',
-      hi: 'पानी तनों से दूर नालियों में चलाएँ। भरे फूल में खेत भर देने से फूल झड़ते हैं।',
+      hi: 'पानी तनों से दूर नालियों में चलाएँ। पूरे फूल आने पर खेत भर देने से फूल झड़ते हैं।',
       mr: 'पाणी खोडापासून दूर सरीतून द्या. भर फुलोऱ्यात शेत तुडुंब भरल्यास फुले गळतात.',
       te: 'మొదళ్లకు తగలకుండా కాలువల్లో నీరు పారించండి. నిండు పూతలో మడి ముంచితే పూత రాలుతుంది.',
       gu: 'પાણી થડથી દૂર ચાસમાં આપો. પૂરબહાર ફૂલમાં ખેતર ભરી દેવાથી ફૂલ ખરે છે.',
@@ -138,7 +138,7 @@ export const PIGEON_PEA_HARVEST: TaskDefinition = {
       kn: 'ಹೊರೆಗಳನ್ನು ಸುಮಾರು ಒಂದು ವಾರ ಬಿಸಿಲಲ್ಲಿ ನಿಲ್ಲಿಸಿ. ನಂತರ ತಾಡಪಾಲಿನ ಮೇಲೆ ಬಡಿಯಿರಿ ಅಥವಾ ಯಂತ್ರದಿಂದ ಒಕ್ಕಿ.',
     },
     {
-      en: 'Sun the grain for 3 to 4 days before storing. Dig out the stumps, because their regrowth carries disease to the next crop.',
+      en: 'Dry the grain in the sun for 3 to 4 days before storing. Dig out the stumps, because their regrowth carries disease to the next crop.',
       hi: 'रखने से पहले दाना 3 से 4 दिन धूप में सुखाएँ। ठूँठ खोद दें, क्योंकि उनके फुटाव से अगली फसल में रोग जाता है।',
       mr: 'साठवण्याआधी दाण्यांना 3 ते 4 दिवस ऊन द्या. खुंट काढून टाका, कारण खोडव्यातून पुढच्या पिकात रोग जातो.',
       te: 'నిల్వకు ముందు గింజను 3 నుంచి 4 రోజులు ఎండబెట్టండి. మోళ్లు తవ్వేయండి, అవి చిగురిస్తే తర్వాతి పంటకు తెగులు పాకుతుంది.',

@@ -85,7 +85,10 @@ describe('describeAlert', () => {
     ['if you can get water', { vwcPct: 18, plot: { irrigation: 'rainfed' } }],
     ['The last watering we know of was on 6 July', { irrigations: [buildIrrigation(-9)] }],
     ['The soil sensor seems faulty', { vwcPct: 1 }],
-    ['Watered, but the probe still reads dry', { vwcPct: 18, irrigations: [buildIrrigation(0)] }],
+    [
+      'You watered, but the sensor still reads dry',
+      { vwcPct: 18, irrigations: [buildIrrigation(0)] },
+    ],
   ])('says "%s"', (expected, options) => {
     const { reason, action } = describeIrrigation(options);
     expect(`${reason} ${action}`).toContain(expected);

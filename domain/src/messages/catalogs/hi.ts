@@ -9,7 +9,7 @@ export const hi: MessageCatalog = {
   pumpAction: 'पंप करीब {duration} चलाएँ।',
   probeSummary: 'मिट्टी में नमी सिर्फ़ {vwc}%',
   probeReason: 'मिट्टी में नमी {vwc}% है, जो {refill}% से कम है।',
-  balanceSummary: 'मिट्टी सूखने का अनुमान है',
+  balanceSummary: 'मिट्टी शायद सूखी है',
   balanceReason: 'मौसम के हिसाब से मिट्टी में करीब {depletion} मिमी पानी की कमी है।',
   lastIrrigation: 'हमारी जानकारी में आखिरी सिंचाई {date} को हुई थी।',
   noIrrigationSinceSowing: '{date} को फसल लगाने के बाद से कोई सिंचाई दर्ज नहीं है।',
@@ -81,5 +81,5 @@ export const hi: MessageCatalog = {
   minutes: '{value} मिनट',
   oneBag: '1 बोरी',
   bags: '{value} बोरी',
-  monthNames: 'जनवरी फ़रवरी मार्च अप्रैल मई जून जुलाई अगस्त सितंबर अक्टूबर नवंबर दिसंबर',
+  monthNames: 'जनवरी फरवरी मार्च अप्रैल मई जून जुलाई अगस्त सितंबर अक्टूबर नवंबर दिसंबर',
 };

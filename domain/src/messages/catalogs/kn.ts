@@ -27,7 +27,7 @@ export const kn: MessageCatalog = {
   stepDepletion: 'ಬೇರಿಗೆ ಸಿಗುವ ನೀರಿನಿಂದ ಉಳಿದ ನೀರು ಕಳೆದರೆ',
   stepMaxDose: 'ಒಂದು ಬಾರಿಗೆ ಗರಿಷ್ಠ ನೀರು',
   stepFormula: 'ಈ ಬೆಳೆಯ ಸೂತ್ರದ ಪ್ರಕಾರ',
-  stepPonding: 'ನಿಲ್ಲಿಸುವ ನೀರು ಸೇರಿಸಿದರೆ',
+  stepPonding: 'ಗದ್ದೆಯಲ್ಲಿ ನಿಲ್ಲುವ ನೀರು ಸೇರಿಸಿದರೆ',
   stepArea: 'ಚದರ ಮೀಟರ್ ವಿಸ್ತೀರ್ಣದಿಂದ ಗುಣಿಸಿದರೆ',
   stepPump: 'ಬೇರಿಗೆ ತಲುಪುವ ಪಾಲು ಮತ್ತು ಪಂಪ್ ಹರಿವಿನಿಂದ ಭಾಗಿಸಿದರೆ',
 
@@ -45,7 +45,7 @@ export const kn: MessageCatalog = {
   delayFertiliserTitle: 'ಭಾರಿ ಮಳೆಯ ನಂತರ ಗೊಬ್ಬರ ಹಾಕಿ',
   stageReason: 'ಈ ಹಂತದಲ್ಲಿ ({stage}) ಬೆಳೆಗೆ ಗೊಬ್ಬರ ಬೇಕು.',
   nutrientReason: 'ಈ ತಾಕಿಗೆ ಬೇಕಾದದ್ದು: {nutrients}.',
-  soilCardReason: 'ಪ್ರಮಾಣವು ನಿಮ್ಮ ಮಣ್ಣು ಆರೋಗ್ಯ ಚೀಟಿಯ ಪ್ರಕಾರ ಇದೆ.',
+  soilCardReason: 'ಪ್ರಮಾಣ ನಿಮ್ಮ ಮಣ್ಣು ಆರೋಗ್ಯ ಕಾರ್ಡ್ ಪ್ರಕಾರ ಇದೆ.',
   productAction: '{kg} ಕೆಜಿ {product} ಹಾಕಿ.',
   productBagsAction: '{kg} ಕೆಜಿ {product} ಹಾಕಿ (ಸುಮಾರು {bags}).',
   delayFertiliserAction: 'ಭಾರಿ ಮಳೆ ಬರಲಿದೆ. ಅದು ನಿಲ್ಲುವವರೆಗೆ ಕಾಯಿರಿ, ಇಲ್ಲದಿದ್ದರೆ ಗೊಬ್ಬರ ಕೊಚ್ಚಿ ಹೋಗುತ್ತದೆ.',
@@ -67,7 +67,7 @@ export const kn: MessageCatalog = {
   coldAction: 'ಹಿಂದಿನ ಸಂಜೆ ಹಗುರವಾಗಿ ನೀರು ಕೊಡಿ. ರಾತ್ರಿ ಸಸಿಮಡಿ ಮತ್ತು ಎಳೆಯ ಗಿಡಗಳನ್ನು ಮುಚ್ಚಿ.',
   windTitle: 'ಜೋರು ಗಾಳಿ ಬೀಸಲಿದೆ',
   windReason: '{date} ರಂದು ಗಾಳಿಯ ವೇಗ {value} ಕಿಮೀ/ಗಂಟೆ ತಲುಪಬಹುದು.',
-  windAction: 'ಸಿಂಪಡಿಸಬೇಡಿ. ಎತ್ತರದ ಗಿಡಗಳಿಗೆ ಆಸರೆ ಕೊಡಿ. ಟಾರ್ಪಾಲು ಮತ್ತು ಬಲೆಗಳನ್ನು ಬಿಗಿಯಾಗಿ ಕಟ್ಟಿ.',
+  windAction: 'ಸಿಂಪಡಿಸಬೇಡಿ. ಎತ್ತರದ ಗಿಡಗಳಿಗೆ ಆಸರೆ ಕೊಡಿ. ತಾಡಪಾಲು ಮತ್ತು ಬಲೆಗಳನ್ನು ಬಿಗಿಯಾಗಿ ಕಟ್ಟಿ.',
 
   expertReplyTitle: 'ತಜ್ಞರು ನಿಮ್ಮ ಪ್ರಶ್ನೆಗೆ ಉತ್ತರಿಸಿದ್ದಾರೆ',
   signInSms: '{code} ನಿಮ್ಮ ಋತುಮಿತ್ರ ಕೋಡ್. {minutes} ನಿಮಿಷ ಮಾನ್ಯ. ಯಾರಿಗೂ ಹೇಳಬೇಡಿ.',

@@ -38,7 +38,7 @@ export const mr: MessageCatalog = {
   dampWeatherSummary: '{duration} दमट हवामान होते',
   dampWeatherReason:
     '{pest}: अंदाजानुसार {duration} दमट हवामान आणि सुमारे {temp}°C तापमान होते. अशा हवामानात हा रोग पसरतो.',
-  insectReason: '{pest}: ही कीड बहुधा या अवस्थेत ({stage}) येते.',
+  insectReason: '{pest}: ही कीड अनेकदा या अवस्थेत ({stage}) येते.',
 
   fertiliserTitle: 'खत द्या',
   productTitle: '{kg} किलो {product} द्या',
@@ -48,7 +48,7 @@ export const mr: MessageCatalog = {
   soilCardReason: 'मात्रा तुमच्या जमीन आरोग्य पत्रिकेनुसार आहे.',
   productAction: '{kg} किलो {product} द्या.',
   productBagsAction: '{kg} किलो {product} द्या (सुमारे {bags}).',
-  delayFertiliserAction: 'मुसळधार पाऊस येणार आहे. तो थांबेपर्यंत थांबा, नाहीतर खत वाहून जाईल.',
+  delayFertiliserAction: 'मुसळधार पाऊस येणार आहे. उघडीप मिळेपर्यंत थांबा, नाहीतर खत वाहून जाईल.',
   nitrogen: '{kg} किलो नत्र',
   phosphorus: '{kg} किलो स्फुरद',
   potassium: '{kg} किलो पालाश',
@@ -59,7 +59,7 @@ export const mr: MessageCatalog = {
   heavyRainTitle: 'मुसळधार पाऊस येणार आहे',
   heavyRainReason: '{date} रोजी {value} मिमी पावसाचा अंदाज आहे.',
   heavyRainAction: 'शेतातील चर मोकळे करा. फवारणी करू नका आणि खत देऊ नका. काढलेला माल झाकून ठेवा.',
-  heatTitle: 'तीव्र उष्णता येणार आहे',
+  heatTitle: 'कडक उन्हाचा धोका',
   heatReason: '{date} रोजी तापमान {value}°C पर्यंत जाऊ शकते.',
   heatAction:
     'पहाटे किंवा संध्याकाळी हलके पाणी द्या. मातीवर पाचटाचे आच्छादन करा. दुपारच्या उन्हात काम करू नका.',

@@ -44,7 +44,22 @@ describe.each(LANGUAGES)('the %s translation', (language) => {
   });
 });
 
+describe('untranslated text', () => {
+  const latinTermPattern = /{{.*?}}|MP4|HLS|YouTube|https|STD|LPM|Kc|RM-/g;
+
+  it.each(LANGUAGES.filter((language) => language !== 'en'))('is absent from %s', (language) => {
+    const englishEntries = listEntries(TRANSLATIONS[language]).filter(([, text]) =>
+      /[A-Za-z]{2}/.test(text.replaceAll(latinTermPattern, '')),
+    );
+    expect(englishEntries).toEqual([]);
+  });
+});
+
 describe('date formats', () => {
+  it("corrects moment's spelling of October in Gujarati", () => {
+    expect(getDateFormats('gu').formatDayMonth('2026-10-05')).toBe('5 ઑક્ટોબર');
+  });
+
   it("shows India's time in any time zone", () => {
     expect(getDateFormats('en').formatTime('2026-07-04T18:40:00Z')).toBe('12:10 am');
   });

@@ -27,7 +27,7 @@ describe.each([
 
   it.each([[[]], [[null, null]]])('says that %j has no values', (values) => {
     render(<Chart label="Chart" points={buildPoints(values)} />);
-    expect(screen.getByText('No values for this period')).toBeOnTheScreen();
+    expect(screen.getByText('No readings for this period')).toBeOnTheScreen();
   });
 });
 

@@ -8,7 +8,7 @@ export const validation = {
   tooBig: 'Enter {{limit}} or less.',
   tooShort: 'Write at least {{limit}} letters.',
   tooLong: 'Write at most {{limit}} letters.',
-  checkFields: 'Please correct the marked items.',
+  checkFields: 'Correct the items marked in red.',
 } as const;
 
 export const errors = {
@@ -27,11 +27,11 @@ export const errors = {
   station_not_found: 'No station has this number. Check the label on the station.',
   station_not_linked: 'This farm has no station.',
   already_exists: 'This already exists.',
-  record_in_use: 'This is in use and cannot be removed.',
+  record_in_use: 'This is in use and cannot be deleted.',
   station_in_use: 'Station already in use',
-  farm_limit_reached: 'You can keep 100 farms. Delete one first.',
-  plot_limit_reached: 'A farm can have 200 plots. Delete one first.',
-  photo_limit_reached: 'A question can have 3 photos.',
+  farm_limit_reached: 'You can have up to 100 farms. Delete one first.',
+  plot_limit_reached: 'A farm can have up to 200 plots. Delete one first.',
+  photo_limit_reached: 'A question can have up to 3 photos.',
   question_limit_reached: 'You already have 5 open questions. Wait for an answer, or close one.',
   question_already_claimed: 'Another expert has taken this question.',
   question_not_claimed: 'Claim this question first.',

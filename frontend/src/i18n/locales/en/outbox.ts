@@ -1,6 +1,6 @@
 export const outbox = {
   title: 'Changes to send',
-  explanation: 'These are safe on your phone. They are sent by themselves when there is a signal.',
+  explanation: 'These are safe on your phone. They will be sent when there is a signal.',
   emptyTitle: 'Everything has been sent',
   emptyMessage: 'What you save without a signal waits here.',
   sendNow: 'Send now',

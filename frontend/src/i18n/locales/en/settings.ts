@@ -14,7 +14,7 @@ export const settings = {
   unsentWarning_other:
     '{{count, number}} changes have not been sent. They will be sent only when you sign in on this phone again.',
   deleteAccount: 'Delete my account',
-  deleteTitle: 'Delete your account for ever?',
+  deleteTitle: 'Delete your account for good?',
   deleteMessage:
     'Your profile, farms, expenses, questions and photos will be erased. They cannot be brought back.',
 } as const;

@@ -1,5 +1,5 @@
 export const charts = {
-  noValues: 'No values for this period',
+  noValues: 'No readings for this period',
 } as const;
 
 export const station = {
@@ -13,7 +13,8 @@ export const station = {
   lastSeen: 'Last seen {{age}}',
   neverSeen: 'No reading yet',
   notices: {
-    delayed: 'The station is late. After 2 hours without a reading, advice uses the forecast only.',
+    delayed:
+      'The station’s reading is late. After 2 hours without a reading, advice uses the forecast only.',
     forecastOnly:
       'These readings are old. Advice uses the forecast only until the station sends again.',
     offline:
@@ -22,7 +23,7 @@ export const station = {
     unconfirmed: 'Your phone could not check for new readings. The station may still be working.',
   },
   probeFault:
-    'The soil sensor reads almost zero. Check that it is in the soil and its wire is whole. Watering advice uses the forecast for now.',
+    'The soil sensor reads almost zero. Check that it is in the soil and its wire is not cut. Watering advice uses the forecast for now.',
   rainToday: 'Rain today',
   scaleMaximum: 'of {{max}}',
   belowRefillPoint: 'Below refill point',

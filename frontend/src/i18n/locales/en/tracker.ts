@@ -45,7 +45,7 @@ export const spending = {
   totalInYear: 'Total spent in {{year}}',
   topCrop: '{{crop}} cost the most: {{share}}',
   groupedBy: 'Spending by',
-  wholeSeasons: 'A season includes what you spent on it in other years too.',
+  wholeSeasons: 'Each season shows its full cost, even if part was in another year.',
   byType: 'Where the money went',
   perAcre: 'Cost per acre',
   empty: 'No expenses yet',

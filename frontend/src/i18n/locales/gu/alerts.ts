@@ -4,7 +4,7 @@ import type * as en from '../en/alerts';
 export const alertTypes: Translation<typeof en.alertTypes> = {
   irrigation: 'પિયત',
   pest: 'રોગ-જીવાત',
-  nutrition: 'પોષણ',
+  nutrition: 'ખાતર',
   weather: 'હવામાન',
 };
 
@@ -13,7 +13,7 @@ export const alerts: Translation<typeof en.alerts> = {
   titles: {
     irrigation: 'પિયતની સૂચના',
     pest: 'રોગ-જીવાતની સૂચના',
-    nutrition: 'પોષણની સૂચના',
+    nutrition: 'ખાતરની સૂચના',
     weather: 'હવામાનની સૂચના',
   },
   bellLabel_one: 'સૂચનાઓ, {{count, number}} નવી',
@@ -34,10 +34,10 @@ export const alerts: Translation<typeof en.alerts> = {
   calculation: 'ગણતરી કેવી રીતે કરી',
   readingTime: 'સેન્સરનું રીડિંગ: {{time}}',
   new: 'નવી',
-  urgent: 'તાકીદનું',
+  urgent: 'તાકીદની',
   done: 'થઈ ગયું',
   dismiss: 'રહેવા દો',
-  dismissed: 'રહેવા દીધું',
+  dismissed: 'રહેવા દીધી',
   resolved: 'હવે લાગુ નથી',
   raisedAt: 'સૂચનાનો સમય: {{time}}',
   activityLogged: 'હિસાબમાં નોંધાઈ ગયું',

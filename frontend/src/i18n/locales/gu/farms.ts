@@ -11,7 +11,7 @@ export const farms: Translation<typeof en.farms> = {
   noPlotMessage: 'પાક ઉમેરો, તેનું કેલેન્ડર મેળવો અને પાણી ક્યારે આપવું તે જાણો.',
   add: 'ખેતર ઉમેરો',
   edit: 'ખેતરમાં ફેરફાર',
-  save: 'ખેતર સાચવો',
+  save: 'ખેતર સેવ કરો',
   skip: 'પછી કરો',
   name: 'ખેતરનું નામ',
   location: 'ખેતર ક્યાં છે?',

@@ -10,7 +10,7 @@ export const home: Translation<typeof en.home> = {
   morePlots_other: 'વધુ {{count, number}} પ્લોટ જુઓ',
   harvestQuestion: 'આ પાકની કાપણી થઈ ગઈ?',
   harvestAnswer: 'હા, કાપણી થઈ ગઈ',
-  harvestEffect: 'તેની સૂચનાઓ બંધ થશે. નોંધો રહેશે, અને તમે તેને ફરી ખોલી શકશો.',
+  harvestEffect: 'તેની સૂચનાઓ બંધ થશે. નોંધો રહેશે. પ્લોટ ફરી ચાલુ કરી શકશો.',
   markHarvested: 'કાપણી નોંધો',
   benefits: {
     irrigation: 'પાણી ક્યારે અને કેટલું આપવું',

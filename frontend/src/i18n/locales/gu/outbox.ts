@@ -5,7 +5,7 @@ export const outbox: Translation<typeof en.outbox> = {
   title: 'મોકલવાના ફેરફાર',
   explanation: 'આ તમારા ફોનમાં સલામત છે. નેટવર્ક આવતાં આપમેળે મોકલાઈ જશે.',
   emptyTitle: 'બધું મોકલાઈ ગયું છે',
-  emptyMessage: 'નેટવર્ક વગર સાચવેલી નોંધો અહીં રહે છે.',
+  emptyMessage: 'નેટવર્ક વગર સેવ કરેલી નોંધો અહીં રહે છે.',
   sendNow: 'હમણાં મોકલો',
   correct: 'સુધારો',
   discard: 'છોડી દો',

@@ -8,7 +8,7 @@ export const settings: Translation<typeof en.settings> = {
   callCare: 'મદદ માટે કૉલ કરો',
   account: 'ખાતું',
   about: 'એપ વિશે',
-  version: 'આવૃત્તિ {{version}}',
+  version: 'વર્ઝન {{version}}',
   signOut: 'લૉગ આઉટ કરો',
   signOutTitle: 'આ ફોનમાંથી લૉગ આઉટ કરવું છે?',
   signOutMessage: 'ફરી લૉગ ઇન કરવા મેસેજનો કોડ જોઈશે.',

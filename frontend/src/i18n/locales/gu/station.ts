@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 import type * as en from '../en/station';
 
 export const charts: Translation<typeof en.charts> = {
-  noValues: 'આ સમયના આંકડા નથી',
+  noValues: 'આ સમયનું કોઈ રીડિંગ નથી',
 };
 
 export const station: Translation<typeof en.station> = {
@@ -10,17 +10,17 @@ export const station: Translation<typeof en.station> = {
   notLinked: 'જોડેલું નથી',
   status: {
     online: 'ચાલુ છે',
-    stale: 'આંકડા જૂના',
+    stale: 'રીડિંગ જૂનું',
     offline: 'બંધ છે',
   },
   lastSeen: 'છેલ્લો સંપર્ક: {{age}}',
-  neverSeen: 'હજી કોઈ આંકડો આવ્યો નથી',
+  neverSeen: 'હજી કોઈ રીડિંગ નથી',
   notices: {
-    delayed: 'કેન્દ્રના આંકડા મોડા છે. 2 કલાક સુધી ન આવે તો સલાહ ફક્ત આગાહી પરથી બનશે.',
-    forecastOnly: 'આ આંકડા જૂના છે. નવા આવે ત્યાં સુધી સલાહ ફક્ત આગાહી પરથી બનશે.',
-    offline: 'કેન્દ્રની બેટરી અને સિગ્નલ તપાસો. નવા આંકડા આવે ત્યાં સુધી સલાહ ફક્ત આગાહી પરથી બનશે.',
-    neverSeen: 'કેન્દ્ર ચાલુ કરો. પહેલો આંકડો આવે ત્યાં સુધી સલાહ ફક્ત આગાહી પરથી બનશે.',
-    unconfirmed: 'ફોન નવા આંકડા લાવી શક્યો નથી. કેન્દ્ર કદાચ ચાલુ હોય.',
+    delayed: 'કેન્દ્રનું રીડિંગ મોડું છે. 2 કલાક સુધી ન આવે તો સલાહ ફક્ત આગાહી પરથી બનશે.',
+    forecastOnly: 'આ રીડિંગ જૂનું છે. નવું આવે ત્યાં સુધી સલાહ ફક્ત આગાહી પરથી બનશે.',
+    offline: 'કેન્દ્રની બેટરી અને સિગ્નલ તપાસો. નવું રીડિંગ આવે ત્યાં સુધી સલાહ ફક્ત આગાહી પરથી બનશે.',
+    neverSeen: 'કેન્દ્ર ચાલુ કરો. પહેલું રીડિંગ આવે ત્યાં સુધી સલાહ ફક્ત આગાહી પરથી બનશે.',
+    unconfirmed: 'ફોન નવું રીડિંગ લાવી શક્યો નથી. કેન્દ્ર કદાચ ચાલુ હોય.',
   },
   probeFault:
     'જમીનનું સેન્સર લગભગ શૂન્ય બતાવે છે. તે જમીનમાં છે અને વાયર બરાબર છે તે જુઓ. પિયતની સલાહ હાલ આગાહી પરથી બનશે.',
@@ -33,7 +33,7 @@ export const station: Translation<typeof en.station> = {
     '24h': '24 કલાક',
     '7d': '7 દિવસ',
     label: 'ચાર્ટ: {{sensor}}, {{period}}',
-    now: 'હમણાં',
+    now: 'અત્યારે',
     refillPoint: 'લઘુતમ સ્તર {{value}}',
     rainDepth: 'કુલ {{depth}}',
     endsAt: 'આ ચાર્ટ {{time}} સુધીનો છે.',

@@ -4,7 +4,7 @@ import type * as en from '../en/alerts';
 export const alertTypes: Translation<typeof en.alertTypes> = {
   irrigation: 'सिंचाई',
   pest: 'कीट-रोग',
-  nutrition: 'पोषण',
+  nutrition: 'खाद',
   weather: 'मौसम',
 };
 
@@ -13,7 +13,7 @@ export const alerts: Translation<typeof en.alerts> = {
   titles: {
     irrigation: 'सिंचाई की सूचना',
     pest: 'कीट-रोग की सूचना',
-    nutrition: 'पोषण की सूचना',
+    nutrition: 'खाद की सूचना',
     weather: 'मौसम की सूचना',
   },
   bellLabel_one: 'सूचनाएँ, {{count, number}} नई',
@@ -31,13 +31,13 @@ export const alerts: Translation<typeof en.alerts> = {
   why: 'क्यों',
   whatToLookFor: 'क्या देखें',
   whatToDo: 'क्या करें',
-  calculation: 'हिसाब कैसे लगाया',
+  calculation: 'यह मात्रा कैसे निकली',
   readingTime: 'सेंसर की रीडिंग: {{time}}',
   new: 'नई',
   urgent: 'ज़रूरी',
   done: 'हो गया',
   dismiss: 'रहने दें',
-  dismissed: 'रहने दिया',
+  dismissed: 'छोड़ दी',
   resolved: 'अब लागू नहीं',
   raisedAt: 'सूचना का समय: {{time}}',
   activityLogged: 'हिसाब में दर्ज हो गया',
@@ -49,11 +49,11 @@ export const alerts: Translation<typeof en.alerts> = {
   wateringNotCounted: 'आपने {{date}} को पानी दिया। वह इस सूचना में अभी नहीं गिना गया।',
   openChart: 'मिट्टी की नमी का चार्ट',
   askExpert: 'विशेषज्ञ से पूछें',
-  askExpertHint: 'फसल की फोटो भेजें',
+  askExpertHint: 'फसल की फ़ोटो भेजें',
   questionText: 'मुझे इसकी सूचना मिली है: {{pests}}। मैं क्या करूँ?',
   filter: 'सूचना का प्रकार',
   empty: 'अभी कोई सूचना नहीं',
   emptyFiltered: 'इस तरह की कोई सूचना नहीं',
   emptyMessage: 'फसल पर ध्यान देने की ज़रूरत होगी तो हम यहाँ बताएँगे।',
-  openWeather: 'उस दिन का हर घंटे का मौसम',
+  openWeather: 'उस दिन का घंटेवार मौसम',
 };

@@ -15,7 +15,7 @@ export const farms: Translation<typeof en.farms> = {
   skip: 'बाद में करें',
   name: 'खेत का नाम',
   location: 'खेत कहाँ है?',
-  locationHint: 'मौसम और सलाह इसी जगह के लिए मिलेगी।',
+  locationHint: 'इसी जगह का मौसम और सलाह मिलेगी।',
   locationRequired: 'अपनी लोकेशन लें, या नक्शे पर जगह चुनें।',
   useGps: 'मैं अभी खेत पर हूँ',
   locating: 'आपकी लोकेशन खोज रहे हैं…',

@@ -8,9 +8,9 @@ export const home: Translation<typeof en.home> = {
   allAlerts: 'सभी सूचनाएँ देखें',
   morePlots_one: '{{count, number}} और प्लॉट देखें',
   morePlots_other: '{{count, number}} और प्लॉट देखें',
-  harvestQuestion: 'क्या यह फसल कट गई?',
-  harvestAnswer: 'हाँ, कट गई',
-  harvestEffect: 'इसकी सूचनाएँ बंद हो जाएँगी। हिसाब बना रहेगा, और आप इसे फिर खोल सकते हैं।',
+  harvestQuestion: 'क्या इस फसल की कटाई हो गई?',
+  harvestAnswer: 'हाँ, कटाई हो गई',
+  harvestEffect: 'इसकी सूचनाएँ बंद हो जाएँगी। हिसाब बना रहेगा। प्लॉट फिर चालू कर सकते हैं।',
   markHarvested: 'कटाई दर्ज करें',
   benefits: {
     irrigation: 'पानी कब और कितना दें',

@@ -2,10 +2,10 @@ import type { Translation } from '../../translation';
 import type * as en from '../en/outbox';
 
 export const outbox: Translation<typeof en.outbox> = {
-  title: 'भेजने वाले बदलाव',
+  title: 'बिना भेजे बदलाव',
   explanation: 'ये आपके फ़ोन में सुरक्षित हैं। नेटवर्क आने पर अपने आप चले जाएँगे।',
   emptyTitle: 'सब कुछ भेज दिया गया है',
-  emptyMessage: 'बिना नेटवर्क के सेव की गई चीज़ें यहाँ रुकती हैं।',
+  emptyMessage: 'बिना नेटवर्क के जो सेव करेंगे, वह यहाँ दिखेगा।',
   sendNow: 'अभी भेजें',
   correct: 'ठीक करें',
   discard: 'छोड़ दें',

@@ -8,7 +8,7 @@ export const settings: Translation<typeof en.settings> = {
   callCare: 'मदद के लिए कॉल करें',
   account: 'खाता',
   about: 'ऐप के बारे में',
-  version: 'संस्करण {{version}}',
+  version: 'वर्ज़न {{version}}',
   signOut: 'लॉग आउट करें',
   signOutTitle: 'इस फ़ोन से लॉग आउट करें?',
   signOutMessage: 'फिर लॉग इन करने के लिए मैसेज का कोड लगेगा।',

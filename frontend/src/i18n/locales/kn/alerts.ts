@@ -4,7 +4,7 @@ import type * as en from '../en/alerts';
 export const alertTypes: Translation<typeof en.alertTypes> = {
   irrigation: 'ನೀರಾವರಿ',
   pest: 'ಕೀಟ-ರೋಗ',
-  nutrition: 'ಪೋಷಕಾಂಶ',
+  nutrition: 'ಗೊಬ್ಬರ',
   weather: 'ಹವಾಮಾನ',
 };
 
@@ -13,7 +13,7 @@ export const alerts: Translation<typeof en.alerts> = {
   titles: {
     irrigation: 'ನೀರಾವರಿ ಸೂಚನೆ',
     pest: 'ಕೀಟ-ರೋಗ ಸೂಚನೆ',
-    nutrition: 'ಪೋಷಕಾಂಶ ಸೂಚನೆ',
+    nutrition: 'ಗೊಬ್ಬರದ ಸೂಚನೆ',
     weather: 'ಹವಾಮಾನ ಸೂಚನೆ',
   },
   bellLabel_one: 'ಸೂಚನೆಗಳು, {{count, number}} ಹೊಸದು',
@@ -43,7 +43,7 @@ export const alerts: Translation<typeof en.alerts> = {
   activityLogged: 'ಲೆಕ್ಕದಲ್ಲಿ ದಾಖಲಾಗಿದೆ',
   listen: 'ಆಲಿಸಿ',
   stopListening: 'ನಿಲ್ಲಿಸಿ',
-  speechFailed: 'ಫೋನಿಗೆ ಇದನ್ನು ಓದಿ ಹೇಳಲು ಆಗಲಿಲ್ಲ.',
+  speechFailed: 'ಫೋನ್‌ಗೆ ಇದನ್ನು ಓದಿ ಹೇಳಲು ಆಗಲಿಲ್ಲ.',
   share: 'ಹಂಚಿಕೊಳ್ಳಿ',
   outdated: 'ಈ ಸೂಚನೆ {{date}} ರಂದು ಬಂದಿದೆ. ನೀರು ಕೊಡುವ ಮೊದಲು ಮಣ್ಣು ನೋಡಿ.',
   wateringNotCounted: 'ನೀವು {{date}} ರಂದು ನೀರು ಕೊಟ್ಟಿದ್ದೀರಿ. ಅದು ಈ ಸೂಚನೆಗೆ ಇನ್ನೂ ಸೇರಿಲ್ಲ.',

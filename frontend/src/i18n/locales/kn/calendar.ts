@@ -55,7 +55,7 @@ export const task: Translation<typeof en.task> = {
   done: 'ಮುಗಿದಿದೆ',
   daysLate_one: '{{count, number}} ದಿನ ತಡ',
   daysLate_other: '{{count, number}} ದಿನ ತಡ',
-  markDone: 'ಕೆಲಸ ಮುಗಿದಿದೆ',
+  markDone: 'ಮುಗಿದಿದೆ',
   markNotDone: 'ಇನ್ನೂ ಮುಗಿದಿಲ್ಲ',
   logActivity: 'ಲೆಕ್ಕದಲ್ಲಿ ಬರೆಯಿರಿ',
   dose: 'ಈ ತಾಕಿಗೆ ಪ್ರಮಾಣ',
@@ -67,7 +67,7 @@ export const task: Translation<typeof en.task> = {
   edit: 'ಕೆಲಸ ಬದಲಿಸಿ',
   titleLabel: 'ಏನು ಮಾಡಬೇಕು?',
   titleHint: 'ಉದಾ: ಹನಿ ನೀರಾವರಿ ಫಿಲ್ಟರ್ ತೊಳೆಯುವುದು',
-  save: 'ಕೆಲಸ ಉಳಿಸಿ',
+  save: 'ಕೆಲಸ ಸೇವ್ ಮಾಡಿ',
   delete: 'ಕೆಲಸ ಅಳಿಸಿ',
   deleteTitle: 'ಈ ಕೆಲಸ ಅಳಿಸಬೇಕೇ?',
 };

@@ -4,7 +4,7 @@ import type * as en from '../en/content';
 export const content: Translation<typeof en.content> = {
   notInYourLanguage: 'ನಿಮ್ಮ ಭಾಷೆಯಲ್ಲಿ ಇಲ್ಲ',
   myCrops: 'ನನ್ನ ಬೆಳೆಗಳು',
-  allCrops: 'ಎಲ್ಲ ಬೆಳೆಗಳು',
+  allCrops: 'ಎಲ್ಲಾ ಬೆಳೆಗಳು',
   showMore: 'ಇನ್ನಷ್ಟು ತೋರಿಸಿ',
   video: {
     title: 'ವೀಡಿಯೊ',
@@ -12,7 +12,7 @@ export const content: Translation<typeof en.content> = {
     loadFailed: 'ವೀಡಿಯೊ ತೆರೆಯಲಿಲ್ಲ. ಇಂಟರ್ನೆಟ್ ನೋಡಿ ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಿ.',
     emptyTitle: 'ಇನ್ನೂ ವೀಡಿಯೊಗಳಿಲ್ಲ',
     emptyMessage: 'ಹೊಸ ವೀಡಿಯೊಗಳು ಇಲ್ಲಿ ಕಾಣುತ್ತವೆ. ಕೆಲವು ದಿನ ಬಿಟ್ಟು ನೋಡಿ.',
-    showAllCrops: 'ಎಲ್ಲ ಬೆಳೆಗಳನ್ನು ತೋರಿಸಿ',
+    showAllCrops: 'ಎಲ್ಲಾ ಬೆಳೆಗಳನ್ನು ತೋರಿಸಿ',
   },
   news: {
     title: 'ಲೇಖನ',

@@ -5,11 +5,11 @@ export const home: Translation<typeof en.home> = {
   greeting: 'ನಮಸ್ಕಾರ, {{name}}',
   unread: 'ಹೊಸವು',
   newAlerts: 'ಹೊಸ ಸೂಚನೆಗಳು',
-  allAlerts: 'ಎಲ್ಲ ಸೂಚನೆಗಳನ್ನು ನೋಡಿ',
+  allAlerts: 'ಎಲ್ಲಾ ಸೂಚನೆಗಳನ್ನು ನೋಡಿ',
   morePlots_one: 'ಇನ್ನೂ {{count, number}} ತಾಕು ನೋಡಿ',
   morePlots_other: 'ಇನ್ನೂ {{count, number}} ತಾಕುಗಳನ್ನು ನೋಡಿ',
   harvestQuestion: 'ಈ ಬೆಳೆಯ ಕೊಯ್ಲು ಆಯಿತೇ?',
-  harvestAnswer: 'ಹೌದು, ಕೊಯ್ಲು ಆಯಿತು',
+  harvestAnswer: 'ಹೌದು, ಕೊಯ್ಲು ಮುಗಿದಿದೆ',
   harvestEffect: 'ಇದರ ಸೂಚನೆಗಳು ನಿಲ್ಲುತ್ತವೆ. ದಾಖಲೆಗಳು ಉಳಿಯುತ್ತವೆ, ಮತ್ತೆ ತೆರೆಯಬಹುದು.',
   markHarvested: 'ಕೊಯ್ಲು ದಾಖಲಿಸಿ',
   benefits: {

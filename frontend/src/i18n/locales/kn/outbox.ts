@@ -5,7 +5,7 @@ export const outbox: Translation<typeof en.outbox> = {
   title: 'ಕಳುಹಿಸಬೇಕಾದ ಬದಲಾವಣೆ',
   explanation: 'ಇವು ನಿಮ್ಮ ಫೋನ್‌ನಲ್ಲಿ ಸುರಕ್ಷಿತವಾಗಿವೆ. ಸಿಗ್ನಲ್ ಬಂದಾಗ ತಾವಾಗಿಯೇ ಹೋಗುತ್ತವೆ.',
   emptyTitle: 'ಎಲ್ಲವನ್ನೂ ಕಳುಹಿಸಲಾಗಿದೆ',
-  emptyMessage: 'ಸಿಗ್ನಲ್ ಇಲ್ಲದಾಗ ಉಳಿಸಿದವು ಇಲ್ಲಿ ಇರುತ್ತವೆ.',
+  emptyMessage: 'ಸಿಗ್ನಲ್ ಇಲ್ಲದಾಗ ಸೇವ್ ಮಾಡಿದವು ಇಲ್ಲಿ ಇರುತ್ತವೆ.',
   sendNow: 'ಈಗ ಕಳುಹಿಸಿ',
   correct: 'ಸರಿಪಡಿಸಿ',
   discard: 'ಬಿಟ್ಟುಬಿಡಿ',
@@ -16,7 +16,7 @@ export const outbox: Translation<typeof en.outbox> = {
   entities: {
     users: 'ನಿಮ್ಮ ವಿವರ',
     farms: 'ಹೊಲ',
-    plots: 'ಬೆಳೆಯ ತಾಕು',
+    plots: 'ಬೆಳೆ ತಾಕು',
     tasks: 'ಕ್ಯಾಲೆಂಡರ್ ಕೆಲಸ',
     activities: 'ಕೆಲಸ ಅಥವಾ ಖರ್ಚು',
     alerts: 'ಸೂಚನೆ',

@@ -62,7 +62,7 @@ export const sensors: Translation<typeof en.sensors> = {
   leafTempC: 'ಎಲೆಯ ತಾಪಮಾನ',
   rainMm: 'ಮಳೆ',
   airTempC: 'ಗಾಳಿಯ ತಾಪಮಾನ',
-  rhPct: 'ಆರ್ದ್ರತೆ',
+  rhPct: 'ಗಾಳಿಯ ತೇವಾಂಶ',
 };
 
 export const units: Translation<typeof en.units> = {

@@ -34,12 +34,12 @@ export const tracker: Translation<typeof en.tracker> = {
   year: 'ವರ್ಷ',
   allYears: 'ಎಲ್ಲಾ ವರ್ಷ',
   allTypes: 'ಎಲ್ಲಾ ಕೆಲಸ',
-  entryCount_one: '{{count, number}} ನಮೂದು',
-  entryCount_other: '{{count, number}} ನಮೂದುಗಳು',
+  entryCount_one: '{{count, number}} ದಾಖಲೆ',
+  entryCount_other: '{{count, number}} ದಾಖಲೆಗಳು',
   emptyTitle: 'ಇನ್ನೂ ಏನೂ ಬರೆದಿಲ್ಲ',
   emptyMessage: 'ಪ್ರತಿ ಕೆಲಸ ಮತ್ತು ಅದರ ಖರ್ಚು ಬರೆಯಿರಿ. ಯಾವ ಬೆಳೆಗೆ ಎಷ್ಟು ಖರ್ಚಾಯಿತು ಎಂದು ತಿಳಿಯುತ್ತದೆ.',
-  noMatches: 'ಅಂತಹ ನಮೂದು ಇಲ್ಲ',
-  clearFilters: 'ಎಲ್ಲಾ ನಮೂದು ತೋರಿಸಿ',
+  noMatches: 'ಅಂತಹ ದಾಖಲೆ ಇಲ್ಲ',
+  clearFilters: 'ಎಲ್ಲಾ ದಾಖಲೆ ತೋರಿಸಿ',
   export: 'ಲೆಕ್ಕದ ಫೈಲ್ ಕಳುಹಿಸಿ',
 };
 
@@ -48,7 +48,7 @@ export const spending: Translation<typeof en.spending> = {
   totalInYear: '{{year}}ರ ಒಟ್ಟು ಖರ್ಚು',
   topCrop: 'ಹೆಚ್ಚು ಖರ್ಚು {{crop}} ಬೆಳೆಗೆ: {{share}}',
   groupedBy: 'ಖರ್ಚಿನ ಹಂಚಿಕೆ',
-  wholeSeasons: 'ಹಂಗಾಮಿಗೆ ಬೇರೆ ವರ್ಷದಲ್ಲಿ ಮಾಡಿದ ಖರ್ಚೂ ಇದರಲ್ಲಿ ಸೇರಿದೆ.',
+  wholeSeasons: 'ಸ್ವಲ್ಪ ಖರ್ಚು ಬೇರೆ ವರ್ಷದಲ್ಲಿ ಆಗಿದ್ದರೂ, ಪ್ರತಿ ಹಂಗಾಮಿನ ಪೂರ್ತಿ ಖರ್ಚು ಕಾಣುತ್ತದೆ.',
   byType: 'ಹಣ ಯಾವುದಕ್ಕೆ ಖರ್ಚಾಯಿತು',
   perAcre: 'ಎಕರೆಗೆ ಖರ್ಚು',
   empty: 'ಇನ್ನೂ ಖರ್ಚು ಇಲ್ಲ',
@@ -56,7 +56,7 @@ export const spending: Translation<typeof en.spending> = {
 
 export const activity: Translation<typeof en.activity> = {
   add: 'ಕೆಲಸ ಅಥವಾ ಖರ್ಚು ಸೇರಿಸಿ',
-  edit: 'ನಮೂದು ಬದಲಿಸಿ',
+  edit: 'ದಾಖಲೆ ಬದಲಿಸಿ',
   type: 'ಕೆಲಸ',
   cost: 'ಖರ್ಚು (₹)',
   quantity: 'ಪ್ರಮಾಣ',
@@ -66,9 +66,9 @@ export const activity: Translation<typeof en.activity> = {
   lastPicking: 'ಇದು ಕೊನೆಯ ಕೊಯ್ಲೇ?',
   morePickings: 'ಇಲ್ಲ, ಇನ್ನೂ ಇದೆ',
   noMorePickings: 'ಹೌದು, ಕೊನೆಯದು',
-  closesPlot: 'ಉಳಿಸಿದರೆ ಈ ತಾಕು ಮುಚ್ಚುತ್ತದೆ, ಸೂಚನೆಗಳು ನಿಲ್ಲುತ್ತವೆ. ಕ್ಯಾಲೆಂಡರ್‌ನಲ್ಲಿ ಮತ್ತೆ ತೆರೆಯಬಹುದು.',
-  save: 'ನಮೂದು ಉಳಿಸಿ',
-  delete: 'ನಮೂದು ಅಳಿಸಿ',
-  deleteTitle: 'ಈ ನಮೂದು ಅಳಿಸಬೇಕೇ?',
+  closesPlot: 'ಸೇವ್ ಮಾಡಿದರೆ ಈ ತಾಕು ಮುಚ್ಚುತ್ತದೆ, ಸೂಚನೆಗಳು ನಿಲ್ಲುತ್ತವೆ. ಕ್ಯಾಲೆಂಡರ್‌ನಲ್ಲಿ ಮತ್ತೆ ತೆರೆಯಬಹುದು.',
+  save: 'ದಾಖಲೆ ಸೇವ್ ಮಾಡಿ',
+  delete: 'ದಾಖಲೆ ಅಳಿಸಿ',
+  deleteTitle: 'ಈ ದಾಖಲೆ ಅಳಿಸಬೇಕೇ?',
   deleteMessage: 'ಇದು ಒಟ್ಟು ಲೆಕ್ಕದಲ್ಲಿ ಸೇರುವುದಿಲ್ಲ. ಇದನ್ನು ಮರಳಿ ಪಡೆಯಲಾಗದು.',
 };

@@ -4,7 +4,7 @@ import type * as en from '../en/alerts';
 export const alertTypes: Translation<typeof en.alertTypes> = {
   irrigation: 'सिंचन',
   pest: 'कीड-रोग',
-  nutrition: 'पोषण',
+  nutrition: 'खत',
   weather: 'हवामान',
 };
 
@@ -13,7 +13,7 @@ export const alerts: Translation<typeof en.alerts> = {
   titles: {
     irrigation: 'सिंचनाची सूचना',
     pest: 'कीड-रोगाची सूचना',
-    nutrition: 'पोषणाची सूचना',
+    nutrition: 'खताची सूचना',
     weather: 'हवामानाची सूचना',
   },
   bellLabel_one: 'सूचना, {{count, number}} नवीन',
@@ -21,7 +21,7 @@ export const alerts: Translation<typeof en.alerts> = {
   newCount_one: '{{count, number}} नवीन',
   newCount_other: '{{count, number}} नवीन',
   waterDepth: 'पाण्याची खोली',
-  pumpTime: 'पंपाची वेळ',
+  pumpTime: 'पंपाचा वेळ',
   kilograms: '{{value}} किलो',
   products: {
     urea: 'युरिया',
@@ -34,10 +34,10 @@ export const alerts: Translation<typeof en.alerts> = {
   calculation: 'हिशोब कसा केला',
   readingTime: 'सेन्सरची नोंद: {{time}}',
   new: 'नवीन',
-  urgent: 'तातडीचे',
+  urgent: 'तातडीची',
   done: 'झाले',
   dismiss: 'राहू द्या',
-  dismissed: 'राहू दिले',
+  dismissed: 'राहू दिली',
   resolved: 'आता लागू नाही',
   raisedAt: 'सूचनेची वेळ: {{time}}',
   activityLogged: 'नोंदवहीत नोंद झाली',

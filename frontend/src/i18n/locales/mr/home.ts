@@ -10,7 +10,7 @@ export const home: Translation<typeof en.home> = {
   morePlots_other: 'आणखी {{count, number}} प्लॉट पाहा',
   harvestQuestion: 'या पिकाची काढणी झाली का?',
   harvestAnswer: 'हो, काढणी झाली',
-  harvestEffect: 'याच्या सूचना बंद होतील. नोंदी राहतील, आणि तुम्ही हा पुन्हा सुरू करू शकता.',
+  harvestEffect: 'याच्या सूचना बंद होतील. नोंदी राहतील. प्लॉट पुन्हा सुरू करता येईल.',
   markHarvested: 'काढणीची नोंद करा',
   benefits: {
     irrigation: 'पाणी कधी आणि किती द्यावे',

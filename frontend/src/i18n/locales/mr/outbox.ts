@@ -3,15 +3,15 @@ import type * as en from '../en/outbox';
 
 export const outbox: Translation<typeof en.outbox> = {
   title: 'पाठवायचे बदल',
-  explanation: 'हे तुमच्या फोनमध्ये सुरक्षित आहेत. रेंज आल्यावर आपोआप पाठवले जातील.',
+  explanation: 'हे तुमच्या फोनमध्ये सुरक्षित आहेत. नेटवर्क आल्यावर आपोआप पाठवले जातील.',
   emptyTitle: 'सर्व काही पाठवले आहे',
-  emptyMessage: 'रेंज नसताना जतन केलेल्या नोंदी इथे थांबतात.',
+  emptyMessage: 'नेटवर्क नसताना सेव्ह केलेल्या नोंदी इथे थांबतात.',
   sendNow: 'आत्ता पाठवा',
   correct: 'दुरुस्त करा',
   discard: 'सोडून द्या',
   discardTitle: 'हा बदल सोडून द्यायचा?',
   discardMessage: 'तो फोनमधून पुसला जाईल आणि पाठवला जाणार नाही.',
-  deletion: 'काढायचे आहे',
+  deletion: 'हटवायचे आहे',
   photo: 'प्रश्नाचा फोटो',
   entities: {
     users: 'तुमची माहिती',

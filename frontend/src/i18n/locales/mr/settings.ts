@@ -16,8 +16,8 @@ export const settings: Translation<typeof en.settings> = {
     '{{count, number}} बदल अजून पाठवलेला नाही. याच फोनवर पुन्हा लॉग इन केल्यावरच तो जाईल.',
   unsentWarning_other:
     '{{count, number}} बदल अजून पाठवलेले नाहीत. याच फोनवर पुन्हा लॉग इन केल्यावरच ते जातील.',
-  deleteAccount: 'माझे खाते काढून टाका',
-  deleteTitle: 'खाते कायमचे काढायचे?',
+  deleteAccount: 'माझे खाते हटवा',
+  deleteTitle: 'खाते कायमचे हटवायचे?',
   deleteMessage: 'तुमची माहिती, शेते, खर्च, प्रश्न आणि फोटो पुसले जातील. ते परत मिळणार नाहीत.',
 };
 

@@ -36,7 +36,7 @@ export const station: Translation<typeof en.station> = {
     now: 'आता',
     refillPoint: 'किमान पातळी {{value}}',
     rainDepth: 'एकूण {{depth}}',
-    endsAt: 'हा आलेख {{time}} पर्यंतचा आहे.',
+    endsAt: 'हा आलेख {{time}} वाजेपर्यंतचा आहे.',
   },
   link: {
     title: 'तुमचे हवामान केंद्र जोडा',

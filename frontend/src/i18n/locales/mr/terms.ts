@@ -41,7 +41,7 @@ export const soilTypes: Translation<typeof en.soilTypes> = {
   black: 'काळी',
   loam: 'पोयटा',
   red: 'लाल',
-  sandy: 'वाळूची',
+  sandy: 'रेताड',
   unknown: 'माहीत नाही',
 };
 
@@ -62,7 +62,7 @@ export const sensors: Translation<typeof en.sensors> = {
   leafTempC: 'पानांचे तापमान',
   rainMm: 'पाऊस',
   airTempC: 'हवेचे तापमान',
-  rhPct: 'आर्द्रता',
+  rhPct: 'हवेतील ओलावा',
 };
 
 export const units: Translation<typeof en.units> = {

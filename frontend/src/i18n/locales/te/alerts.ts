@@ -4,7 +4,7 @@ import type * as en from '../en/alerts';
 export const alertTypes: Translation<typeof en.alertTypes> = {
   irrigation: 'నీటి తడి',
   pest: 'చీడపీడలు',
-  nutrition: 'పోషకాలు',
+  nutrition: 'ఎరువు',
   weather: 'వాతావరణం',
 };
 
@@ -13,7 +13,7 @@ export const alerts: Translation<typeof en.alerts> = {
   titles: {
     irrigation: 'నీటి తడి హెచ్చరిక',
     pest: 'చీడపీడల హెచ్చరిక',
-    nutrition: 'పోషకాల హెచ్చరిక',
+    nutrition: 'ఎరువు హెచ్చరిక',
     weather: 'వాతావరణ హెచ్చరిక',
   },
   bellLabel_one: 'హెచ్చరికలు, {{count, number}} కొత్తది',
@@ -44,7 +44,7 @@ export const alerts: Translation<typeof en.alerts> = {
   listen: 'వినండి',
   stopListening: 'ఆపండి',
   speechFailed: 'ఫోన్ దీన్ని చదివి వినిపించలేకపోయింది.',
-  share: 'పంపండి',
+  share: 'షేర్',
   outdated: 'ఈ హెచ్చరిక {{date}} నాటిది. నీరు పెట్టే ముందు నేలను చూడండి.',
   wateringNotCounted: 'మీరు {{date}} నాడు నీరు పెట్టారు. అది ఈ హెచ్చరికలో ఇంకా చేరలేదు.',
   openChart: 'నేల తేమ చార్ట్',

@@ -10,7 +10,7 @@ export const outbox: Translation<typeof en.outbox> = {
   correct: 'సరిచేయండి',
   discard: 'వదిలేయండి',
   discardTitle: 'ఈ మార్పును వదిలేయాలా?',
-  discardMessage: 'ఇది ఫోన్ నుంచి పోతుంది, ఇక పంపబడదు.',
+  discardMessage: 'ఇది ఫోన్ నుంచి పోతుంది, ఇక పంపము.',
   deletion: 'తొలగించాలి',
   photo: 'ప్రశ్న ఫోటో',
   entities: {

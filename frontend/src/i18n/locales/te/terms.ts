@@ -21,7 +21,7 @@ export const languages: Translation<typeof en.languages> = {
   te: 'తెలుగు',
   gu: 'గుజరాతీ',
   kn: 'కన్నడ',
-  en: 'ఇంగ్లీష్',
+  en: 'ఇంగ్లీషు',
 };
 
 export const seasons: Translation<typeof en.seasons> = {
@@ -33,7 +33,7 @@ export const seasons: Translation<typeof en.seasons> = {
 export const irrigationMethods: Translation<typeof en.irrigationMethods> = {
   drip: 'డ్రిప్',
   sprinkler: 'స్ప్రింక్లర్',
-  flood: 'కాలువ నీరు',
+  flood: 'పారకం',
   rainfed: 'వర్షాధారం',
 };
 
@@ -52,7 +52,7 @@ export const activityTypes: Translation<typeof en.activityTypes> = {
   fertilising: 'ఎరువు',
   weeding: 'కలుపుతీత',
   harvesting: 'కోత',
-  other: 'ఇతర',
+  other: 'ఇతరం',
 };
 
 export const sensors: Translation<typeof en.sensors> = {

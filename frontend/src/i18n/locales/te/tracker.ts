@@ -48,7 +48,7 @@ export const spending: Translation<typeof en.spending> = {
   totalInYear: '{{year}}లో మొత్తం ఖర్చు',
   topCrop: 'ఎక్కువ ఖర్చు {{crop}} పంటకు: {{share}}',
   groupedBy: 'ఖర్చుల విభజన',
-  wholeSeasons: 'సీజన్ ఖర్చులో వేరే ఏడాది దానికి పెట్టినది కూడా ఉంది.',
+  wholeSeasons: 'కొంత ఖర్చు వేరే ఏడాదిలో అయినా, ప్రతి సీజన్ పూర్తి ఖర్చు కనిపిస్తుంది.',
   byType: 'డబ్బు దేనికి ఖర్చయింది',
   perAcre: 'ఎకరానికి ఖర్చు',
   empty: 'ఇంకా ఖర్చులు లేవు',
