@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import fastify, { type FastifyBaseLogger, LogController } from 'fastify';
 import {
   serializerCompiler,
@@ -12,6 +11,7 @@ import { registerBodyParsers } from './bodyParsers';
 import { registerErrorHandlers, sendError } from './errorHandler';
 import { registerOpenApi } from './openApi';
 import { registerRateLimits } from './rateLimits';
+import { registerSecurityHeaders } from './securityHeaders';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
 
@@ -47,7 +47,7 @@ export async function createHttpServer({
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   registerBodyParsers(server);
-  await server.register(helmet);
+  registerSecurityHeaders(server);
   await server.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await registerRateLimits(server, redis?.commands, rateLimitAllowlist);
   registerErrorHandlers(server);

@@ -7,7 +7,7 @@ import {
   createJsonSchemaTransformObject,
 } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { version } from '../../../package.json';
+import packageJson from '../../../package.json' with { type: 'json' };
 import type { ApiServer } from './apiServer';
 
 const schemaRegistry = z.registry<{ id: string; description: string }>();
@@ -22,7 +22,7 @@ export async function registerOpenApi(server: ApiServer): Promise<void> {
   await server.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Ritumitra API', version },
+      info: { title: 'Ritumitra API', version: packageJson.version },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
       security: [{ bearer: [] }],
     },
