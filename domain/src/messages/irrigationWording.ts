@@ -24,10 +24,7 @@ export function describeWatering(inputs: WateringInputs, language: Language): Al
     inputs.kind === 'soil_sensor'
       ? describeProbeValue(inputs, language)
       : describeBalance(inputs, language);
-  const rainText =
-    inputs.rainNext48hMm === null
-      ? formatMessage(language, 'rainUnknown', {})
-      : formatMessage(language, 'rainAhead', { rain: formatNumber(inputs.rainNext48hMm, 1) });
+  const rainText = describeRainForecast(inputs.rainNext48hMm, language);
   const isRainfed = inputs.irrigation === 'rainfed';
   const litres = formatNumber(inputs.dose.litres);
   return {
@@ -51,6 +48,12 @@ export function describeProbeCheck(inputs: ProbeCheckInputs, language: Language)
     ],
     actions: [formatMessage(language, 'probeCheckAction', {})],
   };
+}
+
+function describeRainForecast(rainMm: number | null, language: Language): string {
+  if (rainMm === null) return formatMessage(language, 'rainUnknown', {});
+  if (rainMm === 0) return formatMessage(language, 'noRainAhead', {});
+  return formatMessage(language, 'rainAhead', { rain: formatNumber(rainMm, 1) });
 }
 
 function describeProbeValue(

@@ -68,7 +68,7 @@ describe('describeAlert', () => {
 
   it('gives the reason and the litres of a sensor alert', () => {
     expect(describeIrrigation({ vwcPct: 18 })).toMatchObject({
-      reason: 'Soil moisture 18% is below 22%. 0 mm of rain is forecast in the next 48 hours.',
+      reason: 'Soil moisture 18% is below 22%. No rain is expected in the next 48 hours.',
       action: 'Give 2,06,397 litres of water today (51 mm). Follow the guide.',
     });
   });
@@ -82,6 +82,7 @@ describe('describeAlert', () => {
 
   it.each([
     ['Rain could not be checked', { vwcPct: 18, forecast: null }],
+    ['2.5 mm of rain is forecast', { vwcPct: 18, forecast: { rainNext48hMm: 2.5 } }],
     ['if you can get water', { vwcPct: 18, plot: { irrigation: 'rainfed' } }],
     ['The last watering we know of was on 6 July', { irrigations: [buildIrrigation(-9)] }],
     ['The soil sensor seems faulty', { vwcPct: 1 }],

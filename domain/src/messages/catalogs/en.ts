@@ -14,6 +14,7 @@ export const en = {
   noIrrigationSinceSowing: 'No watering is recorded since the crop was planted on {date}.',
   lastFullProbe: 'The sensor last showed fully wet soil on {date}.',
   rainAhead: '{rain} mm of rain is forecast in the next 48 hours.',
+  noRainAhead: 'No rain is expected in the next 48 hours.',
   rainUnknown: 'Rain could not be checked. If rain looks likely, wait.',
   probeFault: 'The soil sensor seems faulty. Check that it is in the soil.',
   probeCheckTitle: 'Check the soil sensor',

@@ -15,6 +15,7 @@ export const te: MessageCatalog = {
   noIrrigationSinceSowing: 'పంట వేసిన రోజు ({date}) నుంచి ఏ తడీ నమోదు కాలేదు.',
   lastFullProbe: 'సెన్సార్ చివరిసారి పూర్తి తేమ చూపిన తేదీ {date}.',
   rainAhead: 'రాబోయే 48 గంటల్లో వర్షం అంచనా {rain} మి.మీ.',
+  noRainAhead: 'రాబోయే 48 గంటల్లో వర్షం పడే అవకాశం లేదు.',
   rainUnknown: 'వర్ష సూచన అందలేదు. వర్షం వచ్చేలా ఉంటే ఆగండి.',
   probeFault: 'నేల సెన్సార్ పాడైనట్టుంది. అది నేలలో సరిగా ఉందో చూడండి.',
   probeCheckTitle: 'నేల సెన్సార్ చూడండి',

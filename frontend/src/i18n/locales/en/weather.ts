@@ -37,7 +37,7 @@ export const weather = {
   missingMessage: 'The weather for this farm will appear here as soon as we have it.',
   unsyncedTitle: 'Weather is on its way',
   unsyncedMessage:
-    'This farm is saved on your phone. Its weather will appear by itself once the farm is sent over the internet.',
+    'This farm is saved on your phone. Its weather will appear when there is a signal.',
   dayTitle: 'The day’s weather',
   windLabel: 'Wind (km/h)',
   attribution: 'Weather data: {{source}}',
@@ -53,7 +53,7 @@ export const spraying = {
     rain: 'Rain washes the spray off.',
     wind: 'Wind blows the spray away.',
     suitable: 'The wind is light and rain is unlikely.',
-    windows_ended: 'The good hours of today are over. Look at tomorrow.',
+    windows_ended: 'Today’s good hours are over. Look at tomorrow.',
     rain_chance_unknown: 'The chance of rain is not known. Look at the sky before you spray.',
     no_window: 'The forecast shows no two calm, dry hours in a row.',
   },

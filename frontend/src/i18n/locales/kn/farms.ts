@@ -18,7 +18,7 @@ export const farms: Translation<typeof en.farms> = {
   locationHint: 'ಹವಾಮಾನ ಮತ್ತು ಸಲಹೆ ಈ ಸ್ಥಳಕ್ಕೆ ಸಿಗುತ್ತದೆ.',
   locationRequired: 'ನಿಮ್ಮ ಲೊಕೇಶನ್ ಬಳಸಿ, ಅಥವಾ ನಕ್ಷೆಯಲ್ಲಿ ಸ್ಥಳ ಆರಿಸಿ.',
   useGps: 'ನಾನು ಈಗ ಹೊಲದಲ್ಲಿದ್ದೇನೆ',
-  locating: 'ನಿಮ್ಮ ಲೊಕೇಶನ್ ಹುಡುಕುತ್ತಿದ್ದೇವೆ…',
+  locating: 'ಸ್ಥಳ ಹುಡುಕುತ್ತಿದೆ…',
   openMap: 'ನಕ್ಷೆಯಲ್ಲಿ ಆರಿಸಿ',
   gpsFailures: {
     denied: 'ಆ್ಯಪ್‌ಗೆ ಲೊಕೇಶನ್ ಅನುಮತಿ ಇಲ್ಲ. ನಕ್ಷೆಯಲ್ಲಿ ಸ್ಥಳ ಆರಿಸಿ.',

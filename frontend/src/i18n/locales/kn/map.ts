@@ -12,5 +12,5 @@ export const map: Translation<typeof en.map> = {
   distanceFrom: '{{place}} ಊರಿನಿಂದ {{distance}} ಕಿಮೀ',
   noPlaceNearby: 'ನಕ್ಷೆಯ ಊರುಗಳಿಂದ ದೂರ',
   kilometres: '{{distance}} ಕಿಮೀ',
-  showVillages: 'ಇಲ್ಲಿನ ಊರುಗಳನ್ನು ತೋರಿಸಿ',
+  showVillages: 'ಇಲ್ಲಿನ ಊರು ತೋರಿಸಿ',
 };

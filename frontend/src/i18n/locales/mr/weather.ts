@@ -3,8 +3,8 @@ import type * as en from '../en/weather';
 
 export const skyConditions: Translation<typeof en.skyConditions> = {
   sunny: 'स्वच्छ ऊन',
-  clear_night: 'निरभ्र आकाश',
-  partly_cloudy: 'अंशतः ढगाळ',
+  clear_night: 'स्वच्छ आकाश',
+  partly_cloudy: 'थोडे ढगाळ',
   cloudy: 'ढगाळ',
   light_rain: 'हलका पाऊस',
   rain: 'पाऊस',
@@ -34,12 +34,12 @@ export const weather: Translation<typeof en.weather> = {
   hourByHour: 'दर तासाचे हवामान',
   outdated: 'हा अंदाज 12 तासांपेक्षा जुना आहे. हवामान बदललेले असू शकते.',
   outdatedTag: 'जुना अंदाज',
-  short: '{{time}} नंतरचा अंदाज अजून आलेला नाही.',
+  short: '{{time}} वाजल्यानंतरचा अंदाज अजून आलेला नाही.',
   noCurrentHour: 'या तासाचा अंदाज नाही.',
   missingTitle: 'अजून अंदाज नाही',
   missingMessage: 'या शेताचे हवामान मिळताच इथे दिसेल.',
   unsyncedTitle: 'हवामान लवकरच दिसेल',
-  unsyncedMessage: 'हे शेत तुमच्या फोनमध्ये जतन केले आहे. इंटरनेटने त्याची माहिती जाताच हवामान आपोआप दिसेल.',
+  unsyncedMessage: 'हे शेत तुमच्या फोनमध्ये सेव्ह आहे. नेटवर्क मिळताच त्याचे हवामान दिसेल.',
   dayTitle: 'दिवसाचे हवामान',
   windLabel: 'वारा (किमी/तास)',
   attribution: 'हवामानाची माहिती: {{source}}',
@@ -47,7 +47,7 @@ export const weather: Translation<typeof en.weather> = {
 
 export const spraying: Translation<typeof en.spraying> = {
   doNotSpray: 'फवारणी करू नका',
-  except: 'फक्त {{windows}} चालेल',
+  except: 'फक्त {{windows}} या वेळेत चालेल',
   window: '{{start}} ते {{end}}',
   good: 'फवारणीसाठी योग्य वेळ',
   noWindow: 'फवारणीसाठी योग्य वेळ नाही',
@@ -57,6 +57,6 @@ export const spraying: Translation<typeof en.spraying> = {
     suitable: 'वारा मंद आहे आणि पावसाची शक्यता कमी आहे.',
     windows_ended: 'आजची योग्य वेळ निघून गेली. उद्याचे हवामान पाहा.',
     rain_chance_unknown: 'पावसाची शक्यता माहीत नाही. फवारणीआधी आभाळ पाहा.',
-    no_window: 'अंदाजात सलग दोन तासही शांत आणि कोरडे नाहीत.',
+    no_window: 'वारा आणि पाऊस नसलेले सलग दोन तास मिळणार नाहीत.',
   },
 };

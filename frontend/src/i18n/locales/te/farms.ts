@@ -18,7 +18,7 @@ export const farms: Translation<typeof en.farms> = {
   locationHint: 'ఈ చోటుకు సంబంధించిన వాతావరణం, సలహా వస్తాయి.',
   locationRequired: 'మీ లొకేషన్ వాడండి, లేదా మ్యాప్‌లో చోటు ఎంచుకోండి.',
   useGps: 'ఇప్పుడు పొలంలో ఉన్నాను',
-  locating: 'మీ లొకేషన్ వెతుకుతున్నాం…',
+  locating: 'లొకేషన్ వెతుకుతున్నాం…',
   openMap: 'మ్యాప్‌లో ఎంచుకోండి',
   gpsFailures: {
     denied: 'యాప్‌కు లొకేషన్ అనుమతి లేదు. మ్యాప్‌లో చోటు ఎంచుకోండి.',
