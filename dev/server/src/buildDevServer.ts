@@ -17,14 +17,18 @@ import { RecordingPushSender } from './fakes/recordingPushSender';
 import { RecordingSmsSender } from './fakes/recordingSmsSender';
 
 /** Builds the production server on `database` and the fakes, with routes that expose the fakes. */
-export async function buildDevServer(database: Database, smsSender = new RecordingSmsSender()) {
-  await prepareDatabase(database, systemClock.now());
+export async function buildDevServer(
+  database: Database,
+  smsSender = new RecordingSmsSender(),
+  clock = systemClock,
+) {
+  await prepareDatabase(database, clock.now());
   const { server, context } = await buildServer({
     database,
     smsSender,
-    clock: systemClock,
+    clock,
     logger: createLogger('warn'),
-    forecastFeed: new FixedForecastFeed(systemClock),
+    forecastFeed: new FixedForecastFeed(clock),
     photoStore: createDirectoryPhotoStore(join(tmpdir(), 'ritumitra-dev-photos')),
     createPushSender: (sockets) => new RecordingPushSender(createSocketPushSender(sockets)),
     rateLimitAllowlist: ['127.0.0.1'],

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { i18n } from '@ritumitra/frontend/src/i18n';
 import type { DeviceServices } from '@ritumitra/frontend/src/services/deviceServices';
 import { createPushChannel } from '@ritumitra/frontend/src/services/push/createPushChannel';
 import { BrowserDatePicker } from './BrowserDatePicker';
@@ -8,8 +9,11 @@ import { createRecordingTray } from './recordingTray';
 export function createBrowserServices(apiUrl: string): DeviceServices {
   const connection = { apiUrl, storage: AsyncStorage, secureStorage };
   const tray = createRecordingTray();
-  // For the browser's console.
-  Object.assign(window, { replayNotifications: tray.replay });
+  // For the browser's console and the screenshots.
+  Object.assign(window, {
+    replayNotifications: tray.replay,
+    changeLanguage: (language: string) => i18n.changeLanguage(language),
+  });
 
   return {
     ...connection,
