@@ -1,5 +1,6 @@
 export * from './useAction';
 export * from './useAutoRefetch';
+export * from './useDayFormat';
 export * from './useFallbackPolling';
 export * from './useNow';
 export * from './usePlotLabels';

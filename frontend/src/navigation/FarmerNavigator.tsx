@@ -42,7 +42,11 @@ export function FarmerNavigator() {
       <Stack.Screen name="PlotForm" component={PlotFormScreen} />
       <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
       <Stack.Screen name="QuestionForm" component={QuestionFormScreen} />
-      <Stack.Screen name="QuestionThread" component={QuestionThreadScreen} />
+      <Stack.Screen
+        name="QuestionThread"
+        component={QuestionThreadScreen}
+        getId={({ params }) => params.questionId}
+      />
       <Stack.Screen name="Settings" component={PreferencesScreen} />
       <Stack.Screen name="Station" component={StationScreen} />
       <Stack.Screen name="ActivityForm" component={ActivityFormScreen} />

@@ -5,12 +5,11 @@ import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-f
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks';
 import {
-  ActionButton,
-  ErrorBanner,
   type IconName,
   ScreenFrame,
   type ScreenHeaderProps,
   StatusBanner,
+  SubmitButton,
 } from '../ui';
 import { DiscardGuard } from './DiscardGuard';
 import { FormContent } from './FormContent';
@@ -59,13 +58,11 @@ export function FormScreen<Values extends FieldValues, Output>({
       {...headerProps}
       footer={
         <>
-          <ErrorBanner error={submission.error} />
           {!isEmpty(errors) && <StatusBanner tone="danger" message={t('validation.checkFields')} />}
-          <ActionButton
+          <SubmitButton
             label={submitLabel}
             icon={submitIcon}
-            isLoading={submission.isRunning || isSaved}
-            onPress={submission.run}
+            action={{ ...submission, isRunning: submission.isRunning || isSaved }}
           />
         </>
       }

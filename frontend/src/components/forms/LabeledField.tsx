@@ -60,7 +60,10 @@ export function LabeledField({
 
 export const fieldStyles = StyleSheet.create({
   field: { gap: spacing.xs, paddingBottom: spacing.xs },
+  // As high as Paper's outlined text input, which may stand beside it.
   inputBox: {
+    minHeight: 56,
+    justifyContent: 'center',
     borderRadius: cornerRadius.control,
     borderWidth: 1,
     borderColor: colors.inputBorder,

@@ -10,6 +10,12 @@ import {
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
+/** How a kind or a state is marked wherever it appears. */
+export interface IconStyle {
+  icon: IconName;
+  tone: Tone;
+}
+
 interface IconProps {
   name: IconName;
   color?: ForegroundColor;

@@ -5,8 +5,8 @@ import { Icon, type IconName } from './Icon';
 import { OptionCard } from './OptionCard';
 import { ThemedText } from './ThemedText';
 
-/** The screen width, at the default text size, that `columnCount` is chosen for. */
-const REFERENCE_WIDTH = 360;
+/** The screen width that one column needs at the default text size. */
+const MIN_WIDTH_PER_COLUMN = 88;
 
 export interface ChoiceOption<Value> {
   value: Value;
@@ -32,11 +32,8 @@ export function OptionGrid<Value>({
   columnCount = 3,
 }: ChoiceProps<Value> & { columnCount?: number }) {
   const { width, fontScale } = useWindowDimensions();
-  const widthRatio = Math.min(1, width / fontScale / REFERENCE_WIDTH);
-  const fittingColumnCount = Math.max(
-    Math.min(2, columnCount),
-    Math.floor(columnCount * widthRatio),
-  );
+  const maxColumnCount = Math.max(2, Math.floor(width / fontScale / MIN_WIDTH_PER_COLUMN));
+  const fittingColumnCount = Math.min(columnCount, maxColumnCount);
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>

@@ -35,5 +35,5 @@ export function useToast(): (message: string) => void {
   return showToast;
 }
 
-// Clear of the tab bar and of a screen's footer button.
-const styles = StyleSheet.create({ toast: { bottom: 72 } });
+// Clear of a footer button that stands above the tab bar.
+const styles = StyleSheet.create({ toast: { bottom: 136 } });

@@ -1,11 +1,5 @@
 import type { AlertReason, AlertType } from '@ritumitra/domain';
-import type { IconName } from '../../components/ui';
-import type { Tone } from '../../theme';
-
-export interface IconStyle {
-  icon: IconName;
-  tone: Tone;
-}
+import type { IconStyle } from '../../components/ui';
 
 export const ALERT_TYPE_STYLES: Record<AlertType, IconStyle> = {
   irrigation: { icon: 'water', tone: 'water' },

@@ -8,4 +8,4 @@ export { TaskDetailScreen } from './screens/TaskDetailScreen';
 export { TaskFormScreen } from './screens/TaskFormScreen';
 export { selectDefaultPlot } from './store/plotSelectors';
 export { completeTask } from './store/taskThunks';
-export { type IconStyle, TASK_CATEGORY_STYLES } from './taskStyles';
+export { TASK_CATEGORY_STYLES } from './taskStyles';

@@ -1,11 +1,5 @@
 import type { TaskCategory, TaskTemplate } from '@ritumitra/domain';
-import type { IconName } from '../../components/ui';
-import type { Tone } from '../../theme';
-
-export interface IconStyle {
-  icon: IconName;
-  tone: Tone;
-}
+import type { IconStyle } from '../../components/ui';
 
 export const TASK_CATEGORY_STYLES: Record<TaskCategory, IconStyle> = {
   sowing: { icon: 'sprout', tone: 'primary' },

@@ -1,5 +1,6 @@
 import type { ActivityType } from '@ritumitra/domain';
-import { type IconStyle, TASK_CATEGORY_STYLES } from '../calendar';
+import type { IconStyle } from '../../components/ui';
+import { TASK_CATEGORY_STYLES } from '../calendar';
 
 export const ACTIVITY_TYPE_STYLES: Record<ActivityType, IconStyle> = {
   sowing: TASK_CATEGORY_STYLES.sowing,

@@ -2,10 +2,18 @@ import { type Alert, describeAlert, type ThreatDescription } from '@ritumitra/do
 import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Panel, Row, SectionHeading, Separator, ThemedText } from '../../../components/ui';
+import {
+  Icon,
+  type IconStyle,
+  Panel,
+  Row,
+  SectionHeading,
+  Separator,
+  ThemedText,
+} from '../../../components/ui';
 import { useNow } from '../../../hooks';
 import { useDateFormats, useLanguage } from '../../../i18n';
-import { type IconStyle, REASON_STYLES } from '../alertStyles';
+import { REASON_STYLES } from '../alertStyles';
 
 const NUMBER_PATTERN = /\d+(?:[,.]\d+)*(?:%|°C)?/g;
 

@@ -1,8 +1,7 @@
 import { type AlertType, type CalculationInputs, describeAlert } from '@ritumitra/domain';
 import type { ReactNode } from 'react';
-import { Column, Icon, Panel, Row, ThemedText } from '../../../components/ui';
+import { Column, Icon, Panel, PictureTile, Row, ThemedText } from '../../../components/ui';
 import { useLanguage } from '../../../i18n';
-import { PictureTile } from '../../irrigation';
 import { ALERT_TYPE_STYLES } from '../alertStyles';
 import { AlertPicture } from './AlertPicture';
 import { AlertQuantity } from './AlertQuantity';

@@ -7,10 +7,9 @@ import {
 } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, Icon, Row, ThemedText } from '../../../components/ui';
+import { Column, Icon, type IconStyle, Row, ThemedText } from '../../../components/ui';
 import { colors, cornerRadius, spacing, type Tone } from '../../../theme';
 import { formatPumpTime, LitresFigure } from '../../irrigation';
-import type { IconStyle } from '../alertStyles';
 
 /** The dose of an irrigation or nutrition alert. Renders nothing for the other alerts. */
 export function AlertQuantity({ inputs, tone }: { inputs: CalculationInputs; tone: Tone }) {

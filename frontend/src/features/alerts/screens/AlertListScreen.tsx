@@ -12,9 +12,8 @@ import {
   ScreenFrame,
   SectionHeading,
 } from '../../../components/ui';
-import { useAppSelector, useRuntime } from '../../../hooks';
+import { useAppSelector, useDayFormat, useRuntime } from '../../../hooks';
 import { useDateFormats } from '../../../i18n';
-import { useDayFormat } from '../../irrigation';
 import { NotificationsOffBanner } from '../../notifications';
 import { ALERT_TYPE_STYLES } from '../alertStyles';
 import { AlertCard } from '../components/AlertCard';

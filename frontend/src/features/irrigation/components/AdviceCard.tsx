@@ -1,6 +1,14 @@
 import { type AdviceKind, calculatePumpMinutes } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
-import { Column, CropIllustration, Icon, Panel, Row, ThemedText } from '../../../components/ui';
+import {
+  Column,
+  CropIllustration,
+  Icon,
+  Panel,
+  PictureTile,
+  Row,
+  ThemedText,
+} from '../../../components/ui';
 import { usePlotLabels } from '../../../hooks';
 import { getFailureCode } from '../../../services/httpClient';
 import { formatPumpTime } from '../formatPumpTime';
@@ -8,7 +16,6 @@ import { useAdviceWording } from '../hooks/useAdviceWording';
 import type { PlotAdvice } from '../store/adviceSelectors';
 import { AdviceEvidence } from './AdviceEvidence';
 import { LitresFigure } from './LitresFigure';
-import { PictureTile } from './PictureTile';
 
 /** The status's soil moisture does not describe the plot in these states. */
 const KINDS_WITHOUT_EVIDENCE: AdviceKind[] = ['watered', 'awaiting_reading', 'not_sown'];

@@ -8,8 +8,7 @@ import {
   RowGroup,
   ThemedText,
 } from '../../../components/ui';
-import { useAction, useAppDispatch, useToday } from '../../../hooks';
-import { useDayFormat } from '../hooks/useDayFormat';
+import { useAction, useAppDispatch, useDayFormat, useToday } from '../../../hooks';
 import { toggleRainExclusion } from '../store/irrigationThunks';
 
 interface RainDaySheetProps {

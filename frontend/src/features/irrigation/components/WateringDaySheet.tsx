@@ -8,8 +8,7 @@ import {
   OptionGrid,
   useToast,
 } from '../../../components/ui';
-import { useAction, useAppDispatch, useToday } from '../../../hooks';
-import { useDayFormat } from '../hooks/useDayFormat';
+import { useAction, useAppDispatch, useDayFormat, useToday } from '../../../hooks';
 import { recordWatering } from '../store/irrigationThunks';
 
 const RECENT_DAY_COUNT = 6;

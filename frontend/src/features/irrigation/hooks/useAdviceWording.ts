@@ -1,12 +1,11 @@
 import { addDays, type AdviceKind, formatNumber } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
-import type { IconName } from '../../../components/ui';
+import type { IconStyle } from '../../../components/ui';
 import { useToday } from '../../../hooks';
 import { useDateFormats } from '../../../i18n';
-import type { Tone } from '../../../theme';
 import type { PlotAdvice } from '../store/adviceSelectors';
 
-const ADVICE_STYLES: Record<AdviceKind, { icon: IconName; tone: Tone }> = {
+const ADVICE_STYLES: Record<AdviceKind, IconStyle> = {
   water_now: { icon: 'water-alert', tone: 'water' },
   probably_dry: { icon: 'water-alert', tone: 'caution' },
   wait_for_rain: { icon: 'weather-pouring', tone: 'caution' },

@@ -3,11 +3,18 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, NumberField, useSchemaForm } from '../../../components/forms';
 import { DeletedRecordScreen } from '../../../components/sync';
-import { Icon, Panel, Row, SegmentedTabs, StatusBanner, ThemedText } from '../../../components/ui';
+import {
+  Icon,
+  Panel,
+  PictureTile,
+  Row,
+  SegmentedTabs,
+  StatusBanner,
+  ThemedText,
+} from '../../../components/ui';
 import { useAppDispatch, useRecord } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/routes';
 import { saveRecord } from '../../../store';
-import { PictureTile } from '../components/PictureTile';
 import { Stopwatch } from '../components/Stopwatch';
 import { pumpFlowFormSchema } from '../pumpFlowForm';
 

@@ -11,6 +11,7 @@ import {
   Row,
   ScreenFrame,
   ScrollContent,
+  SubmitButton,
   ThemedText,
   useToast,
 } from '../../../components/ui';
@@ -47,17 +48,7 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>) {
   return (
     <ScreenFrame
       title={t('session.codeTitle')}
-      footer={
-        <>
-          <ErrorBanner error={submission.error} />
-          <ActionButton
-            icon="check-bold"
-            label={t('session.signIn')}
-            isLoading={submission.isRunning}
-            onPress={submission.run}
-          />
-        </>
-      }
+      footer={<SubmitButton icon="check-bold" label={t('session.signIn')} action={submission} />}
     >
       <ScrollContent>
         <Panel tone="primary">

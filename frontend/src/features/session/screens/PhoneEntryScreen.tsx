@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { InputField, phoneFieldSchema, useSchemaForm } from '../../../components/forms';
 import {
-  ActionButton,
-  ErrorBanner,
   HeaderChip,
   Panel,
   ScreenFrame,
   ScrollContent,
   StatusBanner,
+  SubmitButton,
 } from '../../../components/ui';
 import { useAction, useAppSelector } from '../../../hooks';
 import { LANGUAGE_ENDONYMS, useLanguage } from '../../../i18n';
@@ -46,15 +45,7 @@ export function PhoneEntryScreen({ navigation }: ScreenProps<'PhoneEntry'>) {
         />
       }
       footer={
-        <>
-          <ErrorBanner error={submission.error} />
-          <ActionButton
-            icon="message-text"
-            label={t('session.sendCode')}
-            isLoading={submission.isRunning}
-            onPress={submission.run}
-          />
-        </>
+        <SubmitButton icon="message-text" label={t('session.sendCode')} action={submission} />
       }
     >
       <ScrollContent>

@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { InputField, useSchemaForm } from '../../../components/forms';
 import {
-  ActionButton,
   Column,
-  ErrorBanner,
   Icon,
   type IconName,
   Illustration,
@@ -13,6 +11,7 @@ import {
   Row,
   ScreenFrame,
   ScrollContent,
+  SubmitButton,
   ThemedText,
   useToast,
 } from '../../../components/ui';
@@ -50,15 +49,7 @@ export function StationLinkScreen({ farm }: { farm: Farm }) {
     <ScreenFrame
       title={t('terms.station')}
       footer={
-        <>
-          <ErrorBanner error={submission.error} />
-          <ActionButton
-            icon="link-variant"
-            label={t('station.link.submit')}
-            isLoading={submission.isRunning}
-            onPress={submission.run}
-          />
-        </>
+        <SubmitButton icon="link-variant" label={t('station.link.submit')} action={submission} />
       }
     >
       <ScrollContent>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, cornerRadius, spacing } from '../../../theme';
+import { colors, cornerRadius, spacing } from '../../theme';
 
 /** A white square that sets an illustration off from a tinted panel. */
 export function PictureTile({ children }: { children: ReactNode }) {

@@ -1,7 +1,7 @@
 import { addDays, type IsoDate } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../../hooks';
-import { useDateFormats } from '../../../i18n';
+import { useDateFormats } from '../i18n';
+import { useToday } from './useNow';
 
 /** Returns a function that names a past day: "Today", "Yesterday" or "Mon 15 Jun". */
 export function useDayFormat(): (date: IsoDate) => string {
