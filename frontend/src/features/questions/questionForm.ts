@@ -3,9 +3,11 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import type { LocalPhoto } from './preparePhoto';
 
-export const questionFormSchema = questionInputSchema
-  .omit({ id: true })
-  .extend({ photos: z.array(z.custom<LocalPhoto>()) });
+export const questionFormSchema = questionInputSchema.omit({ id: true }).extend({
+  // Empty until a crop is chosen. The API's own message for that is not translated.
+  cropId: z.string().min(1),
+  photos: z.array(z.custom<LocalPhoto>()),
+});
 
 export type QuestionForm = UseFormReturn<
   z.input<typeof questionFormSchema>,

@@ -13,7 +13,7 @@ type Section = keyof typeof LISTS_BY_SECTION;
 export function AdviceScreen() {
   const { t } = useTranslation();
   const [section, setSection] = useState<Section>('questions');
-  const SectionList = LISTS_BY_SECTION[section];
+  const SelectedList = LISTS_BY_SECTION[section];
 
   return (
     <ScreenFrame
@@ -33,11 +33,11 @@ export function AdviceScreen() {
           onChange={setSection}
         />
       </View>
-      <SectionList />
+      <SelectedList />
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  tabs: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
 });

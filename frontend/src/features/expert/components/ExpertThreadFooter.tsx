@@ -2,7 +2,7 @@ import { findQuestionRefusal, type Question } from '@ritumitra/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscardGuard } from '../../../components/forms';
-import { ActionButton, ErrorBanner, StatusBanner } from '../../../components/ui';
+import { StatusBanner, SubmitButton } from '../../../components/ui';
 import { useAction, useAppDispatch, useAppSelector } from '../../../hooks';
 import { selectUser } from '../../../store';
 import { ReplyBox } from '../../questions';
@@ -44,15 +44,5 @@ function ClaimButton({ questionId }: { questionId: string }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const claim = useAction(() => dispatch(submitQuestionAction(questionId, 'claim')));
-  return (
-    <>
-      <ErrorBanner error={claim.error} />
-      <ActionButton
-        icon="hand-back-right"
-        label={t('expert.thread.claim')}
-        isLoading={claim.isRunning}
-        onPress={claim.run}
-      />
-    </>
-  );
+  return <SubmitButton icon="hand-back-right" label={t('expert.thread.claim')} action={claim} />;
 }

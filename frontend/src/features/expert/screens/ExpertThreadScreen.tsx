@@ -82,5 +82,5 @@ export function ExpertThreadScreen({ route }: ScreenProps<'ExpertThread'>) {
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  tabs: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
 });

@@ -12,7 +12,6 @@ import unionBy from 'lodash/unionBy';
 import { type AppThunk, baseApi } from '../../../store';
 
 const PAGE_SIZE = 20;
-const UNUSED_DATA_SECONDS = 300;
 
 export type QuestionListRequest =
   | { url: '/expert/queue'; filter: Pick<QueueQuery, 'language' | 'cropId'> }
@@ -39,12 +38,10 @@ export const expertApi = baseApi
           params: { ...filter, cursor: pageParam, limit: PAGE_SIZE },
         }),
         providesTags: ['ExpertQuestions'],
-        keepUnusedDataFor: UNUSED_DATA_SECONDS,
       }),
       getExpertThread: build.query<ExpertThread, string>({
         query: (questionId) => ({ url: `/expert/questions/${questionId}` }),
         providesTags: ['ExpertQuestions'],
-        keepUnusedDataFor: UNUSED_DATA_SECONDS,
       }),
       postQuestionAction: build.mutation<Question, { questionId: string; action: StateAction }>({
         query: ({ questionId, action }) => ({

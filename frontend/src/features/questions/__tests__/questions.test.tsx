@@ -121,6 +121,13 @@ describe('question form', () => {
     expect(listPhotoSources()).toEqual([{ uri: 'file:///gallery-original-0.6.jpg' }]);
   });
 
+  it('asks for the crop when no plot is chosen', async () => {
+    await renderForm();
+    await pressControl('Another crop', 'radio');
+    await submitQuestion();
+    expect(screen.getByText('This is needed.')).toBeOnTheScreen();
+  });
+
   it('blocks a sixth question, counting a queued one, and keeps its text', async () => {
     const { api } = await renderForm({
       questions: Array.from({ length: 4 }, () => buildStoredQuestion(user)),

@@ -1,7 +1,8 @@
 import type { Question, QuestionMessage } from '@ritumitra/domain';
-import { type ReactElement, useRef } from 'react';
-import type { FlatList } from 'react-native';
-import { ListContent } from '../../../components/ui';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import type { FlatList, LayoutRectangle } from 'react-native';
+import { Column, ListContent } from '../../../components/ui';
+import { spacing } from '../../../theme';
 import { MessageRow } from './MessageRow';
 
 interface MessageListProps {
@@ -12,35 +13,50 @@ interface MessageListProps {
   onRefresh: () => Promise<unknown>;
 }
 
-/** Scrolls to the end when it opens, when a message arrives and when the keyboard resizes it. */
+/**
+ * Scrolls to the first line of the latest message when it opens, when a message arrives and when the
+ * keyboard resizes it. That message is rendered in the list's footer, where it is always measured.
+ */
 export function MessageList({ question, messages, header, footer, onRefresh }: MessageListProps) {
   const listRef = useRef<FlatList<QuestionMessage>>(null);
-  const content = useRef({ height: 0, messageCount: 0 });
+  const contentHeight = useRef(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [tailLayout, setTailLayout] = useState<LayoutRectangle>();
+  const latestMessage = messages.at(-1);
 
-  // `scrollToEnd` estimates rows that are not measured yet, and stops short of a new one.
-  function scrollToLatest(): void {
-    if (messages.length > 0)
-      listRef.current?.scrollToOffset({ offset: content.current.height, animated: false });
-  }
-
-  function handleContentSizeChange(_width: number, height: number): void {
-    const hasNewMessage = messages.length > content.current.messageCount;
-    content.current = { height, messageCount: messages.length };
-    if (hasNewMessage) scrollToLatest();
-  }
+  useEffect(() => {
+    if (!tailLayout) return;
+    const offset = contentHeight.current - tailLayout.height - spacing.xl;
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  }, [tailLayout, viewportHeight]);
 
   return (
     <ListContent
       ref={listRef}
-      data={messages}
-      initialNumToRender={messages.length + 1}
+      data={messages.slice(0, -1)}
+      initialNumToRender={messages.length}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <MessageRow question={question} message={item} />}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
+      ListFooterComponent={
+        latestMessage ? (
+          <Column
+            key={latestMessage.id}
+            gap="sm"
+            onLayout={({ nativeEvent }) => setTailLayout(nativeEvent.layout)}
+          >
+            <MessageRow question={question} message={latestMessage} />
+            {footer}
+          </Column>
+        ) : (
+          footer
+        )
+      }
       onRefresh={onRefresh}
-      onLayout={scrollToLatest}
-      onContentSizeChange={handleContentSizeChange}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      onContentSizeChange={(_width, height) => {
+        contentHeight.current = height;
+      }}
     />
   );
 }

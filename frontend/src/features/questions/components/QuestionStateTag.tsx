@@ -1,10 +1,9 @@
 import type { Question, QuestionState } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
 import { WriteStatusTag } from '../../../components/sync';
-import { type IconName, StatusTag } from '../../../components/ui';
-import type { Tone } from '../../../theme';
+import { type IconStyle, StatusTag } from '../../../components/ui';
 
-export const QUESTION_STATE_STYLES: Record<QuestionState, { icon: IconName; tone: Tone }> = {
+export const QUESTION_STATE_STYLES: Record<QuestionState, IconStyle> = {
   open: { icon: 'clock-outline', tone: 'caution' },
   claimed: { icon: 'account-eye', tone: 'water' },
   answered: { icon: 'check-circle', tone: 'primary' },

@@ -1,4 +1,5 @@
 import { messageInputSchema } from '@ritumitra/domain';
+import type { Dispatch, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { TextBox, translateIssue } from '../../../components/forms';
@@ -11,7 +12,7 @@ const MAX_INPUT_HEIGHT = 144;
 interface ReplyBoxProps {
   label: string;
   draft: string;
-  onChangeDraft: (draft: string) => void;
+  onChangeDraft: Dispatch<SetStateAction<string>>;
   /** A rejection is shown, and the draft is kept. */
   onSend: (text: string) => Promise<unknown>;
 }
@@ -24,7 +25,8 @@ export function ReplyBox({ label, draft, onChangeDraft, onSend }: ReplyBoxProps)
   }).error?.issues[0];
   const sending = useAction(async () => {
     await onSend(text);
-    onChangeDraft('');
+    // Keeps what was typed while the request was in flight.
+    onChangeDraft((currentDraft) => currentDraft.replace(draft, ''));
   });
 
   return (
@@ -38,7 +40,6 @@ export function ReplyBox({ label, draft, onChangeDraft, onSend }: ReplyBoxProps)
             label={label}
             placeholder={label}
             value={draft}
-            readOnly={sending.isRunning}
             onChangeText={onChangeDraft}
             contentStyle={styles.input}
           />

@@ -1,4 +1,5 @@
 import type { Plot } from '@ritumitra/domain';
+import compact from 'lodash/compact';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LabeledField, OptionField } from '../../../components/forms';
@@ -12,7 +13,7 @@ const PICTURE_SIZE = 40;
 /** Asks for the plot, which sets the crop. The crops are offered when no plot is chosen. */
 export function SubjectFields({ form }: { form: QuestionForm }) {
   const { t } = useTranslation();
-  const { getCropName, getPlotLabel } = usePlotLabels();
+  const { getCropName } = usePlotLabels();
   const { value: plotId, onChange } = useController({
     control: form.control,
     name: 'plotId',
@@ -30,8 +31,9 @@ export function SubjectFields({ form }: { form: QuestionForm }) {
   }
 
   function getOptionLabel(plot: Plot): string {
-    const farm = farms.find(({ id }) => id === plot.farmId);
-    return farm && farms.length > 1 ? `${getPlotLabel(plot)}\n${farm.name}` : getPlotLabel(plot);
+    const farm = farms.length > 1 ? farms.find(({ id }) => id === plot.farmId) : undefined;
+    const plotName = plot.name || t('units.acres', { count: plot.areaAcres });
+    return compact([getCropName(plot.cropId), plotName, farm?.name]).join('\n');
   }
 
   return (

@@ -22,13 +22,21 @@ class QuestionLimitError extends Error {
 
 /** Queues a question and its photos. With the id of a refused question, replaces that question. */
 export function queueQuestion(input: QuestionInput, photos: LocalPhoto[]): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { services }) => {
     const state = getState();
     if (selectIsQuestionLimitReached(state, input.id)) {
       throw new QuestionLimitError(`limit of ${MAX_OPEN_QUESTIONS} open questions reached`);
     }
 
-    // Removed photos leave the outbox first, because the corrected question unblocks them.
+    // Copying comes first, so that a full phone does not send the question without its photos.
+    const addedPhotos = await Promise.all(
+      differenceBy(photos, selectQueuedPhotos(state, input.id), 'id').map(async ({ id, uri }) => ({
+        id,
+        uri: await services.photoFiles.persist(uri),
+      })),
+    );
+
+    // Removed photos leave the outbox before the corrected question unblocks them.
     const removedPhotoEntries = selectThreadEntries(state, input.id).filter(
       ({ request: { photo } }) => photo && !photos.some(({ id }) => id === photo.id),
     );
@@ -45,9 +53,7 @@ export function queueQuestion(input: QuestionInput, photos: LocalPhoto[]): AppTh
         },
       }),
     );
-    for (const photo of differenceBy(photos, selectQueuedPhotos(state, input.id), 'id')) {
-      await dispatch(queuePhoto(input.id, photo));
-    }
+    for (const photo of addedPhotos) await dispatch(queuePhoto(input.id, photo));
   };
 }
 
@@ -85,19 +91,14 @@ export function queueQuestionClosure(questionId: string): AppThunk<Promise<void>
     );
 }
 
-function queuePhoto(questionId: string, { id, uri }: LocalPhoto): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services }) => {
-    const photo = { id, uri: await services.photoFiles.persist(uri) };
-    await dispatch(
-      enqueueWrite({
-        entity: 'questions',
-        recordId: questionId,
-        parentId: null,
-        request: { method: 'POST', url: `/questions/${questionId}/photos`, photo },
-        localChange: { type: 'patch', fields: {} },
-      }),
-    );
-  };
+function queuePhoto(questionId: string, photo: LocalPhoto): AppThunk<Promise<void>> {
+  return enqueueWrite({
+    entity: 'questions',
+    recordId: questionId,
+    parentId: null,
+    request: { method: 'POST', url: `/questions/${questionId}/photos`, photo },
+    localChange: { type: 'patch', fields: {} },
+  });
 }
 
 /** The next write of a thread takes this as its parent, so that it cannot overtake a retry. */
