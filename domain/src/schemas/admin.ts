@@ -21,6 +21,7 @@ export const contentGroupSchema = z.object({
   translations: z.array(
     contentSchema.pick({
       id: true,
+      translationGroupId: true,
       kind: true,
       lang: true,
       title: true,

@@ -8,7 +8,7 @@ const MIN_FIELD_WIDTH = 88;
 export function FieldRow({ children }: { children: ReactNode }) {
   const { fontScale } = useWindowDimensions();
   return (
-    <Row wrap align="flex-end">
+    <Row wrap align="flex-start">
       {Children.map(children, (child) => (
         <Column fill style={{ minWidth: MIN_FIELD_WIDTH * fontScale }}>
           {child}

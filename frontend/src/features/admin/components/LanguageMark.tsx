@@ -1,22 +1,13 @@
 import { type Language, LANGUAGES } from '@ritumitra/domain';
 import union from 'lodash/union';
-import { Column, Icon, type IconName, ThemedText } from '../../../components/ui';
+import { Column, Icon, type IconStyle, ThemedText } from '../../../components/ui';
 import { LANGUAGE_ENDONYMS } from '../../../i18n';
-import type { Tone } from '../../../theme';
 
 /** English comes first, because it stands in for every missing translation. */
 export const EDITING_LANGUAGES = union<Language>(['en'], LANGUAGES);
 
 /** A language's name under the icon of its state. Six fit in one row of a small phone. */
-export function LanguageMark({
-  language,
-  icon,
-  tone,
-}: {
-  language: Language;
-  icon: IconName;
-  tone: Tone;
-}) {
+export function LanguageMark({ language, icon, tone }: IconStyle & { language: Language }) {
   return (
     <Column align="center">
       <Icon name={icon} color={tone} size={18} />

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { NumberField, useSchemaForm } from '../../../components/forms';
 import { toLocalizedInput } from '../forms/localizedInput';
 import { diseaseLimitsSchema, pestFormSchema } from '../forms/ruleFormSchemas';
-import { FieldRow } from './FieldRow';
 import { LocalizedTextField } from './LocalizedTextField';
 import { RuleEditor } from './RuleEditor';
 
@@ -45,22 +44,20 @@ export function PestRuleForm({ crop, rule }: { crop: CatalogCrop; rule: PestRule
             icon="clock-outline"
             label={t('admin.rule.wetHours')}
           />
-          <FieldRow>
-            <NumberField
-              control={control}
-              name="condition.minTempC"
-              icon="thermometer-low"
-              label={t('admin.rule.minTemp')}
-              unit="°C"
-            />
-            <NumberField
-              control={control}
-              name="condition.maxTempC"
-              icon="thermometer-high"
-              label={t('admin.rule.maxTemp')}
-              unit="°C"
-            />
-          </FieldRow>
+          <NumberField
+            control={control}
+            name="condition.minTempC"
+            icon="thermometer-low"
+            label={t('admin.rule.minTemp')}
+            unit="°C"
+          />
+          <NumberField
+            control={control}
+            name="condition.maxTempC"
+            icon="thermometer-high"
+            label={t('admin.rule.maxTemp')}
+            unit="°C"
+          />
         </>
       )}
       <LocalizedTextField

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { buildSampleAlert, type CatalogCrop, describeAlert, type Rule } from '@ritumitra/domain';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { type FieldValues, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -41,6 +41,13 @@ export function RuleEditor<Values extends FieldValues, Output extends Rule>({
   const wording = alert && describeAlert(alert, language);
   const { icon, tone } = ALERT_TYPE_STYLES[rule.type];
   const isDeletable = rule.type !== 'irrigation' && crop.rules.some(({ id }) => id === rule.id);
+
+  // The form revalidates only the edited field, but a rule's error may belong to another one.
+  const isValid = editedRule !== undefined;
+  const { clearErrors } = form;
+  useEffect(() => {
+    if (isValid) clearErrors();
+  }, [isValid, clearErrors]);
 
   return (
     <AdminForm

@@ -1,6 +1,5 @@
 import type { ContentKind, PublicationState } from '@ritumitra/domain';
-import type { IconName } from '../../../components/ui';
-import type { Tone } from '../../../theme';
+import type { IconName, IconStyle } from '../../../components/ui';
 
 export type TranslationState = PublicationState | 'missing';
 
@@ -10,7 +9,7 @@ export const CONTENT_KIND_ICONS: Record<ContentKind, IconName> = {
   guidance: 'book-open-variant',
 };
 
-export const TRANSLATION_STATE_STYLES: Record<TranslationState, { icon: IconName; tone: Tone }> = {
+export const TRANSLATION_STATE_STYLES: Record<TranslationState, IconStyle> = {
   published: { icon: 'check-circle', tone: 'primary' },
   scheduled: { icon: 'clock-outline', tone: 'water' },
   draft: { icon: 'pencil-circle', tone: 'caution' },

@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 import type { ChoiceOption } from '../../../components/ui';
@@ -6,16 +7,24 @@ import { REFETCH_ON_MOUNT } from '../store/adminApi';
 import { contentAdminApi } from '../store/contentAdminApi';
 import { useContentLabels } from './useContentLabels';
 
-/** Returns "None", then each guide of the crop by title. */
+/** Returns "None", the crop's guidance, and then that of other crops with their names. */
 export function useGuidanceOptions(cropId: string): ChoiceOption<string | null>[] {
   const { t } = useTranslation();
-  const { findMainItem } = useContentLabels();
-  const query = contentAdminApi.useListGuidanceGroupsQuery(cropId, REFETCH_ON_MOUNT);
+  const { findMainItem, formatCropNames } = useContentLabels();
+  const query = contentAdminApi.useListGuidanceGroupsQuery(undefined, REFETCH_ON_MOUNT);
   useAutoRefetch(query);
 
-  const options = query.data?.items.map(({ translationGroupId, translations }) => ({
-    value: translationGroupId,
-    label: findMainItem(translations)?.title ?? '',
-  }));
-  return [{ value: null, label: t('admin.none') }, ...sortBy(options, 'label')];
+  const items = query.data?.items.flatMap(({ translations }) => findMainItem(translations) ?? []);
+  const [ownItems, otherItems] = partition(
+    sortBy(items, 'title'),
+    ({ cropIds }) => cropIds.length === 0 || cropIds.includes(cropId),
+  );
+  return [
+    { value: null, label: t('admin.none') },
+    ...ownItems.map((item) => ({ value: item.translationGroupId, label: item.title })),
+    ...otherItems.map((item) => ({
+      value: item.translationGroupId,
+      label: `${item.title} (${formatCropNames(item)})`,
+    })),
+  ];
 }

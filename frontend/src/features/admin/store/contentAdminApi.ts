@@ -19,10 +19,10 @@ export const contentAdminApi = adminApi.injectEndpoints({
       query: ({ queryArg, pageParam }) => buildPageRequest('/admin/content', pageParam, queryArg),
       providesTags: ['AdminContent'],
     }),
-    listGuidanceGroups: build.query<Page<ContentGroup>, string>({
-      query: (cropId) => ({
+    listGuidanceGroups: build.query<Page<ContentGroup>, void>({
+      query: () => ({
         url: '/admin/content',
-        params: { kind: 'guidance', cropId, limit: MAX_PAGE_SIZE },
+        params: { kind: 'guidance', limit: MAX_PAGE_SIZE },
       }),
       providesTags: ['AdminContent'],
     }),
