@@ -41,7 +41,7 @@ export const admin = {
     emptyHint: 'Add the first one. Farmers see it once you publish it.',
     allCrops: 'All crops',
     translations: 'Translations',
-    noFallback: 'Publish the English version. Farmers see it when their own language is missing.',
+    noFallback: 'Publish the English version. Farmers see it when their language is missing.',
     write: 'Write',
     showToFarmers: 'Show to farmers',
     title: 'Title',
@@ -112,7 +112,7 @@ export const admin = {
     cropDay: 'Age of the crop in days',
     category: 'Kind of work',
     activityType: 'Logged in the tracker as',
-    appliesStageDose: "Show this stage's fertiliser dose",
+    appliesStageDose: 'Show this stage’s fertiliser dose',
   },
   rule: {
     heading: 'Alerts',
@@ -195,7 +195,7 @@ export const admin = {
     farmer: 'Farmer',
   },
   roleHints: {
-    expert: "An expert reads and answers farmers' questions.",
+    expert: 'An expert reads and answers farmers’ questions.',
     admin: 'An admin can change all content, crops, stations and roles.',
     farmer: 'A farmer sees only their own farms and questions.',
   },

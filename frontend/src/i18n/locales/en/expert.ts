@@ -40,7 +40,7 @@ export const expert = {
     missingTitle: 'No plot details',
     missingMessage: 'This question has no plot. Ask the farmer for what you need.',
     stageDay: '{{stage}}, day {{day}}',
-    notSown: 'Not sown yet',
+    notSown: 'Not planted yet',
     harvested: 'Harvested',
     transplanting: 'Transplanting',
     soil: 'Soil',
@@ -48,6 +48,6 @@ export const expert = {
     noActivities: 'The farmer has logged no work.',
     alerts: 'Recent alerts',
     noAlerts: 'This plot has had no alerts.',
-    noReadings: 'This farm has no sensor values.',
+    noReadings: 'This farm has no sensor readings.',
   },
 } as const;

@@ -8,7 +8,7 @@ export const questions = {
     title: 'How it works',
     photo: {
       title: 'Take a photo',
-      detail: 'Show the sick leaf or the pest from close by.',
+      detail: 'Show the sick leaf or the pest close up.',
     },
     write: {
       title: 'Write what you see',
@@ -31,7 +31,7 @@ export const questions = {
     text: 'Your question',
     textPlaceholder: 'What do you see, and since when?',
     privacy:
-      "Experts see your name, your district and the chosen plot's work, alerts and sensor values. They do not see your mobile number.",
+      'Experts see your name, your district and the chosen plot’s work, alerts and sensor readings. They do not see your mobile number.',
     submit: 'Send question',
     showOpenQuestions: 'See open questions',
   },
@@ -39,7 +39,7 @@ export const questions = {
     label: 'Photos (up to {{limit}})',
     camera: 'Camera',
     gallery: 'Gallery',
-    cameraDenied: 'The camera is not allowed. Choose photos from the gallery.',
+    cameraDenied: 'The app is not allowed to use the camera. Choose photos from the gallery.',
     addFailed: 'This photo could not be added. Choose another.',
     name: 'Photo {{number}}',
     remove: 'Remove photo {{number}}',
@@ -57,6 +57,6 @@ export const questions = {
     closeTitle: 'Close this question?',
     closeMessage: 'You can still read it, but no one can add a message.',
     confirmClose: 'Yes, close it',
-    queued: 'Saved on your phone. It is sent as soon as there is a signal.',
+    queued: 'Saved on your phone. It will be sent when there is a signal.',
   },
 } as const;

@@ -37,13 +37,13 @@ export const expert: Translation<typeof en.expert> = {
     claim: 'આ પ્રશ્ન લો',
     release: 'પ્રશ્ન પાછો આપો',
     reply: 'તમારો જવાબ લખો',
-    claimDeadline: '{{time}} સુધીમાં જવાબ આપો, નહીં તો આ નવા પ્રશ્નોમાં પાછો જશે.',
+    claimDeadline: '{{time}} વાગ્યા સુધીમાં જવાબ આપો, નહીં તો આ નવા પ્રશ્નોમાં પાછો જશે.',
   },
   plot: {
     missingTitle: 'પ્લોટની વિગત નથી',
     missingMessage: 'આ પ્રશ્ન સાથે પ્લોટ જોડેલો નથી. જરૂરી વિગત ખેડૂતને પૂછો.',
     stageDay: '{{stage}}, દિવસ {{day}}',
-    notSown: 'હજી વાવણી થઈ નથી',
+    notSown: 'પાક હજી વાવ્યો નથી',
     harvested: 'કાપણી થઈ ગઈ',
     transplanting: 'રોપણી',
     soil: 'જમીન',
@@ -51,6 +51,6 @@ export const expert: Translation<typeof en.expert> = {
     noActivities: 'ખેડૂતે કોઈ કામ નોંધ્યું નથી.',
     alerts: 'તાજેતરની સૂચનાઓ',
     noAlerts: 'આ પ્લોટ માટે કોઈ સૂચના નથી.',
-    noReadings: 'આ ખેતરના સેન્સરના આંકડા નથી.',
+    noReadings: 'આ ખેતરના સેન્સરનું કોઈ રીડિંગ નથી.',
   },
 };

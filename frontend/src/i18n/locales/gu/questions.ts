@@ -6,7 +6,7 @@ export const questions: Translation<typeof en.questions> = {
   heroMessage: 'નિષ્ણાતને ફોટો મોકલો.',
   ask: 'નિષ્ણાતને પૂછો',
   listTitle: 'તમારા પ્રશ્નો',
-  openCount: '{{openCount}} બાકી, મર્યાદા {{limit}}',
+  openCount: '{{openCount}} ચાલુ, મર્યાદા {{limit}}',
   steps: {
     title: 'આ કેવી રીતે ચાલે છે',
     photo: {
@@ -34,9 +34,9 @@ export const questions: Translation<typeof en.questions> = {
     text: 'તમારો પ્રશ્ન',
     textPlaceholder: 'શું દેખાય છે, અને ક્યારથી?',
     privacy:
-      'નિષ્ણાતને તમારું નામ, જિલ્લો અને પસંદ કરેલા પ્લોટનાં કામ, સૂચનાઓ અને સેન્સરના આંકડા દેખાય છે. તમારો મોબાઇલ નંબર દેખાતો નથી.',
+      'નિષ્ણાતને તમારું નામ, જિલ્લો અને પસંદ કરેલા પ્લોટનાં કામ, સૂચનાઓ અને સેન્સરનાં રીડિંગ દેખાય છે. તમારો મોબાઇલ નંબર દેખાતો નથી.',
     submit: 'પ્રશ્ન મોકલો',
-    showOpenQuestions: 'બાકી પ્રશ્નો જુઓ',
+    showOpenQuestions: 'ચાલુ પ્રશ્નો જુઓ',
   },
   photos: {
     label: 'ફોટા ({{limit}} સુધી)',
@@ -60,6 +60,6 @@ export const questions: Translation<typeof en.questions> = {
     closeTitle: 'આ પ્રશ્ન બંધ કરવો છે?',
     closeMessage: 'તમે તે વાંચી શકશો, પણ કોઈ નવો સંદેશ મોકલી શકશે નહીં.',
     confirmClose: 'હા, બંધ કરો',
-    queued: 'ફોનમાં સાચવ્યો છે. નેટવર્ક મળતાં જ મોકલાશે.',
+    queued: 'ફોનમાં સેવ છે. નેટવર્ક મળતાં જ મોકલાશે.',
   },
 };

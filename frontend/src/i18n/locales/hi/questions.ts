@@ -3,14 +3,14 @@ import type * as en from '../en/questions';
 
 export const questions: Translation<typeof en.questions> = {
   heroTitle: 'फसल की चिंता है?',
-  heroMessage: 'विशेषज्ञ को फोटो भेजें।',
+  heroMessage: 'विशेषज्ञ को फ़ोटो भेजें।',
   ask: 'विशेषज्ञ से पूछें',
   listTitle: 'आपके सवाल',
-  openCount: '{{openCount}} बाकी, सीमा {{limit}}',
+  openCount: '{{openCount}} खुले, सीमा {{limit}}',
   steps: {
     title: 'यह कैसे काम करता है',
     photo: {
-      title: 'फोटो लें',
+      title: 'फ़ोटो लें',
       detail: 'बीमार पत्ता या कीट पास से दिखाएँ।',
     },
     write: {
@@ -34,18 +34,18 @@ export const questions: Translation<typeof en.questions> = {
     text: 'आपका सवाल',
     textPlaceholder: 'क्या दिख रहा है, और कब से?',
     privacy:
-      'विशेषज्ञ आपका नाम, ज़िला और चुने हुए प्लॉट के काम, सूचनाएँ और सेंसर के आँकड़े देखते हैं। उन्हें आपका मोबाइल नंबर नहीं दिखता।',
+      'विशेषज्ञ आपका नाम, ज़िला और चुने हुए प्लॉट के काम, सूचनाएँ और सेंसर की रीडिंग देखते हैं। उन्हें आपका मोबाइल नंबर नहीं दिखता।',
     submit: 'सवाल भेजें',
-    showOpenQuestions: 'बाकी सवाल देखें',
+    showOpenQuestions: 'खुले सवाल देखें',
   },
   photos: {
-    label: 'फोटो ({{limit}} तक)',
+    label: 'फ़ोटो ({{limit}} तक)',
     camera: 'कैमरा',
     gallery: 'गैलरी',
-    cameraDenied: 'कैमरे की अनुमति नहीं है। गैलरी से फोटो चुनें।',
-    addFailed: 'यह फोटो नहीं जुड़ सकी। दूसरी चुनें।',
-    name: 'फोटो {{number}}',
-    remove: 'फोटो {{number}} हटाएँ',
+    cameraDenied: 'कैमरे की अनुमति नहीं है। गैलरी से फ़ोटो चुनें।',
+    addFailed: 'यह फ़ोटो नहीं जुड़ सकी। दूसरी चुनें।',
+    name: 'फ़ोटो {{number}}',
+    remove: 'फ़ोटो {{number}} हटाएँ',
     zoomIn: 'बड़ा करें',
     zoomOut: 'छोटा करें',
   },
@@ -60,6 +60,6 @@ export const questions: Translation<typeof en.questions> = {
     closeTitle: 'यह सवाल बंद करें?',
     closeMessage: 'आप इसे पढ़ सकेंगे, पर कोई नया संदेश नहीं भेज सकेगा।',
     confirmClose: 'हाँ, बंद करें',
-    queued: 'फोन में सेव है। नेटवर्क मिलते ही भेज दिया जाएगा।',
+    queued: 'फ़ोन में सेव है। नेटवर्क मिलते ही भेज दिया जाएगा।',
   },
 };

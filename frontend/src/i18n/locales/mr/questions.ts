@@ -6,7 +6,7 @@ export const questions: Translation<typeof en.questions> = {
   heroMessage: 'तज्ज्ञांना फोटो पाठवा.',
   ask: 'तज्ज्ञांना विचारा',
   listTitle: 'तुमचे प्रश्न',
-  openCount: '{{openCount}} बाकी, मर्यादा {{limit}}',
+  openCount: '{{openCount}} चालू, मर्यादा {{limit}}',
   steps: {
     title: 'हे कसे चालते',
     photo: {
@@ -23,7 +23,7 @@ export const questions: Translation<typeof en.questions> = {
     },
   },
   states: {
-    open: 'तज्ज्ञांची प्रतीक्षा',
+    open: 'उत्तर यायचे आहे',
     claimed: 'तज्ज्ञ पाहत आहेत',
     answered: 'उत्तर मिळाले',
     closed: 'बंद',
@@ -36,7 +36,7 @@ export const questions: Translation<typeof en.questions> = {
     privacy:
       'तज्ज्ञांना तुमचे नाव, जिल्हा आणि निवडलेल्या प्लॉटची कामे, सूचना व सेन्सरच्या नोंदी दिसतात. त्यांना तुमचा मोबाइल नंबर दिसत नाही.',
     submit: 'प्रश्न पाठवा',
-    showOpenQuestions: 'बाकी प्रश्न पहा',
+    showOpenQuestions: 'चालू प्रश्न पाहा',
   },
   photos: {
     label: 'फोटो ({{limit}} पर्यंत)',
@@ -45,7 +45,7 @@ export const questions: Translation<typeof en.questions> = {
     cameraDenied: 'कॅमेऱ्याची परवानगी नाही. गॅलरीतून फोटो निवडा.',
     addFailed: 'हा फोटो जोडता आला नाही. दुसरा निवडा.',
     name: 'फोटो {{number}}',
-    remove: 'फोटो {{number}} काढून टाका',
+    remove: 'फोटो {{number}} हटवा',
     zoomIn: 'मोठा करा',
     zoomOut: 'लहान करा',
   },
@@ -60,6 +60,6 @@ export const questions: Translation<typeof en.questions> = {
     closeTitle: 'हा प्रश्न बंद करायचा?',
     closeMessage: 'तुम्हाला तो वाचता येईल, पण कोणालाही नवा संदेश पाठवता येणार नाही.',
     confirmClose: 'हो, बंद करा',
-    queued: 'फोनमध्ये जतन केला आहे. नेटवर्क मिळताच पाठवला जाईल.',
+    queued: 'फोनमध्ये सेव्ह केला आहे. नेटवर्क मिळताच पाठवला जाईल.',
   },
 };

@@ -43,7 +43,7 @@ export const expert: Translation<typeof en.expert> = {
     missingTitle: 'మడి వివరాలు లేవు',
     missingMessage: 'ఈ ప్రశ్నకు మడి జోడించలేదు. కావలసిన వివరాలు రైతును అడగండి.',
     stageDay: '{{stage}}, {{day}}వ రోజు',
-    notSown: 'ఇంకా విత్తలేదు',
+    notSown: 'పంట ఇంకా వేయలేదు',
     harvested: 'కోత పూర్తయింది',
     transplanting: 'నాట్లు',
     soil: 'నేల',
@@ -51,6 +51,6 @@ export const expert: Translation<typeof en.expert> = {
     noActivities: 'రైతు ఏ పనీ నమోదు చేయలేదు.',
     alerts: 'ఇటీవలి హెచ్చరికలు',
     noAlerts: 'ఈ మడికి హెచ్చరికలు లేవు.',
-    noReadings: 'ఈ పొలానికి సెన్సార్ కొలతలు లేవు.',
+    noReadings: 'ఈ పొలానికి సెన్సార్ రీడింగులు లేవు.',
   },
 };
