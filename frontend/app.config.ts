@@ -13,6 +13,8 @@ const config: ExpoConfig = {
   version,
   platforms: ['android', 'ios'],
   orientation: 'portrait',
+  // Keeps the system's pickers light in dark mode. On Android it needs expo-system-ui.
+  userInterfaceStyle: 'light',
   icon: './assets/brand/icon.png',
   locales: nativeStrings,
   extra: { customerCareNumber: process.env.CUSTOMER_CARE_NUMBER as string | undefined },
