@@ -1,6 +1,6 @@
 // What another entry point needs to assemble the server on its own adapters.
 export { createDirectoryPhotoStore } from './adapters/directoryPhotoStore';
-export { createMysqlDatabase } from './adapters/mysqlDatabase';
+export { createMysqlDatabase, getMysqlConnectionOptions } from './adapters/mysqlDatabase';
 export { createSocketPushSender } from './adapters/socketPushSender';
 export { systemClock } from './adapters/systemClock';
 export { buildServer, type BuiltServer, type ServerOptions } from './buildServer';

@@ -43,3 +43,15 @@ describe('public routes', () => {
     expect((await anonymous.get(path)).status).toBe(200);
   });
 });
+
+describe('response headers', () => {
+  it("keep a user's records out of the phone's HTTP cache", async () => {
+    const farmer = await (await createTestServer()).createUser();
+    expect((await farmer.get('/sync')).headers['cache-control']).toBe('no-store');
+  });
+
+  it('let the phone cache the crop catalogue', async () => {
+    const farmer = await (await createTestServer()).createUser();
+    expect((await farmer.get('/crops')).headers['cache-control']).toBe('private, no-cache');
+  });
+});

@@ -1,7 +1,7 @@
 import { findFreePort } from '@ritumitra/dev-server';
 import { describe, expect, it } from 'vitest';
 import { createHttpSmsSender } from '../adapters/httpSmsSender';
-import { createTestServer } from './support';
+import { createFarm, createTestServer } from './support';
 import { createPopulatedServer } from './support/populatedServer';
 import { sendEveryRequest } from './support/routeTable';
 import { SERIAL } from './support/stationFarm';
@@ -30,6 +30,13 @@ describe('the log', () => {
 
     expect(logLines.join('')).toContain('ECONNREFUSED');
     expect(logLines.join('')).not.toMatch(new RegExp(`${host}|hunter2|9876543210`));
+  });
+
+  it('omits a request for a forecast that is missing', async () => {
+    const { createUser, logLines } = await createTestServer({ forecastFeed: null });
+    const farmer = await createUser();
+    await farmer.get(`/farms/${(await createFarm(farmer)).id}/weather`);
+    expect(logLines).toEqual([]);
   });
 
   it('masks the phone number in a database error and omits its SQL', async () => {

@@ -1,10 +1,6 @@
 import compress from '@fastify/compress';
 import fastify, { type FastifyBaseLogger, LogController } from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { RedisConnections } from '../socketHub';
 import type { ApiServer } from './apiServer';
 import { registerBodyParsers } from './bodyParsers';
@@ -12,6 +8,7 @@ import { registerErrorHandlers, sendError } from './errorHandler';
 import { registerOpenApi } from './openApi';
 import { registerRateLimits } from './rateLimits';
 import { registerSecurityHeaders } from './securityHeaders';
+import { compileValidator } from './validation';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
 
@@ -44,7 +41,13 @@ export async function createHttpServer({
     trustProxy: trustProxy === true ? (_address, hopIndex) => hopIndex === 0 : trustProxy,
   }).withTypeProvider<ZodTypeProvider>();
 
-  server.setValidatorCompiler(validatorCompiler);
+  // A connection that is busy at shutdown would otherwise stay open, idle, after its reply.
+  server.addHook('preClose', (done) => {
+    server.server.keepAliveTimeout = 1;
+    done();
+  });
+
+  server.setValidatorCompiler(compileValidator);
   server.setSerializerCompiler(serializerCompiler);
   registerBodyParsers(server);
   registerSecurityHeaders(server);

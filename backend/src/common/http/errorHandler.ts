@@ -20,10 +20,11 @@ export function registerErrorHandlers(server: ApiServer): void {
   });
 }
 
-/** Replies with `{ code, message }`, and logs an error whose status is 500 or above. */
+/** Replies with `{ code, message }`, and logs a failure of the server or of a service it calls. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { statusCode, code, message } = toApiError(error, request);
-  if (statusCode >= 500) {
+  const isExpected = error instanceof ApiError && error.cause === undefined;
+  if (statusCode >= 500 && !isExpected) {
     request.log.error({ err: error, route: request.routeOptions.url }, message);
   }
   reply.status(statusCode).send({ code, message });

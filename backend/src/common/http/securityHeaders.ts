@@ -19,6 +19,8 @@ const setSecurityHeaders = helmet({
 
 export function registerSecurityHeaders(server: ApiServer): void {
   server.addHook('onRequest', (request, reply, done) => {
+    // A phone's HTTP cache would keep a user's records on disk after sign-out. A route may override it.
+    reply.header('cache-control', 'no-store');
     setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 }

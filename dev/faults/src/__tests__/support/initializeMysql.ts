@@ -12,7 +12,12 @@ export default async function initializeMysql(project) {
     `--user=${userInfo().username}`,
     '--innodb-redo-log-capacity=16M',
   ];
-  const args = [...commonArgs, '--initialize-insecure', `--datadir=${templateDirectory}`];
+  const args = [
+    ...commonArgs,
+    '--initialize-insecure',
+    `--datadir=${templateDirectory}`,
+    `--init-file=${join(import.meta.dirname, 'createDatabase.sql')}`,
+  ];
   await promisify(execFile)('mysqld', args).catch((cause) => {
     throw new Error('the fault tests need mysqld 8.4 on PATH', { cause });
   });

@@ -3,12 +3,7 @@ import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import {
-  createMissingDatabase,
-  findFreePort,
-  startProcess,
-  startProductionServer,
-} from '@ritumitra/dev-server';
+import { findFreePort, startProcess, startProductionServer } from '@ritumitra/dev-server';
 import { inject, onTestFinished } from 'vitest';
 
 export async function createTemporaryDirectory() {
@@ -47,9 +42,7 @@ export async function startMysql() {
   const service = await startService(() =>
     startProcess('mysqld', args, { readyText: 'ready for connections' }),
   );
-  const url = `mysql://root@127.0.0.1:${port}/ritumitra`;
-  await createMissingDatabase(url);
-  return { ...service, url };
+  return { ...service, url: `mysql://ritumitra:fault-tests@127.0.0.1:${port}/ritumitra` };
 }
 
 export async function startRedis() {
