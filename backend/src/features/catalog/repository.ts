@@ -1,5 +1,4 @@
 import type { CatalogCrop } from '@ritumitra/domain';
-import groupBy from 'lodash/groupBy.js';
 import type { Database } from '../../common/database';
 
 export async function findCatalogCrops(database: Database): Promise<CatalogCrop[]> {
@@ -7,18 +6,10 @@ export async function findCatalogCrops(database: Database): Promise<CatalogCrop[
   const templateRows = await database.selectFrom('templates').selectAll().orderBy('id').execute();
   const ruleRows = await database.selectFrom('rules').selectAll().orderBy('id').execute();
 
-  const templatesByCrop = groupBy(
-    templateRows.map((row) => row.definition),
-    'cropId',
-  );
-  const rulesByCrop = groupBy(
-    ruleRows.map((row) => row.definition),
-    'cropId',
-  );
   return cropRows.map(({ id, definition }) => ({
     ...definition,
-    templates: templatesByCrop[id] ?? [],
-    rules: rulesByCrop[id] ?? [],
+    templates: templateRows.filter((row) => row.cropId === id).map((row) => row.definition),
+    rules: ruleRows.filter((row) => row.cropId === id).map((row) => row.definition),
   }));
 }
 
