@@ -11,8 +11,8 @@ import max from 'lodash/max.js';
 import min from 'lodash/min.js';
 import uniq from 'lodash/uniq.js';
 import type { ServerContext } from '../common/context';
+import { evaluateCells } from '../features/evaluation';
 import { storeForecasts } from '../features/forecasts';
-import { evaluateCells } from '../features/weather';
 
 const LOCATIONS_PER_TRANSACTION = 100;
 

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize.js';
 import type { IsoDate } from '../schemas/common';
 
 export const MINUTE_MS = 60_000;
@@ -7,6 +8,12 @@ export const DAY_MS = 24 * HOUR_MS;
 /** Asia/Kolkata has one fixed offset, so no time zone database is needed. */
 export const INDIA_UTC_OFFSET_MINUTES = 330;
 const INDIA_UTC_OFFSET_MS = INDIA_UTC_OFFSET_MINUTES * MINUTE_MS;
+
+// A water balance converts the same few hundred dates for every plot.
+const parseUtcDate = memoize((date: IsoDate) => Date.parse(date));
+const formatEpochDay = memoize((epochDay: number): IsoDate =>
+  new Date(epochDay * DAY_MS).toISOString().slice(0, 10),
+);
 
 /** Returns the calendar day in Asia/Kolkata that contains `instant`. */
 export function toIndiaDate(instant: Date): IsoDate {
@@ -20,16 +27,16 @@ export function toIndiaHour(instant: Date): number {
 
 /** Returns the instant at which `date` starts in Asia/Kolkata. */
 export function getIndiaDayStart(date: IsoDate): Date {
-  return new Date(Date.parse(date) - INDIA_UTC_OFFSET_MS);
+  return new Date(parseUtcDate(date) - INDIA_UTC_OFFSET_MS);
 }
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
-  return formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
+  return formatUtcDate(parseUtcDate(date) + dayCount * DAY_MS);
 }
 
 /** Returns the days from `startDate` to `endDate`; negative when `endDate` is earlier. */
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
-  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+  return (parseUtcDate(endDate) - parseUtcDate(startDate)) / DAY_MS;
 }
 
 export function getYear(date: IsoDate): number {
@@ -47,5 +54,5 @@ export function getDayOfYear(date: IsoDate): number {
 }
 
 function formatUtcDate(epochMs: number): IsoDate {
-  return new Date(epochMs).toISOString().slice(0, 10);
+  return formatEpochDay(Math.floor(epochMs / DAY_MS));
 }

@@ -4,7 +4,7 @@ import { registerRoutes } from './routes';
 import { evaluateAllFarms } from './service';
 
 export type { EvaluatedFarm } from './inputRepository';
-export { evaluateAllFarms, evaluateBatch, evaluateFarms, publishEvaluation } from './service';
+export { evaluateBatch, evaluateCells, evaluateFarms, publishEvaluation } from './service';
 
 export const evaluationFeature: Feature = {
   registerRoutes,

@@ -52,21 +52,6 @@ export async function findOwnerIds(database: Database, farmIds: string[]): Promi
   return rows.map((row) => row.userId);
 }
 
-export async function findFarmIdsAfter(
-  database: Database,
-  afterId: string,
-  limit: number,
-): Promise<string[]> {
-  const rows = await database
-    .selectFrom('farms')
-    .select('id')
-    .where('id', '>', afterId)
-    .orderBy('id')
-    .limit(limit)
-    .execute();
-  return rows.map((row) => row.id);
-}
-
 export function findActivePlots(database: Database, farmIds: string[]): Promise<AdvisedPlot[]> {
   return database
     .selectFrom('plots')

@@ -2,7 +2,6 @@ import {
   addDays,
   buildIrrigationStatus,
   type FarmIrrigationStatus,
-  getBalanceStartDate,
   OUTLOOK_PAST_DAYS,
   sortByUrgency,
   toIndiaDate,
@@ -24,16 +23,12 @@ export async function getFarmIrrigationStatus(
   const now = clock.now();
   const today = toIndiaDate(now);
   const outlookStartDate = addDays(today, -OUTLOOK_PAST_DAYS);
-  const scopes = (await loadPlotScopes(database, [farm], now)).map((scope) => {
-    const balanceStartDate = getBalanceStartDate(scope.plot, today);
-    return {
-      ...scope,
-      alertTypes: [],
-      needsForecast: true,
-      weatherFromDate: balanceStartDate < outlookStartDate ? balanceStartDate : outlookStartDate,
-      irrigationsFromDate: scope.plot.sowingDate,
-    };
-  });
+  const scopes = (await loadPlotScopes(database, [farm], now)).map((scope) => ({
+    ...scope,
+    alertTypes: [],
+    needsForecast: true,
+    irrigationsFromDate: scope.plot.sowingDate,
+  }));
   const evaluations = await loadConditions(database, scopes, now);
   const probeMeans = await findDailyProbeMeans(database, farm, outlookStartDate);
   const statuses = evaluations.map(({ conditions }) =>

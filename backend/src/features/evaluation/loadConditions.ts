@@ -23,7 +23,7 @@ export async function loadConditions(
 ): Promise<PlotEvaluation[]> {
   const weatherByFarmId = await loadFarmWeather(
     database,
-    scopes.filter(({ needsForecast }) => needsForecast),
+    uniq(scopes.filter(({ needsForecast }) => needsForecast).map(({ farm }) => farm)),
     now,
   );
   const irrigationsByPlotId = await loadIrrigations(database, scopes);

@@ -26,8 +26,6 @@ export interface PlotScope {
   alertTypes: readonly AlertType[];
   isAtFieldCapacity: boolean;
   needsForecast: boolean;
-  /** The first day of stored weather to load; null for none. */
-  weatherFromDate: IsoDate | null;
   /** The first day of logged irrigation to load; null for none. */
   irrigationsFromDate: IsoDate | null;
 }
@@ -61,7 +59,7 @@ function buildPlotScope(
   const moisture = alertTypes.includes('irrigation')
     ? classifySoilMoisture({ plot, crop, latestProbeValue }, today, now)
     : 'paused';
-  const weatherFromDate = moisture === 'unknown' ? getBalanceStartDate(plot, today) : null;
+  const balanceStartDate = moisture === 'unknown' ? getBalanceStartDate(plot, today) : null;
   return {
     farm,
     plot,
@@ -70,8 +68,7 @@ function buildPlotScope(
     alertTypes,
     isAtFieldCapacity: moisture === 'at_field_capacity',
     needsForecast: moisture === 'dry' || moisture === 'unknown' || alertTypes.includes('pest'),
-    weatherFromDate,
-    irrigationsFromDate: moisture === 'dry' ? addDays(today, -1) : weatherFromDate,
+    irrigationsFromDate: moisture === 'dry' ? addDays(today, -1) : balanceStartDate,
   };
 }
 

@@ -1,6 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
 import { toIndiaDate } from '@ritumitra/domain';
 import chunk from 'lodash/chunk.js';
+import sortBy from 'lodash/sortBy.js';
 import type { ServerContext } from '../../common/context';
 import {
   type Database,
@@ -9,6 +9,7 @@ import {
   lockUsers,
   runTransaction,
 } from '../../common/database';
+import { findFarmCellIds, findFarmIdsInCells } from '../forecasts';
 import { deliverNotifications, queueAlertNotifications } from '../notifications';
 import {
   findActiveAlertsOfHarvestedPlots,
@@ -17,18 +18,16 @@ import {
   setLastFieldCapacityDate,
   upsertAlerts,
 } from './alertRepository';
-import {
-  type EvaluatedFarm,
-  findEvaluatedFarms,
-  findFarmIdsAfter,
-  findOwnerIds,
-} from './inputRepository';
+import { type EvaluatedFarm, findEvaluatedFarms, findOwnerIds } from './inputRepository';
 import { loadConditions } from './loadConditions';
 import { type EvaluationChanges, planChanges } from './planChanges';
 import { loadPlotScopes, omitCoveredPestRules } from './plotScopes';
 
 /** Bounds the memory of a run, and the time for which its users' own writes wait. */
 const FARMS_PER_TRANSACTION = 50;
+
+/** Far fewer than the forecast store caches, so a run reads and decodes each cell once. */
+const CELLS_PER_QUERY = 100;
 
 /** A transaction that holds the row locks of the farms' owners, with each one's next revision. */
 export interface BatchWrite {
@@ -93,17 +92,26 @@ export async function evaluateFarms(context: ServerContext, farmIds: string[]): 
   }
 }
 
-export async function evaluateAllFarms(
+/** Evaluates every farm in `cellIds` until `signal` aborts, and returns the number of farms. */
+export async function evaluateCells(
   context: ServerContext,
+  cellIds: number[],
   signal?: AbortSignal,
-): Promise<void> {
-  let afterId: string | undefined = '';
-  while (afterId !== undefined && !signal?.aborted) {
-    const farmIds = await findFarmIdsAfter(context.database, afterId, FARMS_PER_TRANSACTION);
-    await evaluateFarms(context, farmIds);
-    afterId = farmIds.at(-1);
-    await setImmediate();
+): Promise<number> {
+  let farmCount = 0;
+  for (const batchCellIds of chunk(sortBy(cellIds), CELLS_PER_QUERY)) {
+    const farmIds = await findFarmIdsInCells(context.database, batchCellIds);
+    for (const batchFarmIds of chunk(farmIds, FARMS_PER_TRANSACTION)) {
+      if (signal?.aborted) return farmCount;
+      await evaluateFarms(context, batchFarmIds);
+      farmCount += batchFarmIds.length;
+    }
   }
+  return farmCount;
+}
+
+export async function evaluateAllFarms(context: ServerContext, signal: AbortSignal): Promise<void> {
+  await evaluateCells(context, await findFarmCellIds(context.database), signal);
 }
 
 async function commitEvaluation(context: ServerContext, farmIds: string[]): Promise<void> {

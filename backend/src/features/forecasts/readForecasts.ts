@@ -1,20 +1,8 @@
-import {
-  type DailySummary,
-  type GeoLocation,
-  getCellId,
-  type IsoDate,
-  listNearbyCellIds,
-} from '@ritumitra/domain';
+import { type GeoLocation, getCellId, listNearbyCellIds } from '@ritumitra/domain';
 import uniq from 'lodash/uniq.js';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../common/database';
-import {
-  type CellVersion,
-  findCells,
-  findCurrentVersions,
-  findVersions,
-  type ForecastCell,
-} from './repository';
+import { type CellVersion, findCells, findCurrentVersions, type ForecastCell } from './repository';
 
 /** A decoded cell with a full history takes about 100 kB. */
 const MAX_CACHED_CELLS = 1000;
@@ -38,19 +26,6 @@ export async function findForecasts(
   const remainingFarms = farms.filter(({ id }) => !ownCells.has(id));
   const nearbyCells = await findFirstCurrentCells(database, remainingFarms, listNearbyCellIds, now);
   return new Map([...ownCells, ...nearbyCells]);
-}
-
-/** Returns, by cell id, the past and forecast days from `fromDate` on. */
-export async function findDailySummaries(
-  database: Database,
-  cellIds: number[],
-  fromDate: IsoDate,
-): Promise<Map<number, DailySummary[]>> {
-  if (cellIds.length === 0) return new Map();
-  const cells = await loadCells(database, await findVersions(database, cellIds));
-  return new Map(
-    [...cells].map(([cellId, { days }]) => [cellId, days.filter(({ date }) => date >= fromDate)]),
-  );
 }
 
 /** Returns the cells by id, reading only those whose version is not cached. */

@@ -46,14 +46,6 @@ export function findCurrentVersions(
     .execute();
 }
 
-export function findVersions(database: Database, cellIds: number[]): Promise<CellVersion[]> {
-  return database
-    .selectFrom('forecastCells')
-    .select(['id', 'version'])
-    .where('id', 'in', cellIds)
-    .execute();
-}
-
 /** Returns the current cells that were fetched after `fetchedAfter`. */
 export async function findFreshCellIds(
   database: Database,

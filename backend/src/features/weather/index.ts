@@ -3,7 +3,6 @@ import type { Feature } from '../../common/feature';
 import { refreshDueForecasts } from './refreshForecasts';
 import { registerRoutes } from './routes';
 
-export { evaluateCells } from './evaluateCells';
 export { getForecastStatus, logForecastStatus } from './forecastStatus';
 export { fetchMissingForecast } from './refreshForecasts';
 

@@ -12,9 +12,8 @@ import chunk from 'lodash/chunk.js';
 import difference from 'lodash/difference.js';
 import type { ServerContext } from '../../common/context';
 import type { ForecastFeed } from '../../common/ports/forecastFeed';
-import { findForecasts, findFreshCellIds, storeForecasts } from '../forecasts';
-import { evaluateCells } from './evaluateCells';
-import { findFarmCellIds } from './repository';
+import { findFarmCellIds, findForecasts, findFreshCellIds, storeForecasts } from '../forecasts';
+import { evaluateCells } from '../evaluation';
 
 const REFRESH_INTERVAL_MS = 3 * HOUR_MS;
 const CELLS_PER_REQUEST = 100;

@@ -6,8 +6,7 @@ import { LRUCache } from 'lru-cache';
 import { ApiError } from '../../common/apiError';
 import type { ServerContext } from '../../common/context';
 import { createNotFoundError } from '../../common/records';
-import { type FarmLocation, findForecasts, type ForecastCell } from '../forecasts';
-import { findFarmCells } from './repository';
+import { type FarmLocation, findFarmCells, findForecasts, type ForecastCell } from '../forecasts';
 
 /** The nearest hour, the rain so far and the day in India all change on a half hour. */
 const RESPONSE_PERIOD_MS = 30 * MINUTE_MS;

@@ -1,7 +1,7 @@
-import { DAY_MS, getCellId, HOUR_MS } from '@ritumitra/domain';
+import { DAY_MS, HOUR_MS } from '@ritumitra/domain';
 import range from 'lodash/range.js';
 import { describe, expect, it } from 'vitest';
-import { findDailySummaries, findForecasts, storeForecasts } from '..';
+import { findForecasts, storeForecasts } from '..';
 import { openCleanDatabase } from '../../../__tests__/support';
 
 const NOW = new Date('2026-07-15T04:00:00Z');
@@ -82,10 +82,10 @@ describe('the forecast store', () => {
     expect((await findCell()).fetchedAt).toEqual(NOW);
   });
 
-  it('returns daily summaries from the given date on', async () => {
-    const { database } = await createStore(buildForecast());
-    const summaries = await findDailySummaries(database, [getCellId(FARM)], '2026-07-16');
-    expect(summaries.get(getCellId(FARM))).toMatchObject([
+  it('keeps a summary of each day', async () => {
+    const { findCell } = await createStore(buildForecast());
+    expect((await findCell()).days).toMatchObject([
+      { date: '2026-07-15', maxTempC: null, precipMm: 3.75 },
       { date: '2026-07-16', maxTempC: 28.5, precipMm: 6 },
       { date: '2026-07-17', maxTempC: null, precipMm: 2.25 },
     ]);
