@@ -7,6 +7,7 @@ import * as stations from './005_stations';
 import * as forecasts from './006_forecasts';
 import * as alerts from './007_alerts';
 import * as questions from './008_questions';
+import * as discardedText from './009_discarded_text';
 
 /** Applied in key order. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '006_forecasts': forecasts,
   '007_alerts': alerts,
   '008_questions': questions,
+  '009_discarded_text': discardedText,
 };

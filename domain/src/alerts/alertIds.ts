@@ -17,14 +17,15 @@ export function getAlertActivityId(alertId: string): string {
 }
 
 /**
- * Returns the id under which an alert notifies. It changes only with the severity or the causes,
- * and the weather alerts of one farm share it, so nothing is announced twice.
+ * Returns the id under which an alert notifies `today`. It changes only with the severity or the
+ * causes, and the weather alerts of one farm share it, so nothing is announced twice.
  */
 export function getAlertNotificationId(
   { farmId, plotId, type }: Pick<Alert, 'farmId' | 'plotId' | 'type'>,
-  { date, severity, causes }: AlertCandidate,
+  { severity, causes }: AlertCandidate,
+  today: IsoDate,
 ): string {
   const causeKeys = causes.map(({ key }) => key).sort();
-  const parts = [type === 'weather' ? farmId : plotId, type, date, severity, ...causeKeys];
+  const parts = [type === 'weather' ? farmId : plotId, type, today, severity, ...causeKeys];
   return uuidV5(parts.join(':'), ALERT_NAMESPACE);
 }

@@ -44,8 +44,9 @@ export function applyRules({ type, conditions, history, today, now }: RuleInput)
     stageNames: stage.names,
     areaAcres: plot.areaAcres,
   };
-  const isStageStart = cropDay - stage.startDay <= STAGE_START_DAYS;
-  return CROP_RULES[type]({ conditions, history, snapshot, isStageStart, today, now });
+  const stageDay = cropDay - stage.startDay;
+  const isStageStart = stageDay <= STAGE_START_DAYS;
+  return CROP_RULES[type]({ conditions, history, snapshot, stageDay, isStageStart, today, now });
 }
 
 /** Returns the types of alert that `readings` can raise or change on a plot. */

@@ -11,7 +11,13 @@ import type { Alert } from '../schemas/alert';
 import type { IsoDate } from '../schemas/common';
 import type { AlertToggles } from '../schemas/user';
 import { isAlertActive } from './alertState';
-import type { AlertCandidate, TrackedAlert } from './types';
+import {
+  PROBE_CHECK_CAUSE,
+  RAIN_DELAY_CAUSE,
+  hasCause,
+  type AlertCandidate,
+  type TrackedAlert,
+} from './types';
 
 const QUIET_START_HOUR = 21;
 const QUIET_END_HOUR = 6;
@@ -24,11 +30,15 @@ export interface NotificationPlan {
   lastNotifiedDate: IsoDate | null;
 }
 
+export function isQuietHour(now: Date): boolean {
+  const hour = toIndiaHour(now);
+  return hour < QUIET_END_HOUR || hour >= QUIET_START_HOUR;
+}
+
 /** Returns `now`, or the next 06:00 when `now` is within quiet hours. */
 export function deferPastQuietHours(now: Date): Date {
-  const hour = toIndiaHour(now);
-  if (hour >= QUIET_END_HOUR && hour < QUIET_START_HOUR) return now;
-  const morningDate = addDays(toIndiaDate(now), hour < QUIET_END_HOUR ? 0 : 1);
+  if (!isQuietHour(now)) return now;
+  const morningDate = addDays(toIndiaDate(now), toIndiaHour(now) < QUIET_END_HOUR ? 0 : 1);
   return new Date(getIndiaDayStart(morningDate).getTime() + QUIET_END_HOUR * HOUR_MS);
 }
 
@@ -43,7 +53,12 @@ export function planNotification(
   const lastNotifiedDate = maxBy(continuedAlerts, 'lastNotifiedDate')?.lastNotifiedDate ?? null;
   const isRiseToCritical =
     candidate.severity === 'critical' && maxBy(continuedAlerts, 'date')?.severity !== 'critical';
-  if (isRiseToCritical) return { deliverAt: now, lastNotifiedDate };
+  if (isRiseToCritical && isMeasuredChange(candidate, history)) {
+    return { deliverAt: now, lastNotifiedDate };
+  }
+  if (isRiseToCritical || hasRainDelayEnded(candidate, history)) {
+    return { deliverAt: deferPastQuietHours(now), lastNotifiedDate };
+  }
 
   const isDue =
     candidate.calculationInputs.kind !== 'probe_check' &&
@@ -62,11 +77,24 @@ export function shouldDeliverAlert(
   );
 }
 
+/** The water balance advances and a probe check expires at midnight, with no change in the field. */
+function isMeasuredChange({ dataSource }: AlertCandidate, history: TrackedAlert[]): boolean {
+  return (
+    dataSource === 'sensor' &&
+    !history.some((alert) => !alert.isResolved && hasCause(alert, PROBE_CHECK_CAUSE))
+  );
+}
+
+function hasRainDelayEnded(candidate: AlertCandidate, history: TrackedAlert[]): boolean {
+  return (
+    !hasCause(candidate, RAIN_DELAY_CAUSE) &&
+    history.some((alert) => alert.date === candidate.date && hasCause(alert, RAIN_DELAY_CAUSE))
+  );
+}
+
 /** A cause continues through a short lapse, unless the farmer acted on it and so ended it. */
 function isContinuedBy(alert: TrackedAlert, candidate: AlertCandidate, today: IsoDate): boolean {
   const ageDays = countDaysBetween(alert.date, today);
   const isRecent = !alert.isResolved || (ageDays <= 1 && alert.state !== 'done');
-  return (
-    isRecent && candidate.causes.every(({ key }) => alert.causes.some((cause) => cause.key === key))
-  );
+  return isRecent && candidate.causes.every(({ key }) => hasCause(alert, key));
 }

@@ -16,6 +16,14 @@ export interface AlertCause {
   evidence?: PestThreat['evidence'];
 }
 
+/** The keys of the causes that the notification policy reads. */
+export const PROBE_CHECK_CAUSE = 'probe_check';
+export const RAIN_DELAY_CAUSE = 'rain_delay';
+
+export function hasCause({ causes }: { causes: AlertCause[] }, key: string): boolean {
+  return causes.some((cause) => cause.key === key);
+}
+
 /** The alert that a rule asks for. */
 export interface AlertCandidate extends Pick<
   Alert,
@@ -42,6 +50,8 @@ export interface RuleContext {
   /** The plot's alerts of the rule's type; see `ALERT_HISTORY_DAYS`. */
   history: TrackedAlert[];
   snapshot: PlotSnapshot;
+  /** Days since the start of the stage. */
+  stageDay: number;
   /** True from the start of the stage until 7 days after it. */
   isStageStart: boolean;
   today: IsoDate;

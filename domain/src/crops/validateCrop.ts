@@ -1,11 +1,11 @@
 import uniqBy from 'lodash/uniqBy.js';
+import type { RuleBody } from '../schemas/admin';
 import {
   type CatalogCrop,
   type CropStage,
   MAX_CROP_DAY,
   MAX_STAGES_PER_CROP,
 } from '../schemas/crop';
-import type { Rule } from '../schemas/rule';
 import { getStageDayCount } from './stages';
 
 /** Returns each inconsistency among the stages, templates and rules of `crop`, as `field: cause`. */
@@ -18,7 +18,7 @@ export function validateCrop(crop: CatalogCrop): string[] {
 }
 
 /** A stage holds one rule per subject: irrigation, nutrition, and each disease or insect. */
-export function getRuleSubject(rule: Rule): string {
+export function getRuleSubject(rule: RuleBody): string {
   return rule.type === 'pest' ? `pest ${rule.condition.pestKey}` : rule.type;
 }
 

@@ -38,8 +38,28 @@ export function findInfectionRisk(
   return isMet ? evidence : null;
 }
 
+/** Returns whether a wet run of the length that `condition` needs lasted until `time` or later. */
+export function hasWetRunSince(
+  condition: DiseaseCondition,
+  readings: CanopyReading[],
+  time: Date,
+): boolean {
+  const minRunMs = condition.minWetHours * HOUR_MS;
+  const laterReadings = readings.filter(({ timeMs }) => timeMs >= time.getTime() - minRunMs);
+  return measureLongestWetRun(toWetnessSamples(condition, laterReadings), 0) >= minRunMs;
+}
+
+function toWetnessSamples({ leafWetnessThreshold }: DiseaseCondition, readings: CanopyReading[]) {
+  return readings
+    .filter(({ leafWetness }) => leafWetness !== null)
+    .map(({ timeMs, leafWetness }) => ({
+      timeMs,
+      isWet: (leafWetness ?? 0) > leafWetnessThreshold,
+    }));
+}
+
 function measureReadings(
-  { leafWetnessThreshold }: DiseaseCondition,
+  condition: DiseaseCondition,
   readings: CanopyReading[],
   now: Date,
 ): DiseaseEvidence | null {
@@ -49,12 +69,7 @@ function measureReadings(
   const temperatures = recentReadings
     .map(({ airTempC }) => airTempC)
     .filter((value) => value !== null);
-  const samples = recentReadings
-    .filter(({ leafWetness }) => leafWetness !== null)
-    .map(({ timeMs, leafWetness }) => ({
-      timeMs,
-      isWet: (leafWetness ?? 0) > leafWetnessThreshold,
-    }));
+  const samples = toWetnessSamples(condition, recentReadings);
   const isFresh = samples.some(({ timeMs }) => now.getTime() - timeMs < READING_MAX_AGE_MS);
   if (!isFresh || temperatures.length === 0) return null;
   return {

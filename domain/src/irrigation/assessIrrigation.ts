@@ -1,10 +1,10 @@
-import { countDaysBetween } from '../dates';
 import type { IrrigationDose } from '../schemas/calculationInputs';
 import type { IsoDate } from '../schemas/common';
 import type { IrrigationConditions, ProbeValue } from './conditions';
 import { calculateBalanceDose, calculateSensorDose } from './doses';
 import { findIrrigationPause, getIrrigationParameters } from './parameters';
 import { readProbe } from './probe';
+import { hasProbeMissedIrrigation } from './probeCheck';
 import { getUsedFraction, type RootZone } from './rootZone';
 import { toUsedFraction } from './soils';
 import { replayWaterBalance, type BalanceInputs } from './waterBalance';
@@ -47,7 +47,7 @@ export function isRainExpected({ conditions, parameters }: BalanceInputs): boole
 }
 
 function decideIrrigation(inputs: BalanceInputs, probe: ProbeValue | null): Finding {
-  const { plot, crop, irrigations } = inputs.conditions;
+  const { plot, crop } = inputs.conditions;
   const pause = findIrrigationPause(plot, crop, inputs.today);
   if (pause) return { decision: pause, moisture: null };
 
@@ -55,10 +55,7 @@ function decideIrrigation(inputs: BalanceInputs, probe: ProbeValue | null): Find
   if (moisture === null) return { decision: 'no_data', moisture };
   if (!moisture.isDry) return { decision: 'moist', moisture };
 
-  const wasJustWatered = irrigations.some(({ date }) =>
-    [0, 1].includes(countDaysBetween(date, inputs.today)),
-  );
-  if (probe && wasJustWatered) return { decision: 'check_probe', moisture };
+  if (probe && hasProbeMissedIrrigation(inputs)) return { decision: 'check_probe', moisture };
 
   return { decision: isRainExpected(inputs) ? 'wait_for_rain' : 'water_now', moisture };
 }

@@ -9,7 +9,9 @@ export type AdvisedPlot = Omit<
   'name' | 'season' | 'year' | 'createdAt' | 'updatedAt' | 'revision'
 >;
 export type AdvisedCrop = Omit<CatalogCrop, 'templates'>;
-export type LoggedIrrigation = Pick<Activity, 'id' | 'date' | 'inputQty' | 'inputUnit'>;
+export type LoggedIrrigation = Pick<Activity, 'id' | 'date' | 'inputQty' | 'inputUnit'> & {
+  loggedAt?: Date;
+};
 
 export interface ProbeValue {
   vwcPct: number;
@@ -22,6 +24,8 @@ export interface IrrigationConditions {
   crop: AdvisedCrop;
   /** The newest VWC of the farm's station, of any age. */
   latestProbeValue: ProbeValue | null;
+  /** Ascending, from the start of yesterday. Read only for a dry probe after a recent irrigation. */
+  recentProbeValues?: ProbeValue[];
   irrigations: LoggedIrrigation[];
   rainExclusionDates: IsoDate[];
   forecast: ForecastDigest | null;

@@ -44,8 +44,16 @@ export function calculateBalanceDose(
   return buildDose(toLitres(depthMm, plot), plot);
 }
 
-/** Returns the litres that reached the roots, or null when the entry does not tell. */
+/** Returns the litres that reached the roots. An entry without a quantity is one maximum dose. */
 export function getIrrigationLitres(
+  irrigation: LoggedIrrigation,
+  plot: AdvisedPlot,
+  { maxDoseMm, pondingMm }: IrrigationParameters,
+): number {
+  return getLoggedLitres(irrigation, plot) ?? toLitres(maxDoseMm + pondingMm, plot);
+}
+
+function getLoggedLitres(
   { inputQty, inputUnit }: LoggedIrrigation,
   plot: AdvisedPlot,
 ): number | null {

@@ -3,7 +3,8 @@ export type * from './conditions';
 export * from './currentAdvice';
 export * from './irrigationStatus';
 export { OUTLOOK_PAST_DAYS } from './outlook';
-export { classifySoilMoisture } from './probe';
+export { MIN_PLAUSIBLE_VWC_PCT, classifySoilMoisture } from './probe';
+export { findRecentIrrigation } from './probeCheck';
 export {
   DRUM_LITRES,
   IRRIGATION_EFFICIENCIES,

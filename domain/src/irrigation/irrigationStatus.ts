@@ -55,7 +55,7 @@ export function buildIrrigationStatus(
     rainNext48hMm: conditions.forecast?.rainNext48hMm ?? null,
     lastWatering: assessment.decision === 'not_sown' ? null : findLastWatering(conditions, today),
     seasonLitres: Math.round(
-      sumBy(seasonIrrigations, (entry) => getIrrigationLitres(entry, plot) ?? 0),
+      sumBy(seasonIrrigations, (entry) => getIrrigationLitres(entry, plot, assessment.parameters)),
     ),
     outlook,
   };

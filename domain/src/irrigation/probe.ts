@@ -4,7 +4,7 @@ import type { IrrigationConditions, ProbeValue } from './conditions';
 import { findIrrigationPause, getIrrigationParameters } from './parameters';
 
 /** A probe that reads less is out of the soil or broken. */
-const MIN_PLAUSIBLE_VWC_PCT = 2;
+export const MIN_PLAUSIBLE_VWC_PCT = 2;
 const FIELD_CAPACITY_MARGIN_PCT = 3;
 
 type ProbeConditions = Pick<IrrigationConditions, 'plot' | 'crop' | 'latestProbeValue'>;

@@ -54,15 +54,11 @@ export function findLastWatering(
   return irrigation ? { date: irrigation.date, source: 'irrigation' } : saturation;
 }
 
-/** Returns the depth logged on `date`. An entry without a quantity counts as one maximum dose. */
+/** Returns the depth logged on `date`. */
 export function sumIrrigationMm({ conditions, parameters }: BalanceInputs, date: IsoDate): number {
   const entries = conditions.irrigations.filter((irrigation) => irrigation.date === date);
-  return sumBy(entries, (irrigation) => {
-    const litres = getIrrigationLitres(irrigation, conditions.plot);
-    return litres === null
-      ? parameters.maxDoseMm + parameters.pondingMm
-      : toDepthMm(litres, conditions.plot);
-  });
+  const litres = sumBy(entries, (entry) => getIrrigationLitres(entry, conditions.plot, parameters));
+  return toDepthMm(litres, conditions.plot);
 }
 
 /** Returns each day from the balance's start to today; empty when no day has an ET0. */

@@ -100,6 +100,8 @@ function listWateringActions(
       }),
     );
   }
-  if (actionText !== null) actions.push(localizeText(actionText, language));
+  // A stage's tip assumes that water is at hand.
+  if (actionText !== null && irrigation !== 'rainfed')
+    actions.push(localizeText(actionText, language));
   return actions;
 }

@@ -1,3 +1,4 @@
+import orderBy from 'lodash/orderBy.js';
 import { localizeText } from '../localization';
 import { formatNumber } from '../numbers';
 import type { NutrientDose, NutritionInputs } from '../schemas/calculationInputs';
@@ -11,19 +12,20 @@ const MIN_BAG_COUNT = 0.25;
 
 type ProductAmount = NutrientDose['products'][number];
 
-/** Returns one sentence on the nutrients and one per product, for an alert or a calendar task. */
+/** Returns one sentence on the nutrients and one per product, the largest amount first. */
 export function describeNutrientDose(dose: NutrientDose, language: Language) {
   const nutrients = NUTRIENTS.filter((nutrient) => dose.nutrientsKg[nutrient] > 0)
     .map((nutrient) =>
       formatMessage(language, nutrient, { kg: formatKilograms(dose.nutrientsKg[nutrient]) }),
     )
     .join(', ');
+  const products = orderBy(dose.products, 'kg', 'desc');
   return {
     nutrientText: formatMessage(language, 'nutrientReason', { nutrients }),
-    productTitles: dose.products.map((amount) =>
+    productTitles: products.map((amount) =>
       formatMessage(language, 'productTitle', formatAmount(amount, language)),
     ),
-    productTexts: dose.products.map((amount) =>
+    productTexts: products.map((amount) =>
       formatMessage(
         language,
         amount.bagCount < MIN_BAG_COUNT ? 'productAction' : 'productBagsAction',

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { isoDateSchema, revisionSchema, timestampSchema, uuidSchema } from './common';
+import {
+  isoDateSchema,
+  revisionSchema,
+  timestampInputSchema,
+  timestampSchema,
+  uuidSchema,
+} from './common';
 
 export const activityTypeSchema = z.enum([
   'sowing',
@@ -28,7 +34,7 @@ export const activityInputSchema = z.object({
   inputUnit: z.string().trim().max(20).nullable().default(null),
   /** A harvesting activity marks its plot harvested unless this is false. */
   isFinalHarvest: z.boolean().default(true),
-  updatedAt: timestampSchema.optional(),
+  updatedAt: timestampInputSchema.optional(),
 });
 export type ActivityInput = z.infer<typeof activityInputSchema>;
 

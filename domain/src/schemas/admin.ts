@@ -1,8 +1,15 @@
+import capitalize from 'lodash/capitalize.js';
 import { z } from 'zod';
 import { pageQuerySchema, slugSchema } from './common';
 import { contentQuerySchema, contentSchema } from './content';
-import { cropSchema, cropStageSchema, taskTemplateSchema } from './crop';
-import { ruleSchema } from './rule';
+import {
+  cropSchema,
+  cropStageSchema,
+  type CropWaterUse,
+  MAX_STAGES_PER_CROP,
+  taskTemplateSchema,
+} from './crop';
+import { irrigationRuleSchema, nutritionRuleSchema, pestRuleSchema, ruleSchema } from './rule';
 import { phoneInputSchema, roleSchema, userNameSchema } from './user';
 
 export const slugParamsSchema = z.object({ id: slugSchema });
@@ -38,6 +45,48 @@ export const catalogCropSchema = cropSchema.extend({
   templates: z.array(taskTemplateSchema),
   rules: z.array(ruleSchema),
 });
+
+/** A generic field crop. */
+const DEFAULT_WATER_USE: CropWaterUse = {
+  initialDays: 20,
+  developmentDays: 30,
+  midDays: 40,
+  lateDays: 30,
+  kcInitial: 0.5,
+  kcMid: 1.1,
+  kcEnd: 0.6,
+  maxRootDepthM: 0.6,
+  dryOffDays: 0,
+  isPonded: false,
+};
+
+const newStageSchema = cropStageSchema
+  .partial({ names: true, illustration: true })
+  .transform((stage) => ({
+    ...stage,
+    names: stage.names ?? { en: capitalize(stage.key.replace(/[_-]/g, ' ')) },
+    illustration: stage.illustration ?? 'growth',
+  }));
+
+/** The body of `POST /admin/crops`. */
+export const cropInputSchema = cropSchema.extend({
+  stages: z.array(newStageSchema).min(1).max(MAX_STAGES_PER_CROP),
+  isTransplanted: z.boolean().default(false),
+  hasRepeatedHarvests: z.boolean().default(false),
+  waterUse: cropSchema.shape.waterUse.default(DEFAULT_WATER_USE),
+});
+
+/** The body of `POST /admin/templates`. */
+export const templateInputSchema = taskTemplateSchema.partial({ id: true });
+export type TemplateInput = z.infer<typeof templateInputSchema>;
+
+/** The body of `POST /admin/rules`. */
+export const ruleBodySchema = z.discriminatedUnion('type', [
+  irrigationRuleSchema.partial({ id: true }),
+  pestRuleSchema.partial({ id: true }),
+  nutritionRuleSchema.partial({ id: true }),
+]);
+export type RuleBody = z.infer<typeof ruleBodySchema>;
 
 /** The body of `PATCH /admin/crops/:id`. */
 export const cropPatchSchema = cropSchema.omit({ id: true }).partial();

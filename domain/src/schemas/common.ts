@@ -24,9 +24,28 @@ export const isoDateSchema = z.iso
   );
 export type IsoDate = z.infer<typeof isoDateSchema>;
 
-/** An ISO 8601 instant. Requests may carry any offset; responses are UTC with milliseconds. */
+/** An ISO 8601 instant. Responses are UTC with milliseconds. */
 export const timestampSchema = z.iso.datetime({ offset: true });
 export type Timestamp = z.infer<typeof timestampSchema>;
+
+const TIMESTAMP_PATTERN =
+  /^(\d{4})-?(\d\d)-?(\d\d)[T ](\d\d):?(\d\d)(?::?(\d\d(?:\.\d+)?))?(?:Z|([+-]\d\d)(?::?(\d\d))?)$/i;
+
+/** Returns `text` with separators, seconds and a `Z` or `+hh:mm` zone, if it is ISO 8601. */
+function normalizeTimestamp(text: string): string {
+  const match = TIMESTAMP_PATTERN.exec(text);
+  if (!match) return text;
+  const [, year, month, day, hour, minute, second = '00', zoneHour, zoneMinute = '00'] = match;
+  const zone = zoneHour ? `${zoneHour}:${zoneMinute}` : 'Z';
+  return `${year}-${month}-${day}T${hour}:${minute}:${second}${zone}`;
+}
+
+/** An instant in a request. Seconds and separators are optional; the zone is required. */
+export const timestampInputSchema = z
+  .string()
+  .overwrite(normalizeTimestamp)
+  .max(40)
+  .check(z.iso.datetime({ offset: true, error: 'expected an ISO 8601 time with Z or an offset' }));
 
 /** Returns the schema of a text in up to six languages, of which English is required. */
 export function createLocalizedTextSchema(maxLength: number) {

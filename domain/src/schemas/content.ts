@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { languageSchema, pageQuerySchema, slugSchema, timestampSchema, uuidSchema } from './common';
+import {
+  languageSchema,
+  pageQuerySchema,
+  slugSchema,
+  timestampInputSchema,
+  timestampSchema,
+  uuidSchema,
+} from './common';
 
 export const contentKindSchema = z.enum(['video', 'article', 'guidance']);
 export type ContentKind = z.infer<typeof contentKindSchema>;
@@ -49,7 +56,10 @@ export const webUrlSchema = z
   .url({ protocol: /^https?$/, error: 'expected an http or https URL' })
   .max(2000);
 
-const publicationTimeSchema = timestampSchema.regex(/^20/, 'expected a year from 2000 to 2099');
+const publicationTimeSchema = timestampInputSchema.regex(
+  /^20/,
+  'expected a year from 2000 to 2099',
+);
 
 /** The fields of a content item that an admin writes. */
 export const contentFieldsSchema = z.object({

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { isoDateSchema, revisionSchema, timestampSchema, uuidSchema } from './common';
+import {
+  isoDateSchema,
+  revisionSchema,
+  timestampInputSchema,
+  timestampSchema,
+  uuidSchema,
+} from './common';
 
 export const MAX_FARMS_PER_USER = 100;
 export const MAX_RAIN_EXCLUSION_DATES = 400;
@@ -14,7 +20,7 @@ export const farmInputSchema = z.object({
   areaAcres: areaAcresSchema,
   /** Days whose forecast rain did not fall; the water balance ignores that rain. */
   rainExclusionDates: z.array(isoDateSchema).max(MAX_RAIN_EXCLUSION_DATES).default([]),
-  updatedAt: timestampSchema.optional(),
+  updatedAt: timestampInputSchema.optional(),
 });
 export type FarmInput = z.infer<typeof farmInputSchema>;
 

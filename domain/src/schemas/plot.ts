@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { isoDateSchema, revisionSchema, slugSchema, timestampSchema, uuidSchema } from './common';
+import {
+  isoDateSchema,
+  revisionSchema,
+  slugSchema,
+  timestampInputSchema,
+  timestampSchema,
+  uuidSchema,
+} from './common';
 import { areaAcresSchema } from './farm';
 
 export const MAX_PLOTS_PER_FARM = 200;
@@ -48,7 +55,7 @@ export const plotInputSchema = z.object({
   pumpFlowLpm: z.number().min(1).max(50_000).nullable().default(null),
   usesSoilMoistureSensor: z.boolean().default(true),
   soilRatings: soilRatingsSchema.nullable().default(null),
-  updatedAt: timestampSchema.optional(),
+  updatedAt: timestampInputSchema.optional(),
 });
 export type PlotInput = z.infer<typeof plotInputSchema>;
 

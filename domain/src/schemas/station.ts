@@ -1,7 +1,9 @@
 import castArray from 'lodash/castArray.js';
+import isNil from 'lodash/isNil.js';
+import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 import { normalizeDigits } from '../numbers';
-import { pageQuerySchema, timestampSchema, uuidSchema } from './common';
+import { pageQuerySchema, timestampInputSchema, timestampSchema, uuidSchema } from './common';
 
 export const SENSOR_FIELDS = [
   'soilMoistureVwc',
@@ -65,21 +67,38 @@ export const stationSerialSchema = z.object({ serial: serialSchema });
 
 export const MAX_READINGS_PER_REQUEST = 2500;
 
-const readingInputSchema = sensorReadingSchema
+const singleReadingSchema = sensorReadingSchema
   .partial()
-  .extend({ ts: timestampSchema.max(40).nullish() });
-export type ReadingInput = z.infer<typeof readingInputSchema>;
+  .extend({ ts: timestampInputSchema.nullish() });
+
+const uncheckedValueSchema = z.unknown().optional();
+
+/** `cleanReadings` discards a malformed value, so that it does not fail the rest of its array. */
+const arrayReadingSchema = z.object(
+  mapValues(sensorReadingSchema.shape, () => uncheckedValueSchema),
+);
+export type ReadingInput = z.infer<typeof arrayReadingSchema>;
+
+const readingArraySchema = z
+  .array(arrayReadingSchema)
+  .max(MAX_READINGS_PER_REQUEST)
+  .refine(
+    (readings) => readings.filter(({ ts }) => isNil(ts)).length <= 1,
+    'ts: at most one reading of an array may omit it',
+  );
 
 /** The body of `POST /stations/:serial/readings`. */
-export const readingBatchSchema = z.preprocess(
-  (body) => castArray(body),
-  z
-    .array(readingInputSchema)
-    .max(MAX_READINGS_PER_REQUEST)
-    .describe('An array of readings, or one reading without the array.'),
-);
+export const readingBatchSchema = z
+  .union([singleReadingSchema, readingArraySchema], {
+    // A union's own message names no field.
+    error: ({ input, errors: [singleIssues, arrayIssues] }) => {
+      const issue = (Array.isArray(input) ? arrayIssues : singleIssues)?.[0];
+      return issue && [...issue.path, issue.message].join(': ');
+    },
+  })
+  .transform((body) => castArray<ReadingInput>(body));
 
-/** An impossible sensor value, or with `field: 'ts'` a whole reading whose time is impossible. */
+/** A malformed or impossible sensor value, or with `field: 'ts'` a whole reading with such a time. */
 export const discardedValueSchema = z.object({
   ts: timestampSchema,
   field: z.enum([...SENSOR_FIELDS, 'ts']),

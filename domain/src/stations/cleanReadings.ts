@@ -1,4 +1,7 @@
+import isNil from 'lodash/isNil.js';
+import isObject from 'lodash/isObject.js';
 import { MINUTE_MS } from '../dates';
+import { timestampInputSchema } from '../schemas/common';
 import type { DiscardedValue, ReadingInput, SensorField, SensorReading } from '../schemas/station';
 
 const TEMPERATURE_RANGE = { min: -30, max: 70 };
@@ -21,20 +24,29 @@ const RAIN_STEP_MM = 0.25;
 /** Keeps a float such as 0.74999994 from being floored to 0.5. */
 const RAIN_TOLERANCE_MM = 1e-5;
 
+const MAX_DISCARDED_TEXT_LENGTH = 40;
+
 export interface CleanedReadings {
   readings: SensorReading[];
   discardedValues: DiscardedValue[];
 }
 
-/** Replaces each impossible value with null, and drops each reading with an impossible time. */
+/** Replaces each malformed or impossible value with null, and drops each reading with such a time. */
 export function cleanReadings(inputs: ReadingInput[], now: Date): CleanedReadings {
   const readings: SensorReading[] = [];
   const discardedValues: DiscardedValue[] = [];
 
   for (const input of inputs) {
-    const time = input.ts ? new Date(input.ts) : now;
-    if (input.ts && !isPossibleTime(time, now)) {
-      discardedValues.push({ ts: input.ts, field: 'ts', value: input.ts });
+    const inputTs = isNil(input.ts)
+      ? now.toISOString()
+      : timestampInputSchema.safeParse(input.ts).data;
+    if (inputTs === undefined) {
+      discardedValues.push({ ts: now.toISOString(), field: 'ts', value: describeValue(input.ts) });
+      continue;
+    }
+    const time = new Date(inputTs);
+    if (!isPossibleTime(time, now)) {
+      discardedValues.push({ ts: inputTs, field: 'ts', value: inputTs });
       continue;
     }
 
@@ -42,8 +54,9 @@ export function cleanReadings(inputs: ReadingInput[], now: Date): CleanedReading
     const cleanValue = (field: SensorField): number | null => {
       const value = input[field] ?? null;
       const { min, max } = SENSOR_RANGES[field];
-      if (value === null || (value >= min && value <= max)) return value;
-      discardedValues.push({ ts, field, value });
+      if (value === null) return null;
+      if (typeof value === 'number' && value >= min && value <= max) return value;
+      discardedValues.push({ ts, field, value: describeValue(value) });
       return null;
     };
     readings.push({
@@ -58,6 +71,11 @@ export function cleanReadings(inputs: ReadingInput[], now: Date): CleanedReading
     });
   }
   return { readings, discardedValues };
+}
+
+function describeValue(value: unknown): DiscardedValue['value'] {
+  if (typeof value === 'number' && Number.isFinite(value)) return value;
+  return isObject(value) ? typeof value : String(value).slice(0, MAX_DISCARDED_TEXT_LENGTH);
 }
 
 function isPossibleTime(time: Date, now: Date): boolean {

@@ -1,3 +1,4 @@
 export * from './cleanReadings';
+export * from './latestValues';
 export * from './readingSeries';
 export * from './stationStatus';

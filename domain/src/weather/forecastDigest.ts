@@ -11,6 +11,7 @@ import {
 } from './hourlyValues';
 
 const MIN_DRY_FORECAST_HOURS = 24;
+const SIGNIFICANT_RAIN_MM = 5;
 
 /** What the advice rules need of an hourly forecast. Farms that share a forecast share a digest. */
 export interface ForecastDigest {
@@ -31,9 +32,9 @@ export function digestForecast(hourly: HourlyWeather[], now: Date): ForecastDige
   };
 }
 
-/** A forecast that is about to end cannot vouch for two dry days, so its 0 mm is unknown. */
+/** A forecast that is about to end cannot vouch for two dry days, so a small sum is unknown. */
 function sumUpcomingRain(hours: HourlyWeather[]): number | null {
   const rainMm = sumRain(hours);
   const isShort = listKnownValues(hours, 'precipMm').length < MIN_DRY_FORECAST_HOURS;
-  return isShort && rainMm === 0 ? null : rainMm;
+  return isShort && (rainMm ?? 0) < SIGNIFICANT_RAIN_MM ? null : rainMm;
 }

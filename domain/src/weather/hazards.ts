@@ -17,14 +17,15 @@ import { HEAVY_RAIN_MM_PER_DAY } from './skyCondition';
 const HEAT_TEMP_C = 45;
 const COLD_TEMP_C = 4;
 const STRONG_WIND_KMH = 41;
+/** A day's whole rain counts when at least this much of it falls within the 48 hours. */
+const MIN_UPCOMING_RAIN_MM = 5;
 
 /** Returns each kind of hazard in the next 48 hours, on the first day that it occurs. */
 export function findWeatherHazards(hourly: HourlyWeather[], now: Date): WeatherHazard[] {
   const upcomingHours = selectHours(hourly, now.getTime(), now.getTime() + LOOKAHEAD_MS);
   const hazards: WeatherHazard[] = [];
   for (const [date, hours] of groupHoursByDate(upcomingHours)) {
-    // The whole day's rain counts, provided that some of it falls within the 48 hours.
-    const rainMm = sumRain(hours) ? sumRainOfDay(hourly, date) : 0;
+    const rainMm = (sumRain(hours) ?? 0) >= MIN_UPCOMING_RAIN_MM ? sumRainOfDay(hourly, date) : 0;
     const maxTempC = max(listKnownValues(hours, 'tempC')) ?? -Infinity;
     const minTempC = min(listKnownValues(hours, 'tempC')) ?? Infinity;
     const windKmh = max(listKnownValues(hours, 'windKmh')) ?? 0;

@@ -79,6 +79,7 @@ function listFarmRoutes({ farm, plot, task, activity, alert }) {
   return [
     ['POST /stations/{serial}/readings', 'station', { serial: SERIAL }, [reading]],
     ['GET /alerts', 'users'],
+    ['GET /alerts/{id}', 'owner', { id: alert.id }],
     ['PATCH /alerts/{id}', 'owner', { id: alert.id }, { state: 'read' }],
     ['GET /farms/{id}/weather', 'owner', { id: farm.id }],
     ['GET /farms/{id}/irrigation-status', 'owner', { id: farm.id }],

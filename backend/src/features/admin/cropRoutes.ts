@@ -1,6 +1,7 @@
 import {
   catalogCropSchema,
   createPageSchema,
+  cropInputSchema,
   cropPatchSchema,
   cropSchema,
   removeStage,
@@ -27,7 +28,7 @@ export function registerCropRoutes(server: ApiServer, context: ServerContext): v
     },
   );
 
-  server.post('/admin/crops', { config, schema: { body: cropSchema, response } }, ({ body }) =>
+  server.post('/admin/crops', { config, schema: { body: cropInputSchema, response } }, ({ body }) =>
     createCrop(context, body),
   );
 

@@ -1,10 +1,12 @@
 import {
   type CatalogCrop,
   createPageSchema,
+  ruleBodySchema,
   ruleSchema,
   slugParamsSchema,
   slugSchema,
   taskTemplateSchema,
+  templateInputSchema,
 } from '@ritumitra/domain';
 import { z } from 'zod';
 import type { ServerContext } from '../../common/context';
@@ -34,11 +36,8 @@ export function registerDefinitionRoutes(server: ApiServer, context: ServerConte
 
   server.post(
     '/admin/templates',
-    { config, schema: { body: taskTemplateSchema, response: { 200: taskTemplateSchema } } },
-    async ({ body }) => {
-      await saveTemplate(context, body);
-      return body;
-    },
+    { config, schema: { body: templateInputSchema, response: { 200: taskTemplateSchema } } },
+    ({ body }) => saveTemplate(context, body),
   );
 
   server.delete(
@@ -58,11 +57,8 @@ export function registerDefinitionRoutes(server: ApiServer, context: ServerConte
 
   server.post(
     '/admin/rules',
-    { config, schema: { body: ruleSchema, response: { 200: ruleSchema } } },
-    async ({ body }) => {
-      await saveRule(context, body);
-      return body;
-    },
+    { config, schema: { body: ruleBodySchema, response: { 200: ruleSchema } } },
+    ({ body }) => saveRule(context, body),
   );
 
   server.delete(

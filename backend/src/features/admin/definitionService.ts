@@ -1,6 +1,15 @@
-import { getRuleSubject, type Rule, type TaskTemplate, validateRule } from '@ritumitra/domain';
+import { randomUUID } from 'node:crypto';
+import {
+  getRuleSubject,
+  type Rule,
+  type RuleBody,
+  type TaskTemplate,
+  type TemplateInput,
+  validateRule,
+} from '@ritumitra/domain';
 import { ApiError } from '../../common/apiError';
 import type { ServerContext } from '../../common/context';
+import { getCrop } from '../catalog';
 import { findTranslations } from '../content';
 import { editCrop } from './cropService';
 import { findDefinitionCropId } from './repository';
@@ -9,12 +18,17 @@ function excludeId<Item extends { id: string }>(items: Item[], id: string): Item
   return items.filter((item) => item.id !== id);
 }
 
-export async function saveTemplate(context: ServerContext, template: TaskTemplate): Promise<void> {
+export async function saveTemplate(
+  context: ServerContext,
+  input: TemplateInput,
+): Promise<TaskTemplate> {
+  const template = { ...input, id: input.id ?? randomUUID() };
   if (template.guidanceId !== null) await assertGuidanceExists(context, template.guidanceId);
   await editCrop(context, template.cropId, (crop) => ({
     ...crop,
     templates: [...excludeId(crop.templates, template.id), template],
   }));
+  return template;
 }
 
 export async function deleteTemplate(context: ServerContext, id: string): Promise<void> {
@@ -26,7 +40,20 @@ export async function deleteTemplate(context: ServerContext, id: string): Promis
   }));
 }
 
-export async function saveRule(context: ServerContext, rule: Rule): Promise<void> {
+function findRuleOfSameSubject(rules: Rule[], rule: RuleBody): Rule | undefined {
+  return rules.find(
+    (other) => other.stageKey === rule.stageKey && getRuleSubject(other) === getRuleSubject(rule),
+  );
+}
+
+/** A rule without an `id` replaces its stage's rule on the same subject, if there is one. */
+async function chooseRuleId({ database }: ServerContext, body: RuleBody): Promise<string> {
+  const { rules } = await getCrop(database, body.cropId);
+  return findRuleOfSameSubject(rules, body)?.id ?? randomUUID();
+}
+
+export async function saveRule(context: ServerContext, body: RuleBody): Promise<Rule> {
+  const rule = { ...body, id: body.id ?? (await chooseRuleId(context, body)) };
   const [problem] = validateRule(rule);
   if (problem) {
     const code = problem.field === 'quantityFormula' ? 'invalid_formula' : 'validation_failed';
@@ -34,19 +61,15 @@ export async function saveRule(context: ServerContext, rule: Rule): Promise<void
   }
   await editCrop(context, rule.cropId, (crop) => {
     const otherRules = excludeId(crop.rules, rule.id);
-    const subject = getRuleSubject(rule);
-    if (
-      otherRules.some(
-        (other) => other.stageKey === rule.stageKey && getRuleSubject(other) === subject,
-      )
-    ) {
+    if (findRuleOfSameSubject(otherRules, rule)) {
       throw new ApiError(
         'already_exists',
-        `stageKey: "${rule.stageKey}" already has a rule for ${subject}`,
+        `stageKey: "${rule.stageKey}" already has a rule for ${getRuleSubject(rule)}`,
       );
     }
     return { ...crop, rules: [...otherRules, rule] };
   });
+  return rule;
 }
 
 export async function deleteRule(context: ServerContext, id: string): Promise<void> {

@@ -1,4 +1,5 @@
 import {
+  type ActivityType,
   type Alert,
   type AlertQuery,
   type AlertState,
@@ -78,6 +79,23 @@ export async function listAlerts(
   return buildPage(rows, limit, toAlert, (row) =>
     formatKeysetCursor(row.createdAt.getTime(), row.id),
   );
+}
+
+/** Returns whether the plot has an activity of `type` dated `date` or later. */
+export async function hasActivitySince(
+  database: Database,
+  { plotId, date }: Pick<Alert, 'plotId' | 'date'>,
+  type: ActivityType,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('activities')
+    .select('id')
+    .where('plotId', '=', plotId)
+    .where('type', '=', type)
+    .where('date', '>=', date)
+    .limit(1)
+    .executeTakeFirst();
+  return row !== undefined;
 }
 
 export async function updateAlertStates(

@@ -6,14 +6,25 @@ import {
   toIndiaDate,
 } from '@ritumitra/domain';
 import type { ServerContext } from '../../common/context';
-import { runUserWrite, type UserWrite } from '../../common/database';
+import { type Database, runUserWrite, type UserWrite } from '../../common/database';
 import { assertWritableId, createNotFoundError, getIdStatus } from '../../common/records';
 import { insertActivity } from '../activities';
 import { evaluateFarms } from '../evaluation';
-import { findAlerts, findWeatherAlertGroup, updateAlertStates } from './repository';
+import {
+  findAlerts,
+  findWeatherAlertGroup,
+  hasActivitySince,
+  updateAlertStates,
+} from './repository';
 
 /** The app queues the same activity with the real date and cost; at the epoch, this one loses to it. */
 const GENERATED_UPDATED_AT = new Date(0).toISOString();
+
+export async function getAlert(database: Database, userId: string, id: string): Promise<Alert> {
+  const [alert] = await findAlerts(database, userId, [id]);
+  if (!alert) throw createNotFoundError('alerts', id);
+  return alert;
+}
 
 /** Advances the alert to `state`, or returns it unchanged when it is already as far. */
 export async function changeAlertState(
@@ -27,8 +38,7 @@ export async function changeAlertState(
     userId,
     async (write) => {
       await assertWritableId(write, 'alerts', id);
-      const [storedAlert] = await findAlerts(write.transaction, userId, [id]);
-      if (!storedAlert) throw createNotFoundError('alerts', id);
+      const storedAlert = await getAlert(write.transaction, userId, id);
       return {
         alert: await advanceAlertGroup(write, storedAlert, state),
         hasLoggedActivity:
@@ -61,6 +71,12 @@ async function advanceAlertGroup(
 async function logActivity(write: UserWrite, alert: Alert, now: Date): Promise<boolean> {
   const activity = buildAlertActivity(alert, toIndiaDate(now));
   if (activity === null || (await getIdStatus(write, 'activities', activity.id)) !== 'unused')
+    return false;
+  // A resolved alert and the one that replaced it ask for the same dose.
+  if (
+    alert.resolvedAt !== null &&
+    (await hasActivitySince(write.transaction, alert, activity.type))
+  )
     return false;
   await insertActivity(write, {
     ...activity,

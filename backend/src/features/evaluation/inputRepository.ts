@@ -6,10 +6,12 @@ import {
   getIndiaDayStart,
   type IsoDate,
   type LoggedIrrigation,
+  MIN_PLAUSIBLE_VWC_PCT,
+  type ProbeValue,
   type SensorReading,
   toIndiaDate,
 } from '@ritumitra/domain';
-import { sql } from 'kysely';
+import { type NotNull, sql } from 'kysely';
 import type { Database, Row } from '../../common/database';
 
 /** A farm with the state of its station; the station's columns are null when it has none. */
@@ -22,6 +24,8 @@ export type EvaluatedFarm = Pick<
     visibleFromMs: number | null;
     /** When set, only the rules that these readings can affect are run. */
     newReadings?: SensorReading[];
+    /** The highest fresh VWC of several readings that arrived together. */
+    peakProbeValue?: ProbeValue;
   };
 
 export function findEvaluatedFarms(
@@ -70,7 +74,7 @@ export function findIrrigations(
 ): Promise<(LoggedIrrigation & { plotId: string })[]> {
   return database
     .selectFrom('activities')
-    .select(['id', 'plotId', 'date', 'inputQty', 'inputUnit'])
+    .select(['id', 'plotId', 'date', 'inputQty', 'inputUnit', 'updatedAt as loggedAt'])
     .where('plotId', 'in', plotIds)
     .where('type', '=', 'irrigation')
     .where('date', '>=', fromDate)
@@ -93,6 +97,25 @@ export async function findCanopyReadings(
     .execute();
 }
 
+export async function findProbeValues(
+  database: Database,
+  farmIds: string[],
+  fromDate: IsoDate,
+): Promise<(ProbeValue & { farmId: string })[]> {
+  if (farmIds.length === 0) return [];
+  return database
+    .selectFrom('stations')
+    .innerJoin('readings', 'readings.stationId', 'stations.id')
+    .select(['farmId', 'timeMs', 'soilMoistureVwc as vwcPct'])
+    .where('farmId', 'in', farmIds)
+    .where('timeMs', '>=', getIndiaDayStart(fromDate).getTime())
+    .whereRef('timeMs', '>=', 'visibleFromMs')
+    .where('soilMoistureVwc', 'is not', null)
+    .orderBy('timeMs')
+    .$narrowType<{ farmId: NotNull; vwcPct: NotNull }>()
+    .execute();
+}
+
 export async function findDailyProbeMeans(
   database: Database,
   { stationId, visibleFromMs }: EvaluatedFarm,
@@ -108,7 +131,7 @@ export async function findDailyProbeMeans(
     ])
     .where('stationId', '=', stationId)
     .where('timeMs', '>=', Math.max(fromMs, visibleFromMs ?? 0))
-    .where('soilMoistureVwc', 'is not', null)
+    .where('soilMoistureVwc', '>=', MIN_PLAUSIBLE_VWC_PCT)
     .groupBy('dayStartMs')
     .execute();
   return new Map(rows.map((row) => [toIndiaDate(new Date(row.dayStartMs)), row.meanVwcPct]));

@@ -27,6 +27,7 @@ export async function getFarmIrrigationStatus(
     ...scope,
     alertTypes: [],
     needsForecast: true,
+    needsBalance: true,
     irrigationsFromDate: scope.plot.sowingDate,
   }));
   const evaluations = await loadConditions(database, scopes, now);

@@ -1,11 +1,19 @@
-import { type PlotConditions, READING_MAX_AGE_MS } from '@ritumitra/domain';
+import {
+  addDays,
+  classifySoilMoisture,
+  findRecentIrrigation,
+  type LoggedIrrigation,
+  type PlotConditions,
+  READING_MAX_AGE_MS,
+  toIndiaDate,
+} from '@ritumitra/domain';
 import compact from 'lodash/compact.js';
 import groupBy from 'lodash/groupBy.js';
 import min from 'lodash/min.js';
 import uniq from 'lodash/uniq.js';
 import type { Database } from '../../common/database';
-import { findCanopyReadings, findIrrigations } from './inputRepository';
-import { loadFarmWeather } from './loadFarmWeather';
+import { findCanopyReadings, findIrrigations, findProbeValues } from './inputRepository';
+import { loadFarmWeather, loadPastWeather } from './loadFarmWeather';
 import type { PlotScope } from './plotScopes';
 
 const NO_WEATHER_DAYS = new Map<never, never>();
@@ -26,15 +34,24 @@ export async function loadConditions(
     uniq(scopes.filter(({ needsForecast }) => needsForecast).map(({ farm }) => farm)),
     now,
   );
+  const pastWeatherByFarmId = await loadPastWeather(
+    database,
+    scopes
+      .filter(({ needsBalance, farm }) => needsBalance && !weatherByFarmId.has(farm.id))
+      .map(({ farm }) => farm),
+    now,
+  );
   const irrigationsByPlotId = await loadIrrigations(database, scopes);
+  const probeValuesByFarmId = await loadProbeValues(database, scopes, irrigationsByPlotId, now);
   const readingsByFarmId = await loadCanopyReadings(database, scopes, now);
   return scopes.map((scope) => {
     const { farm, plot, crop, latestProbeValue } = scope;
-    const weather = weatherByFarmId.get(farm.id);
+    const weather = weatherByFarmId.get(farm.id) ?? pastWeatherByFarmId.get(farm.id);
     const conditions = {
       plot,
       crop,
       latestProbeValue,
+      recentProbeValues: probeValuesByFarmId[farm.id],
       irrigations: irrigationsByPlotId[plot.id] ?? [],
       rainExclusionDates: farm.rainExclusionDates,
       forecast: weather?.forecast ?? null,
@@ -49,6 +66,21 @@ async function loadIrrigations(database: Database, scopes: PlotScope[]) {
   const plotIds = scopes.filter((scope) => scope.irrigationsFromDate).map(({ plot }) => plot.id);
   const fromDate = min(scopes.map((scope) => scope.irrigationsFromDate));
   return groupBy(fromDate ? await findIrrigations(database, plotIds, fromDate) : [], 'plotId');
+}
+
+/** Queries only for a plot whose probe reads dry after a recent irrigation. */
+async function loadProbeValues(
+  database: Database,
+  scopes: PlotScope[],
+  irrigationsByPlotId: Record<string, LoggedIrrigation[]>,
+  now: Date,
+) {
+  const today = toIndiaDate(now);
+  const farmIds = scopes
+    .filter(({ plot }) => findRecentIrrigation(irrigationsByPlotId[plot.id] ?? [], today))
+    .filter((scope) => classifySoilMoisture(scope, today, now) === 'dry')
+    .map(({ farm }) => farm.id);
+  return groupBy(await findProbeValues(database, farmIds, addDays(today, -1)), 'farmId');
 }
 
 async function loadCanopyReadings(database: Database, scopes: PlotScope[], now: Date) {

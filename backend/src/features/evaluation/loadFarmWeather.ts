@@ -5,6 +5,9 @@ import { type FarmLocation, findForecasts, type ForecastCell } from '../forecast
 /** A digest changes only on a UTC hour and at midnight in India, which is on a half hour. */
 const DIGEST_PERIOD_MS = 30 * MINUTE_MS;
 
+/** Every stored forecast ends after this time. */
+const EPOCH = new Date(0);
+
 type WeatherInputs = Pick<PlotConditions, 'forecast' | 'weatherDays'>;
 
 /** Keyed by the forecast store's cached cell, so an entry is dropped with its forecast. */
@@ -18,6 +21,21 @@ export async function loadFarmWeather(
 ): Promise<Map<string, WeatherInputs>> {
   const cellsByFarmId = await findForecasts(database, farms, now);
   return new Map([...cellsByFarmId].map(([farmId, cell]) => [farmId, getWeatherInputs(cell, now)]));
+}
+
+/** Returns, by farm id, the stored days of the nearest cell, although its forecast has ended. */
+export async function loadPastWeather(
+  database: Database,
+  farms: FarmLocation[],
+  now: Date,
+): Promise<Map<string, WeatherInputs>> {
+  const cellsByFarmId = await findForecasts(database, farms, EPOCH);
+  return new Map(
+    [...cellsByFarmId].map(([farmId, cell]) => [
+      farmId,
+      { ...getWeatherInputs(cell, now), forecast: null },
+    ]),
+  );
 }
 
 function getWeatherInputs(cell: ForecastCell, now: Date): WeatherInputs {

@@ -90,7 +90,7 @@ function addAlertChanges(
   );
   changes.alerts.push({ ...alertToSave, id: alertId, userId, plotId, type, lastNotifiedDate });
   if (deliverAt) {
-    const id = getAlertNotificationId({ farmId, plotId, type }, alertToSave);
+    const id = getAlertNotificationId({ farmId, plotId, type }, alertToSave, today);
     changes.notifications.push({ id, userId, alertId, deliverAt });
   }
 }

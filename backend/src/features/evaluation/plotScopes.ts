@@ -26,6 +26,7 @@ export interface PlotScope {
   alertTypes: readonly AlertType[];
   isAtFieldCapacity: boolean;
   needsForecast: boolean;
+  needsBalance: boolean;
   /** The first day of logged irrigation to load; null for none. */
   irrigationsFromDate: IsoDate | null;
 }
@@ -51,7 +52,7 @@ function buildPlotScope(
   today: IsoDate,
   now: Date,
 ): PlotScope {
-  const { latestVwcPct: vwcPct, latestVwcMs: timeMs, newReadings } = farm;
+  const { latestVwcPct: vwcPct, latestVwcMs: timeMs, newReadings, peakProbeValue } = farm;
   const latestProbeValue = vwcPct === null || timeMs === null ? null : { vwcPct, timeMs };
   const alertTypes = newReadings
     ? listAffectedAlertTypes({ plot, crop }, newReadings)
@@ -59,6 +60,9 @@ function buildPlotScope(
   const moisture = alertTypes.includes('irrigation')
     ? classifySoilMoisture({ plot, crop, latestProbeValue }, today, now)
     : 'paused';
+  const peakMoisture =
+    peakProbeValue &&
+    classifySoilMoisture({ plot, crop, latestProbeValue: peakProbeValue }, today, now);
   const balanceStartDate = moisture === 'unknown' ? getBalanceStartDate(plot, today) : null;
   return {
     farm,
@@ -66,8 +70,9 @@ function buildPlotScope(
     crop,
     latestProbeValue,
     alertTypes,
-    isAtFieldCapacity: moisture === 'at_field_capacity',
+    isAtFieldCapacity: moisture === 'at_field_capacity' || peakMoisture === 'at_field_capacity',
     needsForecast: moisture === 'dry' || moisture === 'unknown' || alertTypes.includes('pest'),
+    needsBalance: moisture === 'unknown',
     irrigationsFromDate: moisture === 'dry' ? addDays(today, -1) : balanceStartDate,
   };
 }

@@ -1,9 +1,4 @@
-import {
-  formatAlertNotification,
-  formatExpertReplyNotification,
-  shouldDeliverAlert,
-  toIndiaDate,
-} from '@ritumitra/domain';
+import { toIndiaDate } from '@ritumitra/domain';
 import type { ServerContext } from '../../common/context';
 import {
   type Database,
@@ -11,15 +6,13 @@ import {
   lockUsers,
   runTransaction,
 } from '../../common/database';
+import { composeNotifications } from './composeNotifications';
 import {
-  type DueNotification,
   findDueNotifications,
   findDueUserIds,
-  findTargetAlerts,
   markAlertsNotified,
   replaceNotifications,
   type SentNotification,
-  type TargetAlert,
 } from './repository';
 import { toPushPayload } from './service';
 
@@ -77,16 +70,10 @@ async function markDueAsSent(
   const dueRows = await findDueNotifications(transaction, userIds, now);
   if (dueRows.length === 0) return [];
 
-  const alerts = await findTargetAlerts(
-    transaction,
-    dueRows.map(({ targetId }) => targetId),
-  );
-  const alertsById = new Map(alerts.map((alert) => [alert.id, alert]));
-  const sentRows = dueRows.flatMap((dueRow) => {
-    const { language, alertToggles, ...row } = dueRow;
-    const text = formatText(dueRow, alertsById.get(row.targetId));
+  const composedRows = await composeNotifications(transaction, dueRows);
+  const sentRows = composedRows.flatMap(({ language, alertToggles, ...row }) => {
     const sentRevision = revisions.get(row.userId);
-    return text && sentRevision ? [{ ...row, ...text, sentAt: now, sentRevision }] : [];
+    return sentRevision ? [{ ...row, sentAt: now, sentRevision }] : [];
   });
 
   await replaceNotifications(
@@ -104,17 +91,4 @@ async function markDueAsSent(
     dueRows.map(({ userId }) => userId),
   );
   return sentRows;
-}
-
-/** Returns null for a notification that is dropped. */
-function formatText(
-  { targetKind, body, language, alertToggles }: DueNotification,
-  alert: TargetAlert | undefined,
-) {
-  if (targetKind === 'question') return formatExpertReplyNotification(body, language);
-  if (alert === undefined) return null;
-  const resolvedAt = alert.resolvedAt?.toISOString() ?? null;
-  if (!shouldDeliverAlert({ ...alert, resolvedAt }, alertToggles)) return null;
-  const { farmName, plotName } = alert;
-  return formatAlertNotification(alert, { farmName, plotName }, language);
 }

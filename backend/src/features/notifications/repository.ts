@@ -59,19 +59,33 @@ export function findDueNotifications(transaction: Database, userIds: string[], n
     .where('deliverAt', '<=', now)
     .execute();
 }
-export type DueNotification = Awaited<ReturnType<typeof findDueNotifications>>[number];
 
-export function findTargetAlerts(transaction: Database, alertIds: string[]) {
-  return transaction
+function selectTargetAlerts(database: Database) {
+  return database
     .selectFrom('alerts')
     .innerJoin('plots', 'plots.id', 'alerts.plotId')
     .innerJoin('farms', 'farms.id', 'plots.farmId')
-    .select(['alerts.id', 'type', 'state', 'resolvedAt', 'calculationInputs'])
-    .select(['plots.name as plotName', 'farms.name as farmName'])
-    .where('alerts.id', 'in', alertIds)
-    .execute();
+    .select(['alerts.id', 'plotId', 'farmId', 'type', 'date', 'state', 'resolvedAt'])
+    .select(['calculationInputs', 'lastNotifiedDate'])
+    .select(['plots.name as plotName', 'farms.name as farmName']);
+}
+
+export async function findTargetAlerts(database: Database, alertIds: string[]) {
+  if (alertIds.length === 0) return [];
+  return selectTargetAlerts(database).where('alerts.id', 'in', alertIds).execute();
 }
 export type TargetAlert = Awaited<ReturnType<typeof findTargetAlerts>>[number];
+
+export async function findUnresolvedAlerts(
+  database: Database,
+  farmIds: string[],
+): Promise<TargetAlert[]> {
+  if (farmIds.length === 0) return [];
+  return selectTargetAlerts(database)
+    .where('farmId', 'in', farmIds)
+    .where('resolvedAt', 'is', null)
+    .execute();
+}
 
 /** Replaces the due rows with those that were sent, so a dropped one can be queued again. */
 export async function replaceNotifications(

@@ -7,6 +7,6 @@ export function registerRoutes(server: ApiServer, context: ServerContext): void 
   server.get(
     '/notifications',
     { schema: { querystring: pageQuerySchema, response: { 200: notificationPageSchema } } },
-    ({ session, query }) => listNotifications(context, session.user.id, query),
+    ({ session, query }) => listNotifications(context, session.user, query),
   );
 }

@@ -1,7 +1,14 @@
-import { DAY_MS, type NotificationPage, type PageQuery, type PushPayload } from '@ritumitra/domain';
+import {
+  DAY_MS,
+  type NotificationPage,
+  type PageQuery,
+  type PushPayload,
+  type User,
+} from '@ritumitra/domain';
 import type { ServerContext } from '../../common/context';
 import type { Database } from '../../common/database';
 import { formatKeysetCursor, parseKeysetCursor } from '../../common/keysetCursor';
+import { composeNotifications } from './composeNotifications';
 import {
   deleteSentBefore,
   deleteUnsentByTarget,
@@ -69,7 +76,7 @@ export function queueExpertReplyNotification(
 
 export async function listNotifications(
   { database }: ServerContext,
-  userId: string,
+  { id: userId, language, alertToggles }: User,
   { cursor = '', limit }: PageQuery,
 ): Promise<NotificationPage> {
   const { position, id } = parseKeysetCursor(cursor) ?? { position: 0, id: '' };
@@ -77,8 +84,12 @@ export async function listNotifications(
   const pageRows = rows.slice(0, limit);
   const lastRow = pageRows.at(-1);
   const pollCursor = formatKeysetCursor(lastRow?.sentRevision ?? position, lastRow?.id ?? id);
+  const currentRows = await composeNotifications(
+    database,
+    pageRows.map((row) => ({ ...row, language, alertToggles })),
+  );
   return {
-    items: pageRows.map(toPushPayload),
+    items: currentRows.map(toPushPayload),
     nextCursor: rows.length > limit ? pollCursor : null,
     cursor: pollCursor,
   };

@@ -61,6 +61,14 @@ export async function updatePlot({ transaction, userId }: UserWrite, plot: Plot)
     .execute();
 }
 
+/** An alert takes its `farmId` from its plot, so it must sync again when the plot moves. */
+export async function raiseAlertRevisions(
+  { transaction, revision }: UserWrite,
+  plotId: string,
+): Promise<void> {
+  await transaction.updateTable('alerts').set({ revision }).where('plotId', '=', plotId).execute();
+}
+
 /** Deletes plots with their tasks, activities and alerts. Their questions remain, without a plot. */
 export async function deletePlots(write: UserWrite, plotIds: string[]): Promise<void> {
   await write.transaction

@@ -11,7 +11,14 @@ import { assertWritableParent, createRecordService } from '../../common/records'
 import { requireCrop } from '../catalog';
 import { evaluateFarms } from '../evaluation';
 import { rebuildCalendar } from '../tasks';
-import { deletePlots, findPlotIds, findPlots, insertPlot, updatePlot } from './repository';
+import {
+  deletePlots,
+  findPlotIds,
+  findPlots,
+  insertPlot,
+  raiseAlertRevisions,
+  updatePlot,
+} from './repository';
 
 export const plotService = createRecordService<PlotInput, Plot>({
   entity: 'plots',
@@ -21,18 +28,20 @@ export const plotService = createRecordService<PlotInput, Plot>({
   },
 
   async save(write, { user, input, previous }) {
-    if (input.farmId !== previous?.farmId) await assertFarmAcceptsPlot(write, input.farmId);
+    const isSameFarm = input.farmId === previous?.farmId;
+    if (!isSameFarm) await assertFarmAcceptsPlot(write, input.farmId);
     const crop = await requireCrop(write.transaction, input.cropId);
 
     const plot: Plot = {
       ...input,
       year: input.year ?? getSeasonYear(input.season, input.sowingDate),
-      lastFieldCapacityDate: previous?.lastFieldCapacityDate ?? null,
+      lastFieldCapacityDate: isSameFarm ? previous.lastFieldCapacityDate : null,
       createdAt: previous?.createdAt ?? input.updatedAt,
       revision: write.revision,
     };
     if (previous) await updatePlot(write, plot);
     else await insertPlot(write, plot);
+    if (previous && !isSameFarm) await raiseAlertRevisions(write, plot.id);
 
     if (needsCalendarRebuild(plot, previous))
       await rebuildCalendar(write, plot, crop, user.language);

@@ -1,9 +1,11 @@
 import {
   type ChartWindow,
   type DiscardedValue,
+  fillMissingValues,
   type IntervalAggregate,
   type Page,
   type PageQuery,
+  READING_MAX_AGE_MS,
   SENSOR_FIELDS,
   type SensorReading,
 } from '@ritumitra/domain';
@@ -19,17 +21,22 @@ function selectVisibleReadings(database: Database, station: StationRow, fromMs =
     .where('timeMs', '>=', Math.max(fromMs, station.visibleFromMs));
 }
 
+/** Returns each sensor's newest value of the 2 hours up to the station's last reading. */
 export async function findLatestReading(
   database: Database,
   station: StationRow,
 ): Promise<SensorReading | null> {
   const { lastSeenMs } = station;
   if (lastSeenMs === null) return null;
-  const values = await selectVisibleReadings(database, station)
-    .select(SENSOR_FIELDS)
-    .where('timeMs', '=', lastSeenMs)
-    .executeTakeFirst();
-  return values ? { ts: new Date(lastSeenMs).toISOString(), ...values } : null;
+  const rows = await selectVisibleReadings(database, station, lastSeenMs - READING_MAX_AGE_MS)
+    .select(['timeMs', ...SENSOR_FIELDS])
+    .orderBy('timeMs', 'desc')
+    .execute();
+  const [reading, ...earlierReadings] = rows.map(({ timeMs, ...values }) => ({
+    ts: new Date(timeMs).toISOString(),
+    ...values,
+  }));
+  return reading ? fillMissingValues(reading, earlierReadings) : null;
 }
 
 export async function sumRainSince(
@@ -74,7 +81,7 @@ export async function listDiscardedValues(
       .limit(limit + 1)
       .execute(),
     limit,
-    ({ ts, field, value }) => ({ ts, field, value: value ?? ts }),
+    ({ ts, field, value, valueText }) => ({ ts, field, value: value ?? valueText ?? ts }),
     ({ id }) => formatKeysetCursor(id),
   );
 }

@@ -1,4 +1,9 @@
-import { type CleanedReadings, READING_MAX_AGE_MS, type SensorReading } from '@ritumitra/domain';
+import {
+  type CleanedReadings,
+  type ProbeValue,
+  READING_MAX_AGE_MS,
+  type SensorReading,
+} from '@ritumitra/domain';
 import compact from 'lodash/compact.js';
 import maxBy from 'lodash/maxBy.js';
 import uniqBy from 'lodash/uniqBy.js';
@@ -124,6 +129,7 @@ function toDiscardedRows({ stationId, discardedValues }: Upload, receivedAt: Dat
     ts,
     field,
     value: typeof value === 'number' ? value : null,
+    valueText: typeof value === 'string' ? value : null,
     receivedAt,
   }));
 }
@@ -157,7 +163,22 @@ function toEvaluatedFarm(
     latestVwcPct,
     latestVwcMs,
     newReadings: wasSilent ? undefined : newReadings,
+    peakProbeValue:
+      newReadings.length > 1 ? findPeakProbeValue(newReadings, visibleFromMs, now) : undefined,
   };
+}
+
+function findPeakProbeValue(
+  readings: SensorReading[],
+  visibleFromMs: number,
+  now: Date,
+): ProbeValue | undefined {
+  const freshValues = readings
+    .flatMap(({ ts, soilMoistureVwc: vwcPct }) =>
+      vwcPct === null ? [] : { vwcPct, timeMs: Date.parse(ts) },
+    )
+    .filter(({ timeMs }) => timeMs >= visibleFromMs && now.getTime() - timeMs < READING_MAX_AGE_MS);
+  return maxBy(freshValues, 'vwcPct');
 }
 
 /** Backfill emits nothing, so a screen never replaces its latest reading with an older one. */

@@ -1,4 +1,11 @@
-import type { CalendarTask, Page, PageQuery, Plot } from '@ritumitra/domain';
+import {
+  type CalendarTask,
+  type Language,
+  localizeText,
+  type Page,
+  type PageQuery,
+  type Plot,
+} from '@ritumitra/domain';
 import {
   assignInsertedValues,
   type Database,
@@ -6,6 +13,7 @@ import {
   type UserWrite,
 } from '../../common/database';
 import { fetchPageById } from '../../common/pagination';
+import { loadCatalog } from '../catalog';
 
 function selectTasks(database: Database, userId: string) {
   return database.selectFrom('tasks').selectAll().where('userId', '=', userId);
@@ -13,6 +21,26 @@ function selectTasks(database: Database, userId: string) {
 
 function toTask({ userId, updatedAt, ...columns }: Row<'tasks'>): CalendarTask {
   return { ...columns, updatedAt: updatedAt.toISOString() };
+}
+
+function selectTasksWithLanguage(database: Database, userId: string) {
+  return database
+    .selectFrom('tasks')
+    .innerJoin('users', 'users.id', 'tasks.userId')
+    .selectAll('tasks')
+    .select('users.language')
+    .where('userId', '=', userId);
+}
+
+/** Returns a row mapper that gives a template task its title in the user's current language. */
+async function createTaskLocalizer(database: Database) {
+  const { cropsById } = await loadCatalog(database);
+  const templates = [...cropsById.values()].flatMap((crop) => crop.templates);
+  const titlesById = new Map(templates.map(({ id, titles }) => [id, titles]));
+  return ({ language, ...row }: Row<'tasks'> & { language: Language }): CalendarTask => {
+    const titles = titlesById.get(row.templateId ?? '');
+    return toTask({ ...row, title: titles ? localizeText(titles, language) : row.title });
+  };
 }
 
 function toTaskRow(task: CalendarTask, { userId, revision }: UserWrite): Row<'tasks'> {
@@ -24,8 +52,10 @@ export async function findTasks(
   userId: string,
   ids: string[],
 ): Promise<CalendarTask[]> {
-  const rows = await selectTasks(database, userId).where('id', 'in', ids).execute();
-  return rows.map(toTask);
+  const rows = await selectTasksWithLanguage(database, userId)
+    .where('tasks.id', 'in', ids)
+    .execute();
+  return rows.map(await createTaskLocalizer(database));
 }
 
 /** Includes superseded tasks. */
@@ -37,14 +67,14 @@ export async function findPlotTasks(
   return rows.map(toTask);
 }
 
-export function listTasks(
+export async function listTasks(
   database: Database,
   userId: string,
   { plotId, ...page }: PageQuery & { plotId?: string },
 ): Promise<Page<CalendarTask>> {
-  let query = selectTasks(database, userId).where('isSuperseded', '=', false);
+  let query = selectTasksWithLanguage(database, userId).where('isSuperseded', '=', false);
   if (plotId) query = query.where('plotId', '=', plotId);
-  return fetchPageById(query, 'tasks.id', page, toTask);
+  return fetchPageById(query, 'tasks.id', page, await createTaskLocalizer(database));
 }
 
 export function getPlotCalendarBasis(

@@ -1,7 +1,7 @@
 import {
   createPageSchema,
   pageQuerySchema,
-  taskInputSchema,
+  taskBodySchema,
   calendarTaskSchema,
   uuidSchema,
 } from '@ritumitra/domain';
@@ -27,7 +27,7 @@ export function registerRoutes(server: ApiServer, context: ServerContext): void 
 
   registerRecordRoutes(server, context, {
     entity: 'tasks',
-    inputSchema: taskInputSchema,
+    inputSchema: taskBodySchema,
     recordSchema: calendarTaskSchema,
     service: taskService,
   });

@@ -1,4 +1,4 @@
-import { type CalendarTask, getTaskStageKey, type TaskInput } from '@ritumitra/domain';
+import { type CalendarTask, getTaskStageKey, type TaskBody } from '@ritumitra/domain';
 import { ApiError } from '../../common/apiError';
 import type { UserWrite } from '../../common/database';
 import {
@@ -9,7 +9,7 @@ import {
 import { requireCrop } from '../catalog';
 import { findTasks, getPlotCalendarBasis, insertTasks, updateTasks } from './repository';
 
-export const taskService = createRecordService<TaskInput, CalendarTask>({
+export const taskService = createRecordService<TaskBody, CalendarTask>({
   entity: 'tasks',
 
   async find(database, user, id) {
@@ -39,8 +39,14 @@ export const taskService = createRecordService<TaskInput, CalendarTask>({
 
 async function buildUserTask(
   write: UserWrite,
-  input: TaskInput & Pick<CalendarTask, 'id' | 'updatedAt'>,
+  body: TaskBody & Pick<CalendarTask, 'id' | 'updatedAt'>,
 ): Promise<CalendarTask> {
+  const input = {
+    ...body,
+    plotId: requireField('plotId', body.plotId),
+    title: requireField('title', body.title),
+    dueDate: requireField('dueDate', body.dueDate),
+  };
   await assertWritableParent(write, 'plots', input.plotId);
   const { cropId, sowingDate } = await getPlotCalendarBasis(write.transaction, input.plotId);
   const crop = await requireCrop(write.transaction, cropId);
@@ -53,4 +59,11 @@ async function buildUserTask(
     isSuperseded: false,
     revision: write.revision,
   };
+}
+
+function requireField(name: keyof TaskBody, value: string | undefined): string {
+  if (value === undefined) {
+    throw new ApiError('validation_failed', `${name}: required unless the task is a template task`);
+  }
+  return value;
 }

@@ -50,6 +50,32 @@ describe('pest alerts', () => {
     ]);
   });
 
+  it('does not spend a forecast-based repeat on a risk that ends before morning', () => {
+    const { evaluate } = createAlertStore('pest', { rules: [RUST], forecast: HUMID_FORECAST });
+    evaluate();
+    evaluate({ now: new Date('2026-07-20T00:15+05:30') });
+    evaluate({ now: new Date('2026-07-20T05:15+05:30'), forecast: {} });
+    expect(evaluate({ now: addDaysToNow(6) })).toMatchObject({
+      date: '2026-07-21',
+      isResolved: false,
+    });
+  });
+
+  it.each([
+    ['15T10:00', 1],
+    ['16T02:00', 2],
+  ])('after Done, a wet run that ended at %s makes %i alerts', (endTime, expectedCount) => {
+    const { alerts, evaluate } = createAlertStore('pest', { rules: [RUST] });
+    evaluate({ canopyReadings: buildCanopyReadings(7) }).state = 'done';
+    const now = new Date('2026-07-16T02:30+05:30');
+    const wetReadings = buildCanopyReadings(7, {}, new Date(`2026-07-${endTime}+05:30`));
+    evaluate({
+      now,
+      canopyReadings: [...wetReadings, ...buildCanopyReadings(0, { leafWetness: 0 }, now)],
+    });
+    expect(alerts).toHaveLength(expectedCount);
+  });
+
   it('raises one info alert for an insect at the start of its stage', () => {
     const { alerts, evaluate } = createAlertStore('pest', { rules: [THRIPS], cropDay: 0 });
     for (const dayCount of [0, 1, 6]) evaluate({ now: addDaysToNow(dayCount) });
@@ -100,6 +126,23 @@ describe('nutrition alerts', () => {
       evaluate({ forecast: { hazards: [HEAVY_RAIN] } }).calculationInputs.isHeavyRainAhead,
     ).toBe(true);
     expect(evaluate({ now: addDaysToNow(3) }).calculationInputs.isHeavyRainAhead).toBe(false);
+  });
+
+  it('notifies once when the wait for heavy rain ends', () => {
+    const { deliveryTimes, evaluate } = createStore();
+    evaluate({ forecast: { hazards: [HEAVY_RAIN] } });
+    for (const dayCount of [2, 3]) evaluate({ now: addDaysToNow(dayCount) });
+    expect(deliveryTimes).toEqual([NOW, addDaysToNow(2)]);
+  });
+
+  it.each([
+    [7, 1],
+    [20, 2],
+  ])('with the sowing date moved %i days later raises %i in all', (dayCount, expectedCount) => {
+    const { alerts, evaluate } = createStore();
+    evaluate().state = 'dismissed';
+    evaluate({ cropDay: -dayCount, now: addDaysToNow(dayCount) });
+    expect(alerts).toHaveLength(expectedCount);
   });
 
   it('resolves when the stage ends', () => {

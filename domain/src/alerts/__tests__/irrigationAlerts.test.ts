@@ -53,13 +53,42 @@ describe('irrigation alerts', () => {
     expect(alerts).toMatchObject([{ dataSource: 'sensor', quantity: 206_397 }]);
   });
 
-  it("keeps today's sensor result when the station stops reporting", () => {
-    evaluate({ vwcPct: 18 });
-    expect(evaluate({ vwcPct: 18, probeAgeHours: 3 })).toMatchObject({
-      dataSource: 'sensor',
-      isResolved: false,
-    });
+  it('resolves a sensor alert when the station is silent and the balance needs no water', () => {
+    evaluate({ vwcPct: 18, cropDay: 1 });
+    expect(evaluate({ vwcPct: 18, cropDay: 1, probeAgeHours: 3 }).isResolved).toBe(true);
   });
+
+  it('resolves just above the refill point once rain is forecast', () => {
+    evaluate({ vwcPct: 21.9 });
+    expect(evaluate({ vwcPct: 22.5, forecast: { rainNext48hMm: 80 } }).isResolved).toBe(true);
+  });
+
+  it('gains the rain figure when a forecast arrives', () => {
+    evaluate({ vwcPct: 18, forecast: null });
+    expect(evaluate({ vwcPct: 18 }).calculationInputs.rainNext48hMm).toBe(0);
+  });
+
+  it.each([
+    [null, [18, 30], 'soil_sensor'],
+    [null, [18, 23], 'probe_check'],
+    ['loam', [18, 23], 'soil_sensor'],
+    ['loam', [25, 21], 'probe_check'],
+  ])(
+    "on %s soil, %j on the day of yesterday's irrigation gives %s",
+    (soilType, values, expected) => {
+      const recentProbeValues = values.map((vwcPct, index) => ({
+        vwcPct,
+        timeMs: addDaysToNow(-1).getTime() + index,
+      }));
+      const alert = evaluate({
+        vwcPct: 18,
+        plot: { soilType },
+        irrigations: [buildIrrigation(-1)],
+        recentProbeValues,
+      });
+      expect(alert.calculationInputs.kind).toBe(expected);
+    },
+  );
 
   it.each([
     [23.9, false],
@@ -123,6 +152,19 @@ describe('notification policy', () => {
     evaluate({ vwcPct: 18 });
     evaluate({ vwcPct: 12, now: NIGHT });
     expect(deliveryTimes).toEqual([NOW, NIGHT]);
+  });
+
+  it('holds a forecast-based rise to critical until morning', () => {
+    evaluate({ cropDay: 25 });
+    evaluate({ cropDay: 25, now: new Date('2026-07-16T00:15+05:30') });
+    expect(deliveryTimes).toEqual([NOW, new Date('2026-07-16T06:00+05:30')]);
+  });
+
+  it('holds the critical alert that follows a probe check until morning', () => {
+    const options = { vwcPct: 12, irrigations: [buildIrrigation(-1)] };
+    evaluate(options);
+    evaluate({ ...options, now: new Date('2026-07-16T00:15+05:30') });
+    expect(deliveryTimes).toEqual([new Date('2026-07-16T06:00+05:30')]);
   });
 
   it('holds a warning at night until morning', () => {

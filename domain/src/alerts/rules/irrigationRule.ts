@@ -12,7 +12,13 @@ import {
 import type { AlertSeverity } from '../../schemas/alert';
 import type { SoilSensorInputs, WaterBalanceInputs } from '../../schemas/calculationInputs';
 import { getAlertActivityId } from '../alertIds';
-import { NO_ALERT, type AlertCandidate, type RuleContext, type RuleResult } from '../types';
+import {
+  NO_ALERT,
+  PROBE_CHECK_CAUSE,
+  type AlertCandidate,
+  type RuleContext,
+  type RuleResult,
+} from '../types';
 
 const DRY_SOIL = 'dry_soil';
 const CRITICAL_USED_FRACTION = 0.75;
@@ -35,7 +41,8 @@ export function applyIrrigationRule(context: RuleContext): RuleResult {
   if (
     decision === 'check_probe' &&
     moisture.dataSource === 'sensor' &&
-    !wasLoggedFromAlert(context)
+    !wasLoggedFromAlert(context) &&
+    !wasLoggedAfterReading(context, moisture.probe)
   ) {
     return {
       candidate: buildProbeCheckCandidate(context, assessment, moisture.probe),
@@ -45,29 +52,28 @@ export function applyIrrigationRule(context: RuleContext): RuleResult {
   return NO_ALERT;
 }
 
-/**
- * A sensor alert stays as it is while the probe reads just above the refill point, and for the rest
- * of its day when the station stops reporting: an estimate does not overrule a measurement.
- */
+/** A sensor alert stays as it is while the probe reads just above the refill point. */
 function shouldKeepSensorAlert(context: RuleContext, assessment: IrrigationAssessment): boolean {
   const alert = context.history.find(
     ({ isResolved, dataSource }) => !isResolved && dataSource === 'sensor',
   );
   if (alert === undefined) return false;
 
-  const { decision, moisture, parameters, conditions } = assessment;
-  if (decision === 'dry_off' || assessment.hasProbeFault) return false;
-  if (alert.fingerprint !== buildFingerprint(assessment)) return false;
-  if (moisture?.dataSource === 'sensor') {
-    return (
-      decision === 'moist' &&
-      moisture.probe.vwcPct < parameters.soil.refillPointPct + RESOLVE_MARGIN_PCT
-    );
-  }
+  const { decision, moisture, parameters } = assessment;
   return (
-    alert.date === context.today &&
+    decision === 'moist' &&
+    moisture.dataSource === 'sensor' &&
+    moisture.probe.vwcPct < parameters.soil.refillPointPct + RESOLVE_MARGIN_PCT &&
     !isRainExpected(assessment) &&
-    !conditions.irrigations.some(({ date }) => date === context.today)
+    alert.fingerprint.startsWith(`${buildFingerprint(assessment)},`)
+  );
+}
+
+/** A reading from before today's irrigation says nothing about the probe. */
+function wasLoggedAfterReading({ conditions, today }: RuleContext, probe: ProbeValue): boolean {
+  return conditions.irrigations.some(
+    ({ date, loggedAt }) =>
+      date === today && loggedAt !== undefined && loggedAt.getTime() > probe.timeMs,
   );
 }
 
@@ -105,12 +111,7 @@ function buildWateringCandidate(
   const inputs = buildWateringInputs(context, assessment, moisture);
   const balanceValues =
     inputs.kind === 'water_balance'
-      ? [
-          inputs.depletionMm,
-          inputs.lastWatering.date,
-          inputs.hasProbeFault,
-          inputs.rainNext48hMm === null,
-        ]
+      ? [inputs.depletionMm, inputs.lastWatering.date, inputs.hasProbeFault]
       : [];
   return {
     date: context.today,
@@ -120,7 +121,11 @@ function buildWateringCandidate(
     quantity: inputs.dose.litres,
     unit: 'L',
     causes: [{ key: DRY_SOIL }],
-    fingerprint: [buildFingerprint(assessment), ...balanceValues].join(),
+    fingerprint: [
+      buildFingerprint(assessment),
+      inputs.rainNext48hMm === null,
+      ...balanceValues,
+    ].join(),
   };
 }
 
@@ -182,7 +187,7 @@ function buildProbeCheckCandidate(
     calculationInputs: { kind: 'probe_check', ...snapshot, ...describeProbe(assessment, probe) },
     quantity: null,
     unit: null,
-    causes: [{ key: 'probe_check' }],
+    causes: [{ key: PROBE_CHECK_CAUSE }],
     fingerprint: buildFingerprint(assessment),
   };
 }

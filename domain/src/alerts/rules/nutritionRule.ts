@@ -1,8 +1,20 @@
+import maxBy from 'lodash/maxBy.js';
 import round from 'lodash/round.js';
 import sum from 'lodash/sum.js';
+import { addDays } from '../../dates';
 import { calculateNutrientDose } from '../../nutrition';
 import type { NutritionRule } from '../../schemas/rule';
-import { NO_ALERT, type RuleContext, type RuleResult } from '../types';
+import {
+  NO_ALERT,
+  RAIN_DELAY_CAUSE,
+  hasCause,
+  type RuleContext,
+  type RuleResult,
+  type TrackedAlert,
+} from '../types';
+
+/** Moving the sowing date later by up to this many days asks for no second dose. */
+const REDATING_TOLERANCE_DAYS = 7;
 
 export function applyNutritionRule(context: RuleContext): RuleResult {
   const { plot, crop, forecast } = context.conditions;
@@ -13,9 +25,7 @@ export function applyNutritionRule(context: RuleContext): RuleResult {
   if (rule === undefined) return NO_ALERT;
 
   const causeKey = `${rule.cropId}:${rule.stageKey}`;
-  const stageAlert = context.history.find(({ causes }) =>
-    causes.some(({ key }) => key === causeKey),
-  );
+  const stageAlert = findStageAlert(context, causeKey);
   if (stageAlert === undefined && !context.isStageStart) return NO_ALERT;
 
   const dose = calculateNutrientDose(rule, plot);
@@ -24,6 +34,7 @@ export function applyNutritionRule(context: RuleContext): RuleResult {
   const nutrientsKg = Object.values(dose.nutrientsKg);
   const hasSoilRatings = plot.soilRatings !== null;
   const isHeavyRainAhead = forecast?.hazards.some(({ kind }) => kind === 'heavy_rain') ?? false;
+  const causeKeys = isHeavyRainAhead ? [causeKey, RAIN_DELAY_CAUSE] : [causeKey];
   return {
     candidate: {
       // The stage has one alert. It is kept up to date, so "wait" ends with the heavy rain.
@@ -40,9 +51,19 @@ export function applyNutritionRule(context: RuleContext): RuleResult {
       },
       quantity: round(sum(nutrientsKg), 1),
       unit: 'kg',
-      causes: [{ key: causeKey }],
+      causes: causeKeys.map((key) => ({ key })),
       fingerprint: [causeKey, ...nutrientsKg, hasSoilRatings, isHeavyRainAhead].join(),
     },
     ongoingCauseKeys: [],
   };
+}
+
+/** An alert from well before the stage's start belongs to an earlier sowing date. */
+function findStageAlert(
+  { history, stageDay, today }: RuleContext,
+  causeKey: string,
+): TrackedAlert | undefined {
+  const minDate = addDays(today, -stageDay - REDATING_TOLERANCE_DAYS);
+  const stageAlerts = history.filter((alert) => alert.date >= minDate && hasCause(alert, causeKey));
+  return maxBy(stageAlerts, 'date');
 }

@@ -1,17 +1,21 @@
+import maxBy from 'lodash/maxBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { findStage } from '../../crops';
-import { countDaysBetween } from '../../dates';
-import { findInfectionRisk } from '../../disease';
+import { countDaysBetween, getIndiaDayStart } from '../../dates';
+import { findInfectionRisk, hasWetRunSince } from '../../disease';
 import type { PestThreat } from '../../schemas/calculationInputs';
 import type { PestRule } from '../../schemas/rule';
 import type { SensorReading } from '../../schemas/station';
-import type {
-  AlertCandidate,
-  PlotConditions,
-  RuleContext,
-  RuleResult,
-  TrackedAlert,
+import { isAlertAnswered } from '../alertState';
+import { isQuietHour } from '../notificationPolicy';
+import {
+  hasCause,
+  type AlertCandidate,
+  type PlotConditions,
+  type RuleContext,
+  type RuleResult,
+  type TrackedAlert,
 } from '../types';
 
 const FORECAST_REPEAT_DAYS = 5;
@@ -104,14 +108,30 @@ function findEvidence(
   );
 }
 
-function isDue({ history, today }: RuleContext, { key, evidence }: Finding): boolean {
-  if (evidence.source === 'sensor') return true;
-  const earlierAlerts = history.filter(
-    ({ date, causes }) => date < today && causes.some((cause) => cause.key === key),
+function isDue(context: RuleContext, { key, rule, evidence }: Finding): boolean {
+  const { history, today, now } = context;
+  const earlierAlerts = history.filter((alert) => alert.date < today && hasCause(alert, key));
+  const previousAlert = maxBy(earlierAlerts, 'date');
+  if (previousAlert === undefined) return true;
+
+  const ageDays = countDaysBetween(previousAlert.date, today);
+  switch (evidence.source) {
+    case 'sensor':
+      // Yesterday's wet run stays in the 24-hour window after midnight.
+      return ageDays > 1 || !isAlertAnswered(previousAlert) || hasWetRunToday(context, rule);
+    case 'forecast':
+      // A repeat opened at night could resolve before its notification, and still block the next.
+      return ageDays >= FORECAST_REPEAT_DAYS && !isQuietHour(now);
+    case 'calendar':
+      return false;
+  }
+}
+
+function hasWetRunToday({ conditions, today }: RuleContext, { condition }: PestRule): boolean {
+  return (
+    condition.trigger === 'leaf_wetness' &&
+    hasWetRunSince(condition, conditions.canopyReadings, getIndiaDayStart(today))
   );
-  return evidence.source === 'forecast'
-    ? earlierAlerts.every(({ date }) => countDaysBetween(date, today) >= FORECAST_REPEAT_DAYS)
-    : earlierAlerts.length === 0;
 }
 
 function buildCandidate({ snapshot, today }: RuleContext, findings: Finding[]): AlertCandidate {

@@ -200,6 +200,10 @@ describe('outlook', () => {
     });
   });
 
+  it("counts an irrigation without a quantity as 50 mm in the season's total", () => {
+    expect(getStatus({ irrigations: [buildIrrigation(-2)] }).seasonLitres).toBe(202_350);
+  });
+
   it("totals the season's logged litres", () => {
     expect(
       getStatus({ irrigations: [buildIrrigation(-9, 1000), buildIrrigation(-2, 500)] })

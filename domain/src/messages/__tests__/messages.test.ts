@@ -95,6 +95,20 @@ describe('describeAlert', () => {
     expect(`${reason} ${action}`).toContain(expected);
   });
 
+  it("omits the stage's watering tip on a rainfed plot", () => {
+    expect(
+      describeIrrigation({ vwcPct: 18, plot: { irrigation: 'rainfed' } }).action,
+    ).not.toContain('Follow the guide.');
+  });
+
+  it('leads with the largest product, and still lists a trace of urea', () => {
+    const rates = { nitrogen: 25, phosphorus: 60, potassium: 40 };
+    const rule = buildRule('nutrition', { irrigatedKgPerAcre: rates, rainfedKgPerAcre: rates });
+    expect(
+      describeAlert(raiseAlert('nutrition', { cropDay: 0, rules: [rule] }), 'en').action,
+    ).toMatch(/^Apply 130 kg DAP.*67 kg MOP.*3\.3 kg urea/);
+  });
+
   it('gives nutrients, then products in kilograms and bags', () => {
     const { reason, action } = describeAlert(
       raiseAlert('nutrition', { cropDay: 0, rules: [NUTRITION_RULE] }),

@@ -44,6 +44,15 @@ describe('cleanReadings', () => {
     expect(cleanReading({ rainMm }).rainMm).toBe(expected);
   });
 
+  it.each([
+    '2026-07-15T04:30Z',
+    '2026-07-15T10:00:00+0530',
+    '2026-07-15 09:30:00+05',
+    '20260715T043000Z',
+  ])('accepts the ts format %s', (ts) => {
+    expect(cleanReading({ ts }).ts).toBe('2026-07-15T04:30:00.000Z');
+  });
+
   it('accepts a ts 5 minutes ahead, as UTC', () => {
     expect(cleanReading({ ts: '2026-07-15T10:25:00+05:30' }).ts).toBe('2026-07-15T04:55:00.000Z');
   });

@@ -29,6 +29,24 @@ describe('digestForecast', () => {
     expect(digestForecast(buildHours(24), NOW).rainNext48hMm).toBeNull();
   });
 
+  it('does not report a trace of rain from a forecast that ends within a day', () => {
+    expect(
+      digestForecast(
+        buildHours(24, () => ({ precipMm: 0.1 })),
+        NOW,
+      ).rainNext48hMm,
+    ).toBeNull();
+  });
+
+  it("reports tomorrow's heavy rain, not today's that has fallen but for a trace", () => {
+    const hourly = buildHours(72, (index) => ({
+      precipMm: { 4: 70, 22: 0.1, 36: 200 }[index] ?? 0,
+    }));
+    expect(digestForecast(hourly, NOW).hazards).toEqual([
+      { kind: 'heavy_rain', date: '2026-07-16', value: 200 },
+    ]);
+  });
+
   it('reports unknown rain as null', () => {
     expect(
       digestForecast(

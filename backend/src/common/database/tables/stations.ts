@@ -22,8 +22,9 @@ export interface StationTables {
   discardedValues: Omit<DiscardedValue, 'value'> & {
     id: Generated<number>;
     stationId: number;
-    /** Null when `ts` itself was discarded. */
+    /** Null when the value is not a number; `valueText` then holds it. */
     value: number | null;
+    valueText: string | null;
     receivedAt: Date;
   };
   stationLinkFailures: { userId: string; failureTimesMs: JsonColumn<number[]> };

@@ -25,6 +25,16 @@ describe('crops', () => {
     });
   });
 
+  it('creates a crop from only its id, names and stage days', async () => {
+    const stages = [{ key: 'fruit_set', startDay: 0, endDay: 90 }];
+    const { body } = await admin.post('/admin/crops', {
+      id: 'okra',
+      names: { en: 'Okra' },
+      stages,
+    });
+    expect(body.stages).toMatchObject([{ names: { en: 'Fruit set' } }]);
+  });
+
   it('refuses a new crop with the id of another', async () => {
     expect((await admin.post('/admin/crops', await getCrop('maize'))).body.code).toBe(
       'already_exists',

@@ -27,6 +27,11 @@ describe('rules', () => {
     expect(await api.listAlerts()).toMatchObject([{ quantity: 121_410 }]);
   });
 
+  it("replaces the stage's rule when the body has no id", async () => {
+    await saveRule({ id: undefined, condition: { refillPointPct: 26 } });
+    expect((await findRule()).condition.refillPointPct).toBe(26);
+  });
+
   it('advises on a new crop at once', async () => {
     const { body: maize } = await api.admin.get('/admin/crops/maize');
     await api.admin.post('/admin/crops', { ...maize, id: 'sorghum' });

@@ -55,6 +55,10 @@ describe('a published template', () => {
     ]);
   });
 
+  it('gets an id when the body has none', async () => {
+    expect((await publishTemplate({ id: undefined })).body.id).toEqual(expect.any(String));
+  });
+
   it('adds no task in the past', async () => {
     expect((await publishTemplate({ stageDayOffset: 9 })).status).toBe(200);
     expect(await findTask()).toBeUndefined();

@@ -36,6 +36,16 @@ describe('GET /alerts', () => {
     expect(secondPage.nextCursor).toBeNull();
   });
 
+  it('ignores empty filters', async () => {
+    const { farmer, alert } = await createIrrigationAlert();
+    expect(await listItems(farmer, '/alerts?plotId=&type=&limit=')).toEqual([alert]);
+  });
+
+  it('returns one alert by its id', async () => {
+    const { farmer, alert } = await createIrrigationAlert();
+    expect((await farmer.get(`/alerts/${alert.id}`)).body).toEqual(alert);
+  });
+
   it('refuses a malformed cursor', async () => {
     const { farmer } = await createStationFarm();
     expect((await farmer.get('/alerts?cursor=yesterday')).status).toBe(400);
@@ -84,6 +94,15 @@ describe('PATCH /alerts/:id', () => {
     const activity = buildAlertActivity(alert, '2026-07-15');
     await farmer.put(`/activities/${activity.id}`, activity);
     expect((await setState('done')).body).toMatchObject({ state: 'done', quantity: 206_397 });
+  });
+
+  it('logs one dose when an alert and its replacement are both done', async () => {
+    const { setState, farmer, clock, postReadings, listAlerts } = await createIrrigationAlert();
+    clock.setTime(getTimeAt(24));
+    await postReadings({ soilMoistureVwc: 18 });
+    await farmer.patch(`/alerts/${(await listAlerts())[0].id}`, { state: 'done' });
+    await setState('done');
+    expect(await listItems(farmer, '/activities')).toHaveLength(1);
   });
 
   it('does not restore an activity that the farmer deleted', async () => {

@@ -55,6 +55,17 @@ describe('GET /farms/:id/irrigation-status', () => {
     });
   });
 
+  it('leaves a probe fault out of the daily mean', async () => {
+    const { postReadings, farmer, farm } = await createStationFarm();
+    await postReadings([
+      { ts: getTimeAt(-24), soilMoistureVwc: 30 },
+      { ts: getTimeAt(-23), soilMoistureVwc: 0 },
+      { soilMoistureVwc: 28 },
+    ]);
+    const [{ outlook }] = await listStatuses(farmer, farm);
+    expect(outlook.find(({ date }) => date === '2026-07-14').vwcPct).toBe(30);
+  });
+
   it("returns 404 for another user's farm", async () => {
     const { createUser, farm } = await createStationFarm();
     const stranger = await createUser();

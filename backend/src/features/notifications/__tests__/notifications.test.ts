@@ -107,6 +107,19 @@ describe('quiet hours', () => {
     expect(listPushes()).toMatchObject([{ target: { id: (await listAlerts())[0].id } }]);
   });
 
+  it("keep the farm's weather notification when its first plot is harvested", async () => {
+    const { farmer, farm, plot, listPushes, clock, runJob } = await createStationFarm({
+      getRainMm: (hour) => (hour === 60.5 ? 80 : 0),
+    });
+    clock.setTime('2026-07-16T01:00+05:30');
+    await runJob('evaluate-farms');
+    await createPlot(farmer, { farmId: farm.id, lastIrrigationDate: '2026-07-15' });
+    await farmer.put(`/plots/${plot.id}`, { ...plot, status: 'harvested' });
+    clock.setTime(MORNING);
+    await runJob('deliver-notifications');
+    expect(listPushes()).toMatchObject([{ title: 'Heavy rain is coming' }]);
+  });
+
   it("do not delay an expert's reply, which notifies once", async () => {
     const { context, clock, farmer, listPushes } = await createStationFarm();
     const reply = {
@@ -142,6 +155,39 @@ describe('GET /notifications', () => {
     const firstPage = (await farmer.get('/notifications?limit=1')).body;
     const laterItems = await listItems(farmer, `/notifications?cursor=${firstPage.nextCursor}`);
     expect([...firstPage.items, ...laterItems]).toEqual(await listItems(farmer, '/notifications'));
+  });
+
+  it('gives the present litres of a rewritten alert, once', async () => {
+    const { farmer, postReadings } = await createStationFarm();
+    await postReadings({ ts: getTimeAt(-1), soilMoistureVwc: 21 });
+    await postReadings({ soilMoistureVwc: 15 });
+    expect(await listItems(farmer, '/notifications')).toMatchObject([
+      { title: expect.stringContaining('2,42,820') },
+    ]);
+  });
+
+  it('omits a notification whose alert is resolved', async () => {
+    const { farmer, postReadings } = await createStationFarm();
+    await postReadings({ ...DRY_READING, ts: getTimeAt(-1) });
+    await postReadings({ soilMoistureVwc: 33 });
+    expect(await listItems(farmer, '/notifications')).toEqual([]);
+  });
+
+  it('omits a notification whose alert is answered', async () => {
+    const { farmer, postReadings, listAlerts } = await createStationFarm();
+    await postReadings(DRY_READING);
+    await farmer.patch(`/alerts/${(await listAlerts())[0].id}`, { state: 'dismissed' });
+    expect(await listItems(farmer, '/notifications')).toEqual([]);
+  });
+
+  it("opens the next day's alert when that continues the notified one", async () => {
+    const { farmer, postReadings, listAlerts, clock } = await createStationFarm();
+    await postReadings(DRY_READING);
+    clock.setTime(MORNING);
+    await postReadings(DRY_READING);
+    expect(await listItems(farmer, '/notifications')).toMatchObject([
+      { target: { id: (await listAlerts())[0].id } },
+    ]);
   });
 
   it('lists a notification whose push failed', async () => {

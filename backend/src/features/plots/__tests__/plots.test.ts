@@ -30,6 +30,16 @@ describe('PUT /plots/:id', () => {
     });
   });
 
+  it('applies the default of an optional field that is null', async () => {
+    expect(
+      await createPlot(farmer, { usesSoilMoistureSensor: null, year: null, updatedAt: null }),
+    ).toMatchObject({ usesSoilMoistureSensor: true, year: 2026 });
+  });
+
+  it('names a required field that is null', async () => {
+    expect((await putPlot({ farmId: null })).body.message).toMatch(/^farmId: /);
+  });
+
   it('returns the same record on a later read', async () => {
     const plot = await createPlot(farmer, {
       irrigation: 'drip',

@@ -52,14 +52,57 @@ describe('POST /stations/:serial/readings', () => {
     expect((await postReadings(readings)).status).toBe(expectedStatus);
   });
 
-  it('refuses a malformed batch whole, naming the field', async () => {
-    const { postReadings, farmer, stationUrl } = await createStationFarm();
-    const response = await postReadings([{ rhPct: 50 }, { rhPct: 'high' }]);
-    expect(response).toMatchObject({
+  it.each([
+    ['rhPct', { rhPct: 'high' }],
+    ['ts', { ts: '2026-07-15T10:00:00' }],
+    ['ts', [{ rainMm: 1 }, { rainMm: 2 }]],
+  ])('names %s when it refuses %j', async (field, body) => {
+    const { postReadings } = await createStationFarm();
+    expect(await postReadings(body)).toMatchObject({
       status: 400,
-      body: { message: expect.stringContaining('1.rhPct') },
+      body: { message: expect.stringContaining(`${field}: `) },
     });
-    expect((await farmer.get(stationUrl)).body.lastSeen).toBeNull();
+  });
+
+  it('discards the malformed parts of an array and accepts the rest', async () => {
+    const { postReadings } = await createStationFarm();
+    const response = await postReadings([
+      { ts: 'noon', rhPct: 50 },
+      { rhPct: 'NaN', airTempC: 31 },
+    ]);
+    expect(response.body).toMatchObject({
+      acceptedCount: 1,
+      discardedValues: [
+        { field: 'ts', value: 'noon' },
+        { field: 'rhPct', value: 'NaN' },
+      ],
+    });
+  });
+
+  it('lists the text of a malformed value for the admin', async () => {
+    const { postReadings, admin } = await createStationFarm();
+    await postReadings([{ rhPct: 'NaN' }]);
+    expect(await listItems(admin, `/admin/stations/${SERIAL}/discarded-values`)).toMatchObject([
+      { value: 'NaN' },
+    ]);
+  });
+
+  it.each([
+    [1.9, 31],
+    [2, null],
+  ])('shows a value from %d hours before the last reading as %s', async (ageHours, expected) => {
+    const { postReadings, farmer, stationUrl } = await createStationFarm();
+    await postReadings([
+      { ts: getTimeAt(-ageHours), soilMoistureVwc: 31 },
+      { soilMoistureVwc: 999 },
+    ]);
+    expect((await farmer.get(stationUrl)).body.latestReading.soilMoistureVwc).toBe(expected);
+  });
+
+  it('records field capacity from a fresh reading that is not the newest', async () => {
+    const { postReadings, farmer, plot } = await createStationFarm();
+    await postReadings([{ ts: getTimeAt(-1), soilMoistureVwc: 34 }, { soilMoistureVwc: 31 }]);
+    expect((await farmer.get(`/plots/${plot.id}`)).body.lastFieldCapacityDate).toBe('2026-07-15');
   });
 
   it.each([

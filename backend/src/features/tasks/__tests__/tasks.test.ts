@@ -28,6 +28,15 @@ describe('template tasks', () => {
     );
   });
 
+  it('are completed by a body that holds only done', async () => {
+    expect((await farmer.put(`/tasks/${initialTasks[0].id}`, { done: true })).body.done).toBe(true);
+  });
+
+  it("are titled in the user's current language", async () => {
+    await farmer.patch('/me', { language: 'te' });
+    expect((await listTasks())[0].title).toMatch(/\p{Script=Telugu}/u);
+  });
+
   it('move with the sowing date', async () => {
     await editPlot({ sowingDate: addDays(plot.sowingDate, 3) });
     expect((await listTasks()).map((task) => task.dueDate)).toEqual(
@@ -84,4 +93,9 @@ describe("a user's task", () => {
     await farmer.delete(`/tasks/${task.id}`);
     expect(await listTasks()).toEqual(initialTasks);
   });
+});
+
+it("names a field that the user's own task lacks", async () => {
+  const task = await createTask(farmer, plot.id);
+  expect((await editTask(task, { title: undefined })).body.message).toMatch(/^title: /);
 });

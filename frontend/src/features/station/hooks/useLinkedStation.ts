@@ -1,5 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { getStationStatus, type LinkedStation, toIndiaDate } from '@ritumitra/domain';
+import {
+  fillMissingValues,
+  getStationStatus,
+  type LinkedStation,
+  toIndiaDate,
+} from '@ritumitra/domain';
+import compact from 'lodash/compact';
 import { useAppDispatch, useFallbackPolling, useNow, useRecord } from '../../../hooks';
 import { stationApi } from '../store/stationApi';
 import { useLiveRefetch } from './useLiveRefetch';
@@ -17,7 +23,7 @@ export function useLinkedStation(farmId: string | undefined) {
     if (!link) return;
     dispatch(
       stationApi.util.updateQueryData('getLinkedStation', link, (station) => {
-        station.latestReading = reading;
+        station.latestReading = fillMissingValues(reading, compact([station.latestReading]));
         station.lastSeen = reading.ts;
       }),
     );
