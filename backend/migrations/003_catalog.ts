@@ -42,6 +42,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     .execute();
   await createIndex(database, 'content_items', ['kind', 'published_at']);
   await createIndex(database, 'content_items', ['published_at']);
+  await createIndex(database, 'content_items', ['kind', 'created_at_ms']);
+  await createIndex(database, 'content_items', ['created_at_ms']);
 
   await createTable(database, 'calendar_updates')
     .addColumn('crop_id', SLUG, primaryKey)

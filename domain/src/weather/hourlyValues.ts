@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
+import memoize from 'lodash/memoize.js';
 import round from 'lodash/round.js';
 import sortBy from 'lodash/sortBy.js';
 import sum from 'lodash/sum.js';
@@ -14,6 +15,12 @@ export const LOOKAHEAD_MS = 48 * HOUR_MS;
 /** The fields that every forecast must provide. */
 export const REQUIRED_FIELDS = ['tempC', 'rhPct', 'precipMm', 'windKmh'] as const;
 
+// Every cell holds the same few hundred hours, so both conversions are memoised.
+export const formatHourTime = memoize((epochHour: number) =>
+  new Date(epochHour * HOUR_MS).toISOString(),
+);
+const parseHourTime = memoize((time: string) => Date.parse(time));
+
 export function hasWeatherValue(hour: HourlyWeather): boolean {
   return REQUIRED_FIELDS.some((field) => hour[field] !== null);
 }
@@ -21,13 +28,13 @@ export function hasWeatherValue(hour: HourlyWeather): boolean {
 /** Returns the hours with `afterMs < time <= untilMs`. */
 export function selectHours(hourly: HourlyWeather[], afterMs: number, untilMs: number) {
   return hourly.filter((hour) => {
-    const timeMs = Date.parse(hour.time);
+    const timeMs = parseHourTime(hour.time);
     return timeMs > afterMs && timeMs <= untilMs;
   });
 }
 
 export function groupHoursByDate(hourly: HourlyWeather[]): [IsoDate, HourlyWeather[]][] {
-  return Object.entries(groupBy(hourly, (hour) => toIndiaDate(new Date(hour.time))));
+  return Object.entries(groupBy(hourly, (hour) => toIndiaDate(new Date(parseHourTime(hour.time)))));
 }
 
 export function listKnownValues(hours: HourlyWeather[], field: HourlyField): number[] {

@@ -4,6 +4,7 @@ export * from './evapotranspiration';
 export * from './farmWeather';
 export * from './forecastDigest';
 export * from './forecastGrid';
+export { formatHourTime } from './hourlyValues';
 export * from './parseForecast';
 export { DAYTIME_HOURS, getHourlyCondition } from './skyCondition';
 export { getSprayOutlook, listSprayAdvisoryReasons, type SprayOutlook } from './sprayAdvisory';

@@ -3,7 +3,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import { z } from 'zod';
 import { HOUR_MS } from '../dates';
 import type { HourlyWeather } from '../schemas/weather';
-import { hasWeatherValue } from './hourlyValues';
+import { formatHourTime, hasWeatherValue } from './hourlyValues';
 
 /** The forecast is not in the Open-Meteo hourly format; the message names the cause. */
 export class ForecastFormatError extends Error {
@@ -170,7 +170,7 @@ function convertSeries(location: Location, variable: Variable, quantity: Quantit
 /** A file with a half-hour offset labels each UTC hour 30 minutes early, so times round up. */
 function convertTime(time: number | string, utcOffsetSeconds: number): string {
   const epochMs = toEpochMs(time, utcOffsetSeconds);
-  return new Date(Math.ceil(epochMs / HOUR_MS) * HOUR_MS).toISOString();
+  return formatHourTime(Math.ceil(epochMs / HOUR_MS));
 }
 
 function toEpochMs(time: number | string, utcOffsetSeconds: number): number {

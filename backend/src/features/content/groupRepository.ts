@@ -22,10 +22,11 @@ export async function listContentGroups(
   }
 
   return buildPage(rows, query.limit, toGroup, (row) =>
-    formatKeysetCursor(row.firstCreatedAtMs, row.firstId),
+    formatKeysetCursor(row.createdAtMs, row.id),
   );
 }
 
+/** Returns the oldest matching item of each group. Unlike `group by`, this stops after a page. */
 function findGroupRows(
   database: Database,
   { search, cursor, limit, ...filter }: ContentGroupQuery,
@@ -36,28 +37,33 @@ function findGroupRows(
       eb(eb.fn('instr', [eb.fn('lower', ['title']), eb.val(search)]), '>', 0),
     );
   }
-  const groups = matches
-    .select((eb) => [
-      'translationGroupId',
-      eb.fn.min('createdAtMs').as('firstCreatedAtMs'),
-      eb.fn.min('id').as('firstId'),
-    ])
-    .groupBy('translationGroupId');
+  const items = matches.select(['id', 'translationGroupId', 'createdAtMs']);
+  let query = database
+    .selectFrom(items.as('item'))
+    .leftJoin(items.as('older'), (join) =>
+      join
+        .onRef('older.translationGroupId', '=', 'item.translationGroupId')
+        .on(({ eb, refTuple }) =>
+          eb(
+            refTuple('older.createdAtMs', 'older.id'),
+            '<',
+            refTuple('item.createdAtMs', 'item.id'),
+          ),
+        ),
+    )
+    .selectAll('item')
+    .where('older.id', 'is', null);
 
-  let query = database.selectFrom(groups.as('contentGroup')).selectAll();
   const lastGroup = parseKeysetCursor(cursor);
   if (lastGroup) {
-    query = query.where((eb) =>
-      eb(
-        eb.refTuple('firstCreatedAtMs', 'firstId'),
-        '<',
-        eb.tuple(lastGroup.position, lastGroup.id),
-      ),
-    );
+    const { position, id } = lastGroup;
+    query = query
+      .where('item.createdAtMs', '<=', position)
+      .where((eb) => eb('item.createdAtMs', '<', position).or('item.id', '<', id));
   }
   return query
-    .orderBy('firstCreatedAtMs', 'desc')
-    .orderBy('firstId', 'desc')
+    .orderBy('item.createdAtMs', 'desc')
+    .orderBy('item.id', 'desc')
     .limit(limit + 1)
     .execute();
 }

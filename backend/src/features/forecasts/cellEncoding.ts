@@ -1,4 +1,4 @@
-import { type CellWeather, HOUR_MS, type IsoDate } from '@ritumitra/domain';
+import { type CellWeather, formatHourTime, HOUR_MS, type IsoDate } from '@ritumitra/domain';
 
 // Tuples in JSON text take a quarter of the space of objects in a JSON column.
 
@@ -38,7 +38,7 @@ export function decodeCellWeather(encoded: EncodedCellWeather): CellWeather {
   return {
     hourly: hourTuples.map(
       ([epochHour, tempC, rhPct, precipMm, precipProbPct, windKmh, cloudCoverPct]) => ({
-        time: new Date(epochHour * HOUR_MS).toISOString(),
+        time: formatHourTime(epochHour),
         tempC,
         rhPct,
         precipMm,
