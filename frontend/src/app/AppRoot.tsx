@@ -11,12 +11,15 @@ import { RootNavigator } from '../navigation/RootNavigator';
 import type { DeviceServices } from '../services/deviceServices';
 import { FONT_ASSETS, PAPER_THEME } from '../theme';
 import { RenderErrorBoundary } from './RenderErrorBoundary';
+import { StartupErrorView } from './StartupErrorView';
 import { useCurrentRuntime } from './useCurrentRuntime';
 
 export function AppRoot({ services, overlay }: { services: DeviceServices; overlay?: ReactNode }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const runtime = useCurrentRuntime(services);
-  if (!runtime || !(areFontsLoaded || fontError)) return null;
+  const { runtime, error, restartRuntime } = useCurrentRuntime(services);
+  if (!areFontsLoaded && !fontError) return null;
+  if (error) return <StartupErrorView error={error} onRetry={restartRuntime} />;
+  if (!runtime) return null;
 
   return (
     <GestureHandlerRootView>

@@ -1,28 +1,43 @@
 import { LANGUAGES, type Language } from '@ritumitra/domain';
 import { getLocales } from 'expo-localization';
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { i18n } from '../i18n';
 import type { DeviceServices } from '../services/deviceServices';
 import { type AppRuntime, createRuntime } from '../store/runtime';
 
-/** Returns the runtime of the stored session, and a new one after each sign-in or sign-out. */
-export function useCurrentRuntime(services: DeviceServices): AppRuntime | null {
-  const [runtime, setRuntime] = useState<AppRuntime | null>(null);
+/**
+ * Returns the runtime of the stored session, and a new one after each sign-in or sign-out. `error`
+ * is set instead when the phone's storage cannot be read.
+ */
+export function useCurrentRuntime(services: DeviceServices) {
+  const [{ runtime, error }, setResult] = useState<{ runtime?: AppRuntime; error?: unknown }>({});
+  const [startCount, restartRuntime] = useReducer((count: number) => count + 1, 1);
 
   useEffect(() => {
-    async function startRuntime(): Promise<void> {
-      const nextRuntime = await createRuntime(services, () => void startRuntime());
-      await i18n.changeLanguage(
-        nextRuntime.store.getState().preferences.language ?? getPhoneLanguage(),
-      );
-      setRuntime(nextRuntime);
-    }
-    void startRuntime();
-  }, [services]);
+    startRuntime(services, restartRuntime).then(
+      (nextRuntime) => setResult({ runtime: nextRuntime }),
+      (startError: unknown) => setResult({ error: startError }),
+    );
+  }, [services, startCount]);
 
   useEffect(() => () => void runtime?.stop(), [runtime]);
 
-  return runtime;
+  return { runtime, error, restartRuntime };
+}
+
+async function startRuntime(
+  services: DeviceServices,
+  onSessionSwitch: () => void,
+): Promise<AppRuntime> {
+  let storedLanguage: Language | null = null;
+  try {
+    const runtime = await createRuntime(services, onSessionSwitch);
+    storedLanguage = runtime.store.getState().preferences.language;
+    return runtime;
+  } finally {
+    // A failed start also needs a language, for its message.
+    await i18n.changeLanguage(storedLanguage ?? getPhoneLanguage());
+  }
 }
 
 function getPhoneLanguage(): Language {
