@@ -1,3 +1,4 @@
+import { getMysqlConnectionOptions } from '@ritumitra/backend';
 import { createConnection } from 'mysql2/promise';
 
 const DEFAULT_DATABASE_URL = 'mysql://root@127.0.0.1:3306/ritumitra_dev';
@@ -27,9 +28,11 @@ async function runDatabaseStatement(databaseUrl: string, statement: string): Pro
   const databaseName = decodeURIComponent(url.pathname.slice(1));
   url.pathname = '/';
 
-  const connection = await createConnection(url.href).catch((cause: unknown) => {
-    throw new Error(`Cannot connect to MySQL at ${url.host} (set by DATABASE_URL)`, { cause });
-  });
+  const connection = await createConnection(getMysqlConnectionOptions(url.href)).catch(
+    (cause: unknown) => {
+      throw new Error(`Cannot connect to MySQL at ${url.host} (set by DATABASE_URL)`, { cause });
+    },
+  );
   try {
     await connection.query(statement, [databaseName]);
   } finally {

@@ -25,7 +25,9 @@ export function formatRupees(rupees: number): string {
   return `₹${Number.isInteger(rupees) ? formatNumber(rupees) : rupeesAndPaiseFormat.format(rupees)}`;
 }
 
-/** Returns an E.164 mobile number as it is written in India: `98765 43210`. */
+/** Returns a mobile or toll-free number as it is written in India: `98765 43210`. */
 export function formatPhone(phone: string): string {
-  return phone.replace(/^\+91(\d{5})(\d{5})$/, '$1\u00a0$2');
+  return phone
+    .replace(/^\+91(\d{5})(\d{5})$/, '$1\u00a0$2')
+    .replace(/^(1800|1860)(\d{3})(\d{4})$/, '$1\u00a0$2\u00a0$3');
 }
