@@ -95,6 +95,8 @@ function hasRainDelayEnded(candidate: AlertCandidate, history: TrackedAlert[]): 
 /** A cause continues through a short lapse, unless the farmer acted on it and so ended it. */
 function isContinuedBy(alert: TrackedAlert, candidate: AlertCandidate, today: IsoDate): boolean {
   const ageDays = countDaysBetween(alert.date, today);
-  const isRecent = !alert.isResolved || (ageDays <= 1 && alert.state !== 'done');
+  // Inspecting the crop does not end a spell of wet nights.
+  const wasEnded = alert.state === 'done' && candidate.calculationInputs.kind !== 'pest';
+  const isRecent = !alert.isResolved || (ageDays <= 1 && !wasEnded);
   return isRecent && candidate.causes.every(({ key }) => hasCause(alert, key));
 }

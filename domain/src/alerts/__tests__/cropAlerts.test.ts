@@ -76,6 +76,14 @@ describe('pest alerts', () => {
     expect(alerts).toHaveLength(expectedCount);
   });
 
+  it('does not notify the second wet night in a row after Done', () => {
+    const { alerts, deliveryTimes, evaluate } = createAlertStore('pest', { rules: [RUST] });
+    evaluate({ canopyReadings: buildCanopyReadings(7) }).state = 'done';
+    evaluate({ now: addDaysToNow(0.9) });
+    evaluate({ now: addDaysToNow(1), canopyReadings: buildCanopyReadings(7, {}, addDaysToNow(1)) });
+    expect([alerts.length, deliveryTimes.length]).toEqual([2, 1]);
+  });
+
   it('raises one info alert for an insect at the start of its stage', () => {
     const { alerts, evaluate } = createAlertStore('pest', { rules: [THRIPS], cropDay: 0 });
     for (const dayCount of [0, 1, 6]) evaluate({ now: addDaysToNow(dayCount) });
