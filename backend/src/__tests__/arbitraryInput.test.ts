@@ -3,7 +3,7 @@ import cloneDeep from 'lodash/cloneDeep.js';
 import isPlainObject from 'lodash/isPlainObject.js';
 import set from 'lodash/set.js';
 import { describe, expect, it } from 'vitest';
-import { getTestDatabaseUrl } from './support';
+import { createPlot, createTestServer, getTestDatabaseUrl } from './support';
 import { createPopulatedServer } from './support/populatedServer';
 import {
   buildRouteTable,
@@ -106,4 +106,19 @@ describe.runIf(getTestDatabaseUrl())('no route returns 500', () => {
   it('for any query parameter', () => expectNoServerError(listQueryPaths, urlComponentArbitrary));
 
   it('for any path parameter', () => expectNoServerError(listParamPaths, urlComponentArbitrary));
+});
+
+describe('an accepted edge value can be read back', () => {
+  it('as the crop id "constructor"', async () => {
+    const admin = await (await createTestServer({ editsCatalog: true })).createUser('admin');
+    const crop = (await admin.get('/admin/crops/maize')).body;
+    await admin.post('/admin/crops', { ...crop, id: 'constructor' });
+    expect((await admin.get('/crops')).status).toBe(200);
+  });
+
+  it('as the latest sowing date', async () => {
+    const farmer = await (await createTestServer()).createUser();
+    await createPlot(farmer, { sowingDate: '2099-12-31' });
+    expect((await farmer.get('/sync')).status).toBe(200);
+  });
 });

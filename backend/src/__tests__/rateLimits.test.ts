@@ -11,8 +11,6 @@ async function countStatuses(requestCount, sendRequest) {
   return countBy(await Promise.all(times(requestCount, sendRequest)), 'status');
 }
 
-const getRemainingCount = ({ headers }) => Number(headers['x-ratelimit-remaining']);
-
 describe('a signed-in user', () => {
   it('is refused beyond 1,200 requests a minute', async () => {
     const farmer = await (await createTestServer(WITH_LIMITS)).createUser();
@@ -26,8 +24,9 @@ describe('a signed-in user', () => {
 
   it('does not share the limit with another user at the same address', async () => {
     const { createUser } = await createTestServer(WITH_LIMITS);
-    await (await createUser()).get('/me');
-    expect(getRemainingCount(await (await createUser()).get('/me'))).toBe(1199);
+    const [farmer, otherFarmer] = [await createUser(), await createUser()];
+    await countStatuses(1200, () => otherFarmer.get('/me'));
+    expect((await farmer.get('/me')).status).toBe(200);
   });
 });
 
@@ -35,8 +34,8 @@ describe('a station', () => {
   it('does not share the limit with another station at the same address', async () => {
     const { postReadings, registerStation } = await createStationFarm(WITH_LIMITS);
     const postOtherReadings = await registerStation('RM-2');
-    await postOtherReadings({ airTempC: 30 });
-    expect(getRemainingCount(await postReadings({ airTempC: 30 }))).toBe(1199);
+    expect(await countStatuses(1201, () => postOtherReadings([]))).toHaveProperty('429', 1);
+    expect((await postReadings({ airTempC: 30 })).status).toBe(200);
   });
 });
 

@@ -33,7 +33,11 @@ export async function registerOpenApi(server: ApiServer): Promise<void> {
     scope.addHook('onRoute', (route) => {
       route.config = { ...route.config, access: 'public' };
     });
-    await scope.register(swaggerUi, { routePrefix: '/docs', staticCSP: true });
+    await scope.register(swaggerUi, {
+      routePrefix: '/docs',
+      staticCSP: true,
+      uiConfig: { tagsSorter: 'alpha' },
+    });
   });
 }
 

@@ -28,6 +28,12 @@ export async function registerRateLimits(
     timeWindow: '1 minute',
     redis,
     skipOnError: true,
+    // Only a refusal carries these headers, which would otherwise add 75 bytes to every reply.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     keyGenerator: getRateLimitKey,
     allowList: (request) => allowedAddressSet.has(request.ip),
     errorResponseBuilder: (_request, { max, after }) =>

@@ -72,11 +72,11 @@ describe('when Redis returns', () => {
     await expect.poll(() => postReading({ airTempC: 31 }).then(() => events)).not.toEqual([]);
   });
 
-  it('requests are counted again', async () => {
+  it('rate limits apply again', async () => {
     await redis.stop('SIGKILL');
     await redis.restart();
-    const getRemainingCount = async () =>
-      (await farmer.get('/me')).headers.get('x-ratelimit-remaining');
-    await expect.poll(getRemainingCount).toBe('1199');
+    await expect
+      .poll(() => farmer.post('/auth/request-code', { phone: '1' }))
+      .toHaveProperty('status', 429);
   });
 });
