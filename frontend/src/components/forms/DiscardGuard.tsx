@@ -1,7 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { ActionDialog } from '../ui';
 
 /** Asks before the screen is left while `hasChanges` is true. */
@@ -10,10 +9,7 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasChanges, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
 
   if (!blockedAction) return null;
   return (

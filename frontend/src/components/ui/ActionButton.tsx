@@ -10,7 +10,7 @@ export interface ButtonAction {
   onPress: () => void;
 }
 
-interface ActionButtonProps extends ButtonAction {
+export interface ActionButtonProps extends ButtonAction {
   variant?: 'filled' | 'outlined' | 'text';
   tone?: Tone;
   isLoading?: boolean;

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { colors, cornerRadius, spacing, type Tone } from '../../theme';
 import { ActionButton } from './ActionButton';
@@ -31,6 +31,10 @@ export function ActionDialog({
   onCancel,
 }: ActionDialogProps) {
   const { t } = useTranslation();
+
+  // The portal is outside the screen's keyboard-avoiding view.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Portal>
       <Modal

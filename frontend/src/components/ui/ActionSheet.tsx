@@ -5,7 +5,14 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../theme';
@@ -27,6 +34,9 @@ export function ActionSheet({ title, children, onClose }: ActionSheetProps) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
+
+  // The portal is outside the screen's keyboard-avoiding view.
+  useEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;

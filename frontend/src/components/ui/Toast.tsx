@@ -1,5 +1,5 @@
-import { createContext, type ReactNode, useContext, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { createContext, type ReactNode, useContext, useEffect, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { ThemedText } from './ThemedText';
 
@@ -9,6 +9,12 @@ const ToastContext = createContext<((message: string) => void) | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [message, setMessage] = useState<string | null>(null);
+
+  // The keyboard would cover the toast.
+  useEffect(() => {
+    if (message !== null) Keyboard.dismiss();
+  }, [message]);
+
   return (
     <ToastContext value={setMessage}>
       {children}

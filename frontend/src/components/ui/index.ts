@@ -1,6 +1,7 @@
 export * from './ActionButton';
 export * from './ActionDialog';
 export * from './ActionSheet';
+export * from './ConfirmedAction';
 export * from './FilterChip';
 export * from './FilterMenu';
 export * from './Icon';

@@ -4,13 +4,18 @@ import { type ReactNode, useEffect } from 'react';
 import { type FieldValues, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { IconTile, ListRow, RowGroup, SectionHeading } from '../../../components/ui';
+import {
+  ConfirmedAction,
+  IconTile,
+  ListRow,
+  RowGroup,
+  SectionHeading,
+} from '../../../components/ui';
 import { useNow } from '../../../hooks';
 import { useLanguage } from '../../../i18n';
 import { ALERT_TYPE_STYLES, AlertExplanation } from '../../alerts';
 import { catalogAdminApi } from '../store/catalogAdminApi';
 import { AdminForm } from './AdminForm';
-import { ConfirmedAction } from './ConfirmedAction';
 import { getRuleName } from './RuleRow';
 import { StageHero } from './StageHero';
 

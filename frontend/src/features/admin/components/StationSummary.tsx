@@ -1,11 +1,10 @@
 import type { RegisteredStation } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
-import { Illustration, Row, ThemedText } from '../../../components/ui';
+import { ConfirmedAction, Illustration, Row, ThemedText } from '../../../components/ui';
 import { useNow } from '../../../hooks';
 import { useDateFormats } from '../../../i18n';
 import { StationStatusTag } from '../../station';
 import { stationAdminApi } from '../store/stationAdminApi';
-import { ConfirmedAction } from './ConfirmedAction';
 import { HeroPanel } from './HeroPanel';
 import { StationKeyPanel } from './StationKeyPanel';
 

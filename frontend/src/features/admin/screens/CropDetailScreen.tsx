@@ -2,6 +2,7 @@ import { getCropEndDay, localizeText, MAX_STAGES_PER_CROP } from '@ritumitra/dom
 import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
+  ConfirmedAction,
   CropIllustration,
   IconTile,
   Illustration,
@@ -12,7 +13,6 @@ import {
 } from '../../../components/ui';
 import { useLanguage } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
-import { ConfirmedAction } from '../components/ConfirmedAction';
 import { HeroPanel } from '../components/HeroPanel';
 import { QueryContent } from '../components/QueryContent';
 import { REFETCH_ON_MOUNT } from '../store/adminApi';

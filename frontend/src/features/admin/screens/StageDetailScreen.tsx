@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ActionButton, EmptyView, ScreenFrame } from '../../../components/ui';
+import { ActionButton, ConfirmedAction, EmptyView, ScreenFrame } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/routes';
-import { ConfirmedAction } from '../components/ConfirmedAction';
 import { QueryContent } from '../components/QueryContent';
 import { StageHero } from '../components/StageHero';
 import { StageRules } from '../components/StageRules';

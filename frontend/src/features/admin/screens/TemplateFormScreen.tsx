@@ -15,12 +15,11 @@ import {
   SwitchField,
   useSchemaForm,
 } from '../../../components/forms';
-import { ThemedText } from '../../../components/ui';
+import { ConfirmedAction, ThemedText } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/routes';
 import { createUuid } from '../../../services/createUuid';
 import { TASK_CATEGORY_STYLES } from '../../calendar';
 import { AdminForm } from '../components/AdminForm';
-import { ConfirmedAction } from '../components/ConfirmedAction';
 import { LocalizedTextField } from '../components/LocalizedTextField';
 import { StageHero } from '../components/StageHero';
 import { createLocalizedInputSchema, toLocalizedInput } from '../forms/localizedInput';

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, ActionDialog, ErrorBanner } from '../../../components/ui';
-import { useAction, useAppDispatch } from '../../../hooks';
+import { ConfirmedAction } from '../../../components/ui';
+import { useAppDispatch } from '../../../hooks';
 import { removeRecord } from '../../../store';
 
 interface DeleteEntryButtonProps {
@@ -24,34 +23,15 @@ export function DeleteEntryButton({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const deletion = useAction(async () => {
-    await dispatch(removeRecord(entity, recordId));
-    navigation.goBack();
-  });
 
   return (
-    <>
-      <ActionButton
-        label={label}
-        icon="delete-outline"
-        variant="text"
-        tone="danger"
-        onPress={() => setIsDialogOpen(true)}
-      />
-      {isDialogOpen && (
-        <ActionDialog
-          tone="danger"
-          title={dialogTitle}
-          message={dialogMessage}
-          confirmLabel={t('common.delete')}
-          isLoading={deletion.isRunning}
-          onConfirm={deletion.run}
-          onCancel={() => setIsDialogOpen(false)}
-        >
-          <ErrorBanner error={deletion.error} />
-        </ActionDialog>
-      )}
-    </>
+    <ConfirmedAction
+      label={label}
+      title={dialogTitle}
+      message={dialogMessage}
+      confirmLabel={t('common.delete')}
+      action={() => dispatch(removeRecord(entity, recordId))}
+      onDone={() => navigation.goBack()}
+    />
   );
 }

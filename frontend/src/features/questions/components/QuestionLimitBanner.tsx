@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { ActionSheet, StatusBanner } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks';
 import { selectUnansweredQuestions } from '../store/questionSelectors';
@@ -14,11 +13,6 @@ export function QuestionLimitBanner() {
   const questions = useAppSelector(selectUnansweredQuestions);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   function openThread(questionId: string): void {
     setIsSheetOpen(false);
     navigation.navigate('QuestionThread', { questionId });
@@ -28,7 +22,11 @@ export function QuestionLimitBanner() {
     <>
       <StatusBanner
         message={t('errors.question_limit_reached')}
-        action={{ label: t('questions.form.showOpenQuestions'), icon: 'forum', onPress: openSheet }}
+        action={{
+          label: t('questions.form.showOpenQuestions'),
+          icon: 'forum',
+          onPress: () => setIsSheetOpen(true),
+        }}
       />
       {isSheetOpen && (
         <ActionSheet title={t('questions.listTitle')} onClose={() => setIsSheetOpen(false)}>
