@@ -6,7 +6,7 @@ import { TEN_DAYS_AGO, test, TODAY } from './fixtures';
 async function logActivity(page: Page, crop: RegExp, type: string, cost: string): Promise<void> {
   await pressButton(page, 'Add work or expense');
   await expect(page.getByRole('heading', { name: 'Add work or expense' })).toBeVisible();
-  await pressButton(page, /^Plot:/);
+  await pressButton(page, /River farm/);
   await selectOption(page, crop);
   await selectOption(page, type);
   await fillField(page, 'Cost (₹)', cost);

@@ -5,7 +5,7 @@
 export function findTextDefects(translationSections: string[]): string[] {
   const TOLERANCE_PX = 1.5;
   const UNFORMATTED_TEXT = new RegExp(
-    `\\{\\{|NaN|undefined|Invalid date|\\[object |\\b(${translationSections.join('|')})\\.[a-z]`,
+    `\\{\\{|NaN|undefined|Invalid date|^expected |\\[object |\\b(${translationSections.join('|')})\\.[a-z]`,
   );
   // A line may break after a space, a dash or a slash.
   const WORD = /[^\s/–-]+/g;

@@ -21,7 +21,10 @@ const CLAIMED_QUESTION = ['My questions', /brown spots/];
 const CROP = ['Crops', 'Cotton'];
 const STAGE = [...CROP, 'Flowering'];
 
-/** For each account, the steps from the start of the app to each screen. No step saves on the server. */
+/**
+ * For each account, the steps from the start of the app to each screen. The screens share one
+ * database, so no step may save a form on the server.
+ */
 export const SCREEN_TABLE: Record<AccountName, Record<string, Step[]>> = {
   visitor: {
     'language-picker': [],
@@ -73,6 +76,7 @@ export const SCREEN_TABLE: Record<AccountName, Record<string, Step[]>> = {
     'plot-irrigation-rain-sheet': [...FARM_LIST, 'Tomato', 'Irrigation', 'It did not rain'],
     'plot-irrigation-failing': [...FAILING_SERVER, ...FARM_LIST, 'Onion', 'Irrigation'],
     'pump-flow': [...PLOT, 'Irrigation', 'Pump flow'],
+    'pump-flow-drum': [...FARM_LIST, 'Onion', 'How long to pump'],
     weather: [WEATHER],
     'weather-day': [WEATHER, /18 mm/],
     'weather-offline': [WEATHER, disableNetwork],
@@ -90,6 +94,7 @@ export const SCREEN_TABLE: Record<AccountName, Record<string, Step[]>> = {
     'task-form-errors': ['Calendar', 'Add my own task', submitForm],
     tracker: ['Tracker'],
     'tracker-type-sheet': ['Tracker', 'Work:'],
+    'tracker-no-match': ['Tracker', 'Plot:', 'Tomato', 'Work:', 'Harvesting'],
     'tracker-summary': ['Tracker', 'Summary'],
     'tracker-summary-seasons': ['Tracker', 'Summary', 'Season'],
     'tracker-offline': UNSENT_ACTIVITY,

@@ -30,10 +30,29 @@ const SCRIPT_RUN_PATTERN = new RegExp(
   `(${SCRIPT_PATTERNS.map(([, { source }]) => `${source}(?:${source}|[ -@]|\u200c|\u200d)*`).join('|')})`,
 );
 
-/** Returns the font of the script in `text`. The Devanagari font also serves Latin. */
+/**
+ * `widthRatio` compares the width of a word with that of a Latin word of the same length.
+ * Each font reserves space for signs below the letters, which lifts them above the middle of their
+ * line; `baselineShift`, in ems, levels them with the icon beside them.
+ */
+const FONT_METRICS = {
+  devanagari: { widthRatio: 1, baselineShift: 0.07 },
+  gujarati: { widthRatio: 1, baselineShift: 0.07 },
+  telugu: { widthRatio: 1, baselineShift: 0.1 },
+  kannada: { widthRatio: 1.16, baselineShift: 0.16 },
+};
+
+/** Returns the script whose font `text` needs. The Devanagari font also serves Latin. */
+function detectScript(text: string): keyof typeof FONT_METRICS {
+  return SCRIPT_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'devanagari';
+}
+
 export function getFontFamily(text: string, isBold: boolean): keyof typeof FONT_ASSETS {
-  const [script] = SCRIPT_PATTERNS.find(([, pattern]) => pattern.test(text)) ?? ['devanagari'];
-  return `${script}-${isBold ? 'bold' : 'regular'}`;
+  return `${detectScript(text)}-${isBold ? 'bold' : 'regular'}`;
+}
+
+export function getFontMetrics(text: string) {
+  return FONT_METRICS[detectScript(text)];
 }
 
 /** Splits `text` into runs that each need one font. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
-import { colors, fontSizes, lineHeightRatio, spacing, tones } from '../../theme';
+import { colors, fontSizes, getFontMetrics, lineHeightRatio, spacing, tones } from '../../theme';
 import { Column, Row, ThemedText } from '../ui';
 import { BAR_PLOT_INSETS } from './chartLayout';
 import { CHART_THEME } from './chartTheme';
@@ -38,7 +38,7 @@ export function CategoryBarChart({ label, bars, formatValue }: CategoryBarChartP
   const valueWidths = bars.map((bar) => formatValue(bar.value).length * VALUE_CHARACTER_WIDTH);
   const wordWidths = bars
     .flatMap((bar) => bar.label.split(/\s/))
-    .map((word) => word.length * LABEL_CHARACTER_WIDTH);
+    .map((word) => word.length * LABEL_CHARACTER_WIDTH * getFontMetrics(word).widthRatio);
   const minColumnWidth = Math.max(MIN_COLUMN_WIDTH, ...valueWidths, ...wordWidths) * fontScale;
   const columnWidth = width / getVisibleColumnCount(bars.length, width / minColumnWidth);
   const baselineY = PLOT_HEIGHT + fontSizes.label * lineHeightRatio * fontScale;

@@ -75,5 +75,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  value: { flexGrow: 1 },
+  // With `flexGrow` here, Yoga would give the button a whole line.
+  value: { marginRight: 'auto' },
 });

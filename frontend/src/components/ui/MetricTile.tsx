@@ -1,9 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { TextSize, Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Panel } from './Panel';
 import { ThemedText } from './ThemedText';
+
+const MIN_TILE_WIDTH = 132;
 
 interface MetricTileProps {
   label: string;
@@ -16,7 +18,7 @@ interface MetricTileProps {
   onPress?: () => void;
 }
 
-/** A labelled value. Tiles in one `Row` share its width and height. */
+/** A labelled value. Tiles in a `Row` that wraps share its width, or stack when text is large. */
 export function MetricTile({
   label,
   icon,
@@ -26,8 +28,9 @@ export function MetricTile({
   tone,
   onPress,
 }: MetricTileProps) {
+  const minWidth = MIN_TILE_WIDTH * Math.min(2, useWindowDimensions().fontScale);
   return (
-    <Panel tone={tone} onPress={onPress} style={styles.tile}>
+    <Panel tone={tone} onPress={onPress} style={[styles.tile, { minWidth }]}>
       <Row>
         <Icon name={icon} color={tone} />
         <ThemedText size="label" bold color={tone ?? 'secondary'}>

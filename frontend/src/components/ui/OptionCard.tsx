@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 2,
+    paddingHorizontal: 3,
     paddingVertical: spacing.xs,
     borderRadius: cornerRadius.card,
     borderWidth: 1,

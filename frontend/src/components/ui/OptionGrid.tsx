@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../../theme';
+import { getFontMetrics, spacing } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { OptionCard } from './OptionCard';
 import { ThemedText } from './ThemedText';
 
 /** The screen width that one column needs at the default text size. */
 const MIN_WIDTH_PER_COLUMN = 88;
+/** A narrower column has a smaller label. */
+const WIDE_COLUMN_WIDTH = 100;
 
 export interface ChoiceOption<Value> {
   value: Value;
@@ -32,8 +34,10 @@ export function OptionGrid<Value>({
   columnCount = 3,
 }: ChoiceProps<Value> & { columnCount?: number }) {
   const { width, fontScale } = useWindowDimensions();
-  const maxColumnCount = Math.max(2, Math.floor(width / fontScale / MIN_WIDTH_PER_COLUMN));
-  const fittingColumnCount = Math.min(columnCount, maxColumnCount);
+  const { widthRatio } = getFontMetrics(options.map((option) => option.label).join());
+  const effectiveWidth = width / (fontScale * widthRatio);
+  const fittingColumnCount = countColumns(options.length, columnCount, effectiveWidth);
+  const labelSize = effectiveWidth / fittingColumnCount < WIDE_COLUMN_WIDTH ? 'caption' : 'label';
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
@@ -53,7 +57,7 @@ export function OptionGrid<Value>({
               {option.picture}
               {option.icon && <Icon name={option.icon} color="primary" size={24} />}
               <ThemedText
-                size={fittingColumnCount > 3 ? 'caption' : 'label'}
+                size={labelSize}
                 bold={isSelected}
                 color={isSelected ? 'primary' : 'text'}
                 align="center"
@@ -67,6 +71,13 @@ export function OptionGrid<Value>({
       })}
     </View>
   );
+}
+
+/** Fills the rows evenly: 4 options of which 3 fit in a row make 2 rows of 2. */
+function countColumns(optionCount: number, preferredCount: number, width: number): number {
+  const maxCount = Math.min(preferredCount, Math.max(2, Math.floor(width / MIN_WIDTH_PER_COLUMN)));
+  const rowCount = Math.ceil(optionCount / maxCount);
+  return Math.ceil(optionCount / rowCount);
 }
 
 const styles = StyleSheet.create({

@@ -75,7 +75,7 @@ export function HeaderChip({ label, value, icon, onPress }: HeaderChipProps) {
     <Touchable aria-label={`${label}: ${value}`} onPress={onPress} style={styles.chipTarget}>
       <Row gap="xs" style={styles.chip}>
         <Icon name={icon} color="inverse" size={18} />
-        <ThemedText size="label" bold color="inverse" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <ThemedText size="label" bold color="inverse" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {value}
         </ThemedText>
         <Icon name="chevron-down" color="inverse" />

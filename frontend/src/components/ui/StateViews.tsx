@@ -36,7 +36,11 @@ export function EmptyView({ title, message, picture, tone = 'primary', action }:
           {message}
         </ThemedText>
       ) : null}
-      {action && <ActionButton {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <ActionButton {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -87,6 +91,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  action: { minWidth: 220, maxWidth: '100%' },
   picture: {
     width: 120,
     height: 120,

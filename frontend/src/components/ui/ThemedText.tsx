@@ -5,6 +5,7 @@ import {
   fontSizes,
   type ForegroundColor,
   getFontFamily,
+  getFontMetrics,
   getForegroundColor,
   lineHeightRatio,
   splitByScript,
@@ -35,7 +36,8 @@ export function ThemedText({
   ...textProps
 }: ThemedTextProps) {
   const fontSize = fontSizes[size];
-  const fontFamily = getFontFamily(typeof children === 'string' ? children : '', bold);
+  const plainText = typeof children === 'string' ? children : '';
+  const fontFamily = getFontFamily(plainText, bold);
 
   function renderRuns(text: string): ReactNode {
     return splitByEmphasis(text, emphasis).map((part, partIndex) =>
@@ -61,6 +63,9 @@ export function ThemedText({
           fontFamily,
           fontSize,
           lineHeight: fontSize * lineHeightRatio,
+          transform: [
+            { translateY: Math.round(fontSize * getFontMetrics(plainText).baselineShift) },
+          ],
           color: getForegroundColor(color),
           textAlign: align,
         },

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { type BoundFieldProps, LabeledField, TextBox } from '../../../components/forms';
 import { Row, Touchable } from '../../../components/ui';
-import { useLanguage } from '../../../i18n';
+import { LANGUAGE_ENDONYMS, useLanguage } from '../../../i18n';
 import { cornerRadius, tones } from '../../../theme';
 import type { LocalizedInput } from '../forms/localizedInput';
 import { TRANSLATION_STATE_STYLES } from './contentStyles';
@@ -34,7 +34,7 @@ export function LocalizedTextField<Values extends FieldValues, Output>({
       <Row wrap gap="none" role="tablist">
         {EDITING_LANGUAGES.map((language) => {
           const isBlank = texts[language].trim() === '';
-          const languageName = t(`languages.${language}`);
+          const languageName = LANGUAGE_ENDONYMS[language];
           return (
             <Touchable
               key={language}

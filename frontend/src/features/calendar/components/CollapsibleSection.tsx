@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, Icon, type IconName, ThemedText, Touchable } from '../../../components/ui';
+import { Icon, type IconName, Row, ThemedText, Touchable } from '../../../components/ui';
 import { cornerRadius, spacing, tones } from '../../../theme';
 
 interface CollapsibleSectionProps {
@@ -25,12 +25,12 @@ export function CollapsibleSection({ title, icon, taskCount, children }: Collaps
         style={styles.header}
       >
         <Icon name={icon} />
-        <Column fill>
+        <Row fill wrap gap="xs" justify="space-between">
           <ThemedText bold>{title}</ThemedText>
-        </Column>
-        <ThemedText size="label" color="secondary">
-          {t('calendar.taskCount', { count: taskCount })}
-        </ThemedText>
+          <ThemedText size="label" color="secondary">
+            {t('calendar.taskCount', { count: taskCount })}
+          </ThemedText>
+        </Row>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={24} />
       </Touchable>
       {isExpanded && children}

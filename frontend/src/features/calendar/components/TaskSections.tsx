@@ -63,6 +63,7 @@ function WeekSection({ plot, week }: { plot: Plot; week: TaskWeek }) {
   const isWithinMonth = getMonth(startDate) === getMonth(endDate);
   const startText = isWithinMonth ? new Date(startDate).getUTCDate() : formatDayMonth(startDate);
   const namedWeekTitles = [t('calendar.thisWeek'), t('calendar.nextWeek')];
+  if (plot.status === 'harvested' && tasks.length === 0) return null;
 
   return (
     <>

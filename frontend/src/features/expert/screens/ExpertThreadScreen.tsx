@@ -72,7 +72,7 @@ export function ExpertThreadScreen({ route }: ScreenProps<'ExpertThread'>) {
           footer={<ExpertThreadActions question={thread} />}
         />
       ) : (
-        <ScrollContent onRefresh={query.refetch}>
+        <ScrollContent tabIndex={0} onRefresh={query.refetch}>
           <RefreshFailure query={query} />
           <PlotDetails plot={thread.plot} />
         </ScrollContent>

@@ -24,7 +24,7 @@ export function FarmOverview({ farmId }: { farmId: string }) {
       <SyncStatusLine updatedAt={query.currentData?.calculatedAt} />
       <WateringOverview farmId={farmId} />
       <WeatherSummaryCard farmId={farmId} />
-      <Row>
+      <Row wrap>
         <MetricTile
           tone={unreadCount > 0 ? 'caution' : undefined}
           icon={unreadCount > 0 ? 'bell-ring' : 'bell-outline'}

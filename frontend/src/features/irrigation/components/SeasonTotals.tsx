@@ -1,6 +1,6 @@
-import { formatNumber, type IrrigationStatus, MISSING_VALUE_TEXT } from '@ritumitra/domain';
+import { type IrrigationStatus, MISSING_VALUE_TEXT } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
-import { MetricTile, Row } from '../../../components/ui';
+import { IconTile, ListRow, RowGroup } from '../../../components/ui';
 import { useDateFormats } from '../../../i18n';
 
 export function SeasonTotals({
@@ -12,20 +12,17 @@ export function SeasonTotals({
   const { formatDayMonth } = useDateFormats();
   const wasWatered = lastWatering !== null && lastWatering.source !== 'sowing';
   return (
-    <Row>
-      <MetricTile
-        icon="cup-water"
-        label={t('irrigation.seasonWater')}
-        value={formatNumber(seasonLitres)}
-        unit={t('units.litre')}
-        valueSize="title"
+    <RowGroup>
+      <ListRow
+        leading={<IconTile name="cup-water" tone="water" />}
+        title={t('units.litres', { count: Math.round(seasonLitres) })}
+        subtitle={t('irrigation.seasonWater')}
       />
-      <MetricTile
-        icon="calendar-check"
-        label={t('irrigation.lastWatering')}
-        value={wasWatered ? formatDayMonth(lastWatering.date) : MISSING_VALUE_TEXT}
-        valueSize="title"
+      <ListRow
+        leading={<IconTile name="calendar-check" tone="water" />}
+        title={wasWatered ? formatDayMonth(lastWatering.date) : MISSING_VALUE_TEXT}
+        subtitle={t('irrigation.lastWatering')}
       />
-    </Row>
+    </RowGroup>
   );
 }

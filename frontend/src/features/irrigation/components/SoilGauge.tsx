@@ -48,7 +48,7 @@ export function SoilGauge({ status }: { status: IrrigationStatus }) {
         <View style={[styles.tick, styles.refillTick, { left: `${refillPosition}%` }]} />
         <View style={[styles.tick, styles.fullTick]} />
       </View>
-      <Row wrap gap="none">
+      <Row wrap gap="none" justify="flex-end">
         <Row gap="none" style={[styles.scaleLabel, { flexGrow: refillPosition }]}>
           <ThemedText size="label" color="secondary">
             {t('irrigation.gauge.dry')}

@@ -18,7 +18,7 @@ export function SensorGrid({ station, rows = ALL_SENSOR_ROWS, onSelect }: Sensor
   return (
     <Column gap="sm">
       {rows.map((fields, rowIndex) => (
-        <Row key={rowIndex}>
+        <Row key={rowIndex} wrap>
           {fields.map((field) => (
             <MetricTile
               key={field}

@@ -2,30 +2,23 @@ import type { Plot } from '@ritumitra/domain';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { fieldStyles, LabeledField } from '../../../components/forms';
 import { Icon, Touchable } from '../../../components/ui';
-import { usePlotLabels } from '../../../hooks';
 import { spacing } from '../../../theme';
 import { PlotDescription, PlotSheet } from '../../calendar';
 import type { ActivityForm } from '../activityForm';
 
 export function PlotField({ form, plot }: { form: ActivityForm; plot: Plot }) {
   const { t } = useTranslation();
-  const { getPlotLabel } = usePlotLabels();
   const { field } = useController({ control: form.control, name: 'plotId' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
 
   return (
     <LabeledField label={t('terms.plot')} icon="sprout">
       <Touchable
-        aria-label={`${t('terms.plot')}: ${getPlotLabel(plot)}`}
-        onPress={openSheet}
+        accessibilityHint={t('calendar.choosePlot')}
+        onPress={() => setIsSheetOpen(true)}
         style={[fieldStyles.inputBox, styles.button]}
       >
         <PlotDescription plot={plot} />

@@ -5,7 +5,6 @@ import {
   Column,
   CropIllustration,
   IconTile,
-  ListRow,
   Row,
   RowGroup,
   SectionHeading,
@@ -63,15 +62,18 @@ export function CostPerAcre({ summary }: { summary: SpendingSummary }) {
       <SectionHeading title={t('spending.perAcre')} icon="ruler-square" />
       <RowGroup>
         {summary.byCrop.map(({ cropId, areaAcres, paisePerAcre }) => (
-          <ListRow
-            key={cropId}
-            title={getCropName(cropId)}
-            subtitle={t('units.acres', { count: areaAcres })}
-            leading={<CropIllustration cropId={cropId} size={40} />}
-            trailing={
+          <Row key={cropId} gap="md" style={styles.row}>
+            <CropIllustration cropId={cropId} size={40} />
+            <Row fill wrap justify="space-between">
+              <Column>
+                <ThemedText bold>{getCropName(cropId)}</ThemedText>
+                <ThemedText size="label" color="secondary">
+                  {t('units.acres', { count: areaAcres })}
+                </ThemedText>
+              </Column>
               <ThemedText bold>{formatRupees(Math.round(toRupees(paisePerAcre)))}</ThemedText>
-            }
-          />
+            </Row>
+          </Row>
         ))}
       </RowGroup>
     </>

@@ -41,7 +41,10 @@ export function DayCard({ day, week, now, onPress }: DayCardProps) {
           <SkyIllustration condition={day.condition} size={36} />
         </View>
         <TemperatureRange day={day} week={week} />
-        <RainForecast period={day} style={{ minWidth: RAIN_WIDTH * fontScale }} />
+        <RainForecast
+          period={day}
+          style={{ minWidth: RAIN_WIDTH * fontScale, marginLeft: 'auto' }}
+        />
       </Row>
       <SprayAdvisoryFlag day={day} now={now} />
     </Panel>
