@@ -119,6 +119,12 @@ describe('linking a station', () => {
     expect(await screen.findByText('Station already in use')).toBeOnTheScreen();
   });
 
+  it('explains a serial with impossible characters in translated words', async () => {
+    await renderStation({ stationId: null });
+    await submitSerial('RM#20418');
+    expect(await screen.findByText(/No station has this number/)).toBeOnTheScreen();
+  });
+
   it('unlinks after a confirmation', async () => {
     const { api } = await renderStation();
     await pressControl('Unlink station');

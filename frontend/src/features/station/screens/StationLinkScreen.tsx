@@ -16,6 +16,7 @@ import {
   useToast,
 } from '../../../components/ui';
 import { useAction, useAppSelector, useRuntime } from '../../../hooks';
+import { i18n } from '../../../i18n';
 import { selectWriteStatus } from '../../../store';
 import { stationApi } from '../store/stationApi';
 
@@ -23,6 +24,11 @@ const linkFormSchema = z.object({
   serial: z
     .string()
     .overwrite((text) => text.replace(/\s/g, ''))
+    .min(1)
+    // The message of `serialSchema` is the API's, in English.
+    .refine((text) => serialSchema.safeParse(text).success, {
+      error: () => i18n.t('errors.station_not_found'),
+    })
     .pipe(serialSchema),
 });
 
