@@ -27,6 +27,8 @@ export function useSpeech(onError: () => void) {
     Speech.speak(text.replace(/(\d),(?=\d)/g, '$1'), {
       language,
       rate: SPEECH_RATE,
+      // An iPhone's silent switch mutes the app's own audio session.
+      useApplicationAudioSession: false,
       onDone: () => setIsSpeaking(false),
       onError: () => {
         setIsSpeaking(false);

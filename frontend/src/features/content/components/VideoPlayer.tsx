@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { StatusBanner, Touchable } from '../../../components/ui';
@@ -19,6 +20,12 @@ export function VideoPlayer({ video, onRetry }: VideoPlayerProps) {
   const player = useVideoPlayer(video.url);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const [hasStarted, setHasStarted] = useState(false);
+  const isFocused = useIsFocused();
+
+  // The stack keeps this screen mounted under the next one.
+  useEffect(() => {
+    if (!isFocused) player.pause();
+  }, [isFocused, player]);
 
   function startPlayback(): void {
     setHasStarted(true);
