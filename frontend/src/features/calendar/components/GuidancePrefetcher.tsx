@@ -13,6 +13,6 @@ export function GuidancePrefetcher() {
 
 function CropGuidanceSubscription({ cropId }: { cropId: string }) {
   const query = useGetCropGuidanceQuery(cropId, { refetchOnMountOrArgChange: false });
-  useAutoRefetch(query, { maxAgeMs: DAY_MS });
+  useAutoRefetch(query, { maxAgeMs: 7 * DAY_MS });
   return null;
 }

@@ -24,17 +24,25 @@ function buildPayload(overrides = {}) {
 }
 
 /** `sentPayloads` is the server's log: a test appends to it. */
-function renderWithServerLog(sentPayloads) {
+async function renderWithServerLog(sentPayloads) {
   const farm = buildFarm();
   const listPage = ({ params }) => ({
     items: sentPayloads.slice(Number(params.cursor ?? 0)),
     cursor: String(sentPayloads.length),
     nextCursor: null,
   });
-  return renderApp({
+  const app = await renderApp({
     records: { farms: [farm], plots: [buildPlot(farm)] },
     routes: { 'GET /notifications': listPage },
   });
+
+  // As on the server, each notification advances the sync cursor.
+  const pullChanges = app.api.routes['GET /sync'];
+  app.api.routes['GET /sync'] = (request) => ({
+    ...pullChanges(request),
+    cursor: String(1 + sentPayloads.length),
+  });
+  return app;
 }
 
 const runBackgroundTask = () => act(() => defineTask.mock.lastCall[1]());

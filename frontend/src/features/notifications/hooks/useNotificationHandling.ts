@@ -1,5 +1,5 @@
 import type { PushPayload } from '@ritumitra/domain';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useAppSelector, useRuntime } from '../../../hooks';
 import { navigationRef } from '../../../navigation/routes';
 import { selectTables } from '../../../store';
@@ -8,17 +8,22 @@ import { selectTables } from '../../../store';
 export function useNotificationHandling(): void {
   const { services, store, requestSync } = useRuntime();
   const { pushChannel } = services;
-  const syncedAt = useAppSelector((state) => state.records.checkpoint.syncedAt);
+  const { cursor, syncedAt } = useAppSelector((state) => state.records.checkpoint);
+  const polledCursor = useRef<typeof cursor>(undefined);
 
   useEffect(() => {
     pushChannel.register().catch(console.warn);
     return pushChannel.onMessage(() => void requestSync());
   }, [pushChannel, requestSync]);
 
-  // The `notification:new` event starts a sync round. A poll that fails is repeated after the next.
+  // Each notification advances the sync cursor. A poll that fails is repeated after the next round.
   useEffect(() => {
-    pushChannel.poll().catch(() => undefined);
-  }, [pushChannel, syncedAt]);
+    if (cursor === polledCursor.current) return;
+    polledCursor.current = cursor;
+    pushChannel.poll().catch(() => {
+      polledCursor.current = undefined;
+    });
+  }, [pushChannel, cursor, syncedAt]);
 
   useEffect(() => {
     async function openTarget({ kind, id }: PushPayload['target']): Promise<void> {
