@@ -1,12 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
-
-configure({ asyncUtilTimeout: 10_000 });
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
-jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated', () => jest.requireActual('./reanimatedMock'));
+// @react-navigation/stack reads the deprecated `InteractionManager`, which warns in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
