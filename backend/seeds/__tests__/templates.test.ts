@@ -76,3 +76,14 @@ describe.each(SEED_CROPS)('templates of $id', (crop) => {
     expect(filter(templates, { appliesStageDose: true })).toMatchObject(expectedTemplates);
   });
 });
+
+describe('irrigation templates', () => {
+  it("are titled as checks, so that none contradicts the day's watering advice", () => {
+    const templates = SEED_CROPS.flatMap((crop) => crop.templates);
+    const verbs = filter(templates, { activityType: 'irrigation' }).map(
+      ({ titles }) => titles.en.split(' ')[0],
+    );
+
+    expect(new Set(verbs)).toEqual(new Set(['Check']));
+  });
+});

@@ -5,12 +5,12 @@ export const ESTABLISHMENT_IRRIGATION: TaskDefinition = {
   category: 'irrigation',
   activityType: 'irrigation',
   titles: {
-    en: 'Water the new seedlings',
-    hi: 'नई पौध को पानी दें',
-    mr: 'रोपांना आंबवणीचे पाणी द्या',
-    te: 'నాటిన మొక్కలకు నీరు పెట్టండి',
-    gu: 'નવા રોપને પાણી આપો',
-    kn: 'ನೆಟ್ಟ ಸಸಿಗಳಿಗೆ ನೀರು ಕೊಡಿ',
+    en: 'Check moisture around the seedlings',
+    hi: 'नई पौध के पास नमी जाँचें',
+    mr: 'नव्या रोपांजवळ ओलावा तपासा',
+    te: 'నాటిన మొక్కల దగ్గర తేమ చూడండి',
+    gu: 'નવા રોપ પાસે ભેજ તપાસો',
+    kn: 'ನೆಟ್ಟ ಸಸಿಗಳ ಬಳಿ ತೇವಾಂಶ ನೋಡಿ',
   },
   steps: [
     {

@@ -2,7 +2,7 @@ import type { Translations } from '../definitions';
 
 /** Each name is short enough for five stages to fit side by side on a 360 px screen. */
 export const STAGE_NAMES = {
-  sowing: { en: 'Sowing', hi: 'बुवाई', mr: 'पेरणी', te: 'విత్తడం', gu: 'વાવણી', kn: 'ಬಿತ್ತನೆ' },
+  seedling: { en: 'Seedling', hi: 'पौध', mr: 'रोप', te: 'మొలక', gu: 'ઉગાવો', kn: 'ಸಸಿ' },
   planting: { en: 'Planting', hi: 'रोपाई', mr: 'लागवड', te: 'నాట్లు', gu: 'રોપણી', kn: 'ನಾಟಿ' },
   settPlanting: { en: 'Planting', hi: 'बुवाई', mr: 'लागण', te: 'నాటడం', gu: 'રોપણી', kn: 'ನಾಟಿ' },
   growth: { en: 'Growth', hi: 'बढ़वार', mr: 'वाढ', te: 'ఎదుగుదల', gu: 'વિકાસ', kn: 'ಬೆಳವಣಿಗೆ' },

@@ -31,7 +31,7 @@ export const CHICKPEA: CropDefinition = {
       key: 'sowing',
       startDay: 0,
       endDay: 14,
-      names: STAGE_NAMES.sowing,
+      names: STAGE_NAMES.seedling,
       illustration: 'sowing',
       irrigationTip: SEEDLING_IRRIGATION_TIP,
       dose: {

@@ -80,12 +80,12 @@ export const CHICKPEA_IRRIGATION: TaskDefinition = {
   category: 'irrigation',
   activityType: 'irrigation',
   titles: {
-    en: 'Water lightly if the soil is dry',
-    hi: 'मिट्टी सूखी हो तो हल्का पानी दें',
-    mr: 'माती कोरडी असल्यास हलके पाणी द्या',
-    te: 'నేల ఎండితే తేలికపాటి తడి ఇవ్వండి',
-    gu: 'જમીન સૂકી હોય તો હળવું પાણી આપો',
-    kn: 'ಮಣ್ಣು ಒಣಗಿದ್ದರೆ ಹಗುರವಾಗಿ ನೀರು ಕೊಡಿ',
+    en: 'Check moisture before flowering',
+    hi: 'फूल आने से पहले नमी जाँचें',
+    mr: 'फुलोऱ्याआधी ओलावा तपासा',
+    te: 'పూతకు ముందు తేమ చూడండి',
+    gu: 'ફૂલ આવતાં પહેલાં ભેજ તપાસો',
+    kn: 'ಹೂ ಬಿಡುವ ಮೊದಲು ತೇವಾಂಶ ನೋಡಿ',
   },
   steps: [
     {

@@ -43,12 +43,12 @@ export const CHILLI_IRRIGATION: TaskDefinition = {
   category: 'irrigation',
   activityType: 'irrigation',
   titles: {
-    en: 'Water lightly at flowering',
-    hi: 'फूल आने पर हल्का पानी दें',
-    mr: 'फुलोऱ्यात हलके पाणी द्या',
-    te: 'పూత దశలో తేలికపాటి తడి ఇవ్వండి',
-    gu: 'ફૂલ વખતે હળવું પાણી આપો',
-    kn: 'ಹೂವಿನ ಹಂತದಲ್ಲಿ ಹಗುರವಾಗಿ ನೀರು ಕೊಡಿ',
+    en: 'Check moisture at flowering',
+    hi: 'फूल आने पर नमी जाँचें',
+    mr: 'फुलोऱ्यात ओलावा तपासा',
+    te: 'పూత దశలో తేమ చూడండి',
+    gu: 'ફૂલ વખતે ભેજ તપાસો',
+    kn: 'ಹೂವಿನ ಹಂತದಲ್ಲಿ ತೇವಾಂಶ ನೋಡಿ',
   },
   steps: [
     {

@@ -53,7 +53,7 @@ export const COTTON: CropDefinition = {
       key: 'sowing',
       startDay: 0,
       endDay: 29,
-      names: STAGE_NAMES.sowing,
+      names: STAGE_NAMES.seedling,
       illustration: 'sowing',
       irrigationTip: SEEDLING_IRRIGATION_TIP,
       dose: {

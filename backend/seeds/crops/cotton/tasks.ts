@@ -86,12 +86,12 @@ export const COTTON_IRRIGATION: TaskDefinition = {
   category: 'irrigation',
   activityType: 'irrigation',
   titles: {
-    en: 'Keep the soil moist at flowering',
-    hi: 'फूल आने पर नमी बनाए रखें',
-    mr: 'फुलोऱ्यात ओलावा टिकवा',
-    te: 'పూత దశలో తేమ తగ్గనివ్వవద్దు',
-    gu: 'ફૂલ વખતે ભેજ જાળવો',
-    kn: 'ಹೂವಿನ ಹಂತದಲ್ಲಿ ತೇವ ಕಾಪಾಡಿ',
+    en: 'Check moisture at flowering',
+    hi: 'फूल आने पर नमी जाँचें',
+    mr: 'फुलोऱ्यात ओलावा तपासा',
+    te: 'పూత దశలో తేమ చూడండి',
+    gu: 'ફૂલ વખતે ભેજ તપાસો',
+    kn: 'ಹೂವಿನ ಹಂತದಲ್ಲಿ ತೇವಾಂಶ ನೋಡಿ',
   },
   steps: [
     {

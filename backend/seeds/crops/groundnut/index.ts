@@ -46,7 +46,7 @@ export const GROUNDNUT: CropDefinition = {
       key: 'sowing',
       startDay: 0,
       endDay: 14,
-      names: STAGE_NAMES.sowing,
+      names: STAGE_NAMES.seedling,
       illustration: 'sowing',
       irrigationTip: SEEDLING_IRRIGATION_TIP,
       dose: {

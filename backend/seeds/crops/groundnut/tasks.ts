@@ -40,12 +40,12 @@ export const GROUNDNUT_IRRIGATION: TaskDefinition = {
   category: 'irrigation',
   activityType: 'irrigation',
   titles: {
-    en: 'Keep the topsoil moist',
-    hi: 'ऊपर की मिट्टी नम रखें',
-    mr: 'वरची माती ओलसर ठेवा',
-    te: 'పై మట్టి తేమగా ఉంచండి',
-    gu: 'ઉપરની જમીન ભેજવાળી રાખો',
-    kn: 'ಮೇಲ್ಮಣ್ಣು ತೇವವಾಗಿಡಿ',
+    en: 'Check moisture in the topsoil',
+    hi: 'ऊपर की मिट्टी में नमी जाँचें',
+    mr: 'वरच्या मातीत ओलावा तपासा',
+    te: 'పై మట్టిలో తేమ చూడండి',
+    gu: 'ઉપરની જમીનમાં ભેજ તપાસો',
+    kn: 'ಮೇಲ್ಮಣ್ಣಿನ ತೇವಾಂಶ ನೋಡಿ',
   },
   steps: [
     {

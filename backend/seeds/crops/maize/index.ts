@@ -41,7 +41,7 @@ export const MAIZE: CropDefinition = {
       key: 'sowing',
       startDay: 0,
       endDay: 24,
-      names: STAGE_NAMES.sowing,
+      names: STAGE_NAMES.seedling,
       illustration: 'sowing',
       irrigationTip: SEEDLING_IRRIGATION_TIP,
       dose: {

@@ -46,12 +46,12 @@ export const MAIZE_IRRIGATION: TaskDefinition = {
   category: 'irrigation',
   activityType: 'irrigation',
   titles: {
-    en: 'Water as tassels and silks appear',
-    hi: 'मंजरी और बाल आने पर पानी दें',
-    mr: 'तुरा येताना पाणी द्या',
-    te: 'జల్లు, పీచు దశలో నీరు పెట్టండి',
-    gu: 'ચમરી અને મૂછ આવે ત્યારે પાણી આપો',
-    kn: 'ತುರಾಯಿ ಬರುವಾಗ ನೀರು ಕೊಡಿ',
+    en: 'Check moisture as tassels appear',
+    hi: 'मंजरी आने पर नमी जाँचें',
+    mr: 'तुरा येताना ओलावा तपासा',
+    te: 'జల్లు దశలో తేమ చూడండి',
+    gu: 'ચમરી આવે ત્યારે ભેજ તપાસો',
+    kn: 'ತುರಾಯಿ ಬರುವಾಗ ತೇವಾಂಶ ನೋಡಿ',
   },
   steps: [
     {

@@ -82,12 +82,12 @@ export const ONION_IRRIGATION: TaskDefinition = {
   category: 'irrigation',
   activityType: 'irrigation',
   titles: {
-    en: 'Water evenly as the bulbs swell',
-    hi: 'कंद बढ़ते समय नियमित पानी दें',
-    mr: 'कांदा पोसताना नियमित पाणी द्या',
-    te: 'గడ్డ దశలో సమంగా నీరు పెట్టండి',
-    gu: 'કંદ બંધાય ત્યારે નિયમિત પાણી આપો',
-    kn: 'ಗಡ್ಡೆ ಬಲಿಯುವಾಗ ನಿಯಮಿತ ನೀರು ಕೊಡಿ',
+    en: 'Check moisture as the bulbs swell',
+    hi: 'कंद बढ़ते समय नमी जाँचें',
+    mr: 'कांदा पोसताना ओलावा तपासा',
+    te: 'గడ్డ దశలో తేమ చూడండి',
+    gu: 'કંદ બંધાય ત્યારે ભેજ તપાસો',
+    kn: 'ಗಡ್ಡೆ ಬಲಿಯುವಾಗ ತೇವಾಂಶ ನೋಡಿ',
   },
   steps: [
     {

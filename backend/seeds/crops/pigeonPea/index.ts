@@ -37,7 +37,7 @@ export const PIGEON_PEA: CropDefinition = {
       key: 'sowing',
       startDay: 0,
       endDay: 19,
-      names: STAGE_NAMES.sowing,
+      names: STAGE_NAMES.seedling,
       illustration: 'sowing',
       irrigationTip: SEEDLING_IRRIGATION_TIP,
       dose: {

@@ -80,12 +80,12 @@ export const PIGEON_PEA_IRRIGATION: TaskDefinition = {
   category: 'irrigation',
   activityType: 'irrigation',
   titles: {
-    en: 'Water if the rains have ended',
-    hi: 'बारिश थम गई हो तो पानी दें',
-    mr: 'पाऊस संपला असेल तर पाणी द्या',
-    te: 'వానలు ఆగితే నీరు పెట్టండి',
-    gu: 'વરસાદ પૂરો થયો હોય તો પાણી આપો',
-    kn: 'ಮಳೆ ನಿಂತಿದ್ದರೆ ನೀರು ಕೊಡಿ',
+    en: 'Check moisture after the rains end',
+    hi: 'बारिश थमने पर नमी जाँचें',
+    mr: 'पाऊस संपल्यावर ओलावा तपासा',
+    te: 'వానలు ఆగాక తేమ చూడండి',
+    gu: 'વરસાદ પૂરો થાય પછી ભેજ તપાસો',
+    kn: 'ಮಳೆ ನಿಂತ ಮೇಲೆ ತೇವಾಂಶ ನೋಡಿ',
   },
   steps: [
     {

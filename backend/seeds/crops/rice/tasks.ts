@@ -119,12 +119,12 @@ export const RICE_IRRIGATION: TaskDefinition = {
   category: 'irrigation',
   activityType: 'irrigation',
   titles: {
-    en: 'Keep the water shallow',
-    hi: 'खेत में हल्का पानी रखें',
-    mr: 'खाचरात उथळ पाणी ठेवा',
-    te: 'నీరు పలుచగా ఉంచండి',
-    gu: 'ક્યારીમાં છીછરું પાણી રાખો',
-    kn: 'ಗದ್ದೆಯಲ್ಲಿ ತೆಳುವಾಗಿ ನೀರು ಇರಲಿ',
+    en: 'Check the depth of the water',
+    hi: 'पानी की गहराई जाँचें',
+    mr: 'खाचरातील पाण्याची खोली तपासा',
+    te: 'మడిలో నీటి లోతు చూడండి',
+    gu: 'ક્યારીમાં પાણીની ઊંડાઈ તપાસો',
+    kn: 'ಗದ್ದೆಯಲ್ಲಿ ನೀರಿನ ಆಳ ನೋಡಿ',
   },
   steps: [
     {

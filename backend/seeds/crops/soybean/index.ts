@@ -41,7 +41,7 @@ export const SOYBEAN: CropDefinition = {
       key: 'sowing',
       startDay: 0,
       endDay: 14,
-      names: STAGE_NAMES.sowing,
+      names: STAGE_NAMES.seedling,
       illustration: 'sowing',
       irrigationTip: SEEDLING_IRRIGATION_TIP,
       dose: {

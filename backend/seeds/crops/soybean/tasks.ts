@@ -40,12 +40,12 @@ export const SOYBEAN_IRRIGATION: TaskDefinition = {
   category: 'irrigation',
   activityType: 'irrigation',
   titles: {
-    en: 'Water while the pods fill',
-    hi: 'दाना भरते समय पानी दें',
-    mr: 'शेंगा भरताना पाणी द्या',
-    te: 'గింజ నిండేటప్పుడు నీరు పెట్టండి',
-    gu: 'દાણા ભરાતી વખતે પાણી આપો',
-    kn: 'ಕಾಳು ತುಂಬುವಾಗ ನೀರು ಕೊಡಿ',
+    en: 'Check moisture while the pods fill',
+    hi: 'दाना भरते समय नमी जाँचें',
+    mr: 'शेंगा भरताना ओलावा तपासा',
+    te: 'గింజ నిండేటప్పుడు తేమ చూడండి',
+    gu: 'દાણા ભરાતી વખતે ભેજ તપાસો',
+    kn: 'ಕಾಳು ತುಂಬುವಾಗ ತೇವಾಂಶ ನೋಡಿ',
   },
   steps: [
     {

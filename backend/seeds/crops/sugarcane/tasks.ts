@@ -86,12 +86,12 @@ export const SUGARCANE_IRRIGATION: TaskDefinition = {
   category: 'irrigation',
   activityType: 'irrigation',
   titles: {
-    en: 'Water and mulch the cane',
-    hi: 'पानी दें और सूखी पत्ती बिछाएँ',
-    mr: 'पाणी द्या आणि पाचट अंथरा',
-    te: 'నీరు పెట్టి చెత్త పరచండి',
-    gu: 'પાણી આપો અને પતારી પાથરો',
-    kn: 'ನೀರು ಕೊಟ್ಟು ರವದಿ ಹಾಸಿ',
+    en: 'Check moisture and mulch the cane',
+    hi: 'नमी जाँचें और सूखी पत्ती बिछाएँ',
+    mr: 'ओलावा तपासा आणि पाचट अंथरा',
+    te: 'తేమ చూసి చెత్త పరచండి',
+    gu: 'ભેજ તપાસો અને પતારી પાથરો',
+    kn: 'ತೇವಾಂಶ ನೋಡಿ ರವದಿ ಹಾಸಿ',
   },
   steps: [
     {

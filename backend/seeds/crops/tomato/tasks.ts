@@ -83,12 +83,12 @@ export const TOMATO_IRRIGATION: TaskDefinition = {
   category: 'irrigation',
   activityType: 'irrigation',
   titles: {
-    en: 'Water evenly as the fruit grows',
-    hi: 'फल बढ़ते समय नियमित पानी दें',
-    mr: 'फळे वाढताना नियमित पाणी द्या',
-    te: 'కాయ దశలో సమంగా నీరు పెట్టండి',
-    gu: 'ફળ વધે ત્યારે નિયમિત પાણી આપો',
-    kn: 'ಕಾಯಿ ಬೆಳೆಯುವಾಗ ನಿಯಮಿತ ನೀರು ಕೊಡಿ',
+    en: 'Check moisture as the fruit grows',
+    hi: 'फल बढ़ते समय नमी जाँचें',
+    mr: 'फळे वाढताना ओलावा तपासा',
+    te: 'కాయ దశలో తేమ చూడండి',
+    gu: 'ફળ વધે ત્યારે ભેજ તપાસો',
+    kn: 'ಕಾಯಿ ಬೆಳೆಯುವಾಗ ತೇವಾಂಶ ನೋಡಿ',
   },
   steps: [
     {

@@ -47,7 +47,7 @@ export const WHEAT: CropDefinition = {
       key: 'sowing',
       startDay: 0,
       endDay: 20,
-      names: STAGE_NAMES.sowing,
+      names: STAGE_NAMES.seedling,
       illustration: 'sowing',
       irrigationTip: SEEDLING_IRRIGATION_TIP,
       dose: {

@@ -46,12 +46,12 @@ export const WHEAT_CROWN_ROOT_IRRIGATION: TaskDefinition = {
   category: 'irrigation',
   activityType: 'irrigation',
   titles: {
-    en: 'Water as the crown roots form',
-    hi: 'नई जड़ें बनते समय पानी दें',
-    mr: 'मुकुटमुळे फुटताना पाणी द्या',
-    te: 'కొత్త వేర్ల దశలో నీరు పెట్టండి',
-    gu: 'મુકુટ મૂળ ફૂટે ત્યારે પાણી આપો',
-    kn: 'ಹೊಸ ಬೇರು ಬರುವಾಗ ನೀರು ಕೊಡಿ',
+    en: 'Check moisture as crown roots form',
+    hi: 'नई जड़ें बनते समय नमी जाँचें',
+    mr: 'मुकुटमुळे फुटताना ओलावा तपासा',
+    te: 'కొత్త వేర్ల దశలో తేమ చూడండి',
+    gu: 'મુકુટ મૂળ ફૂટે ત્યારે ભેજ તપાસો',
+    kn: 'ಹೊಸ ಬೇರು ಬರುವಾಗ ತೇವಾಂಶ ನೋಡಿ',
   },
   steps: [
     {
@@ -86,12 +86,12 @@ export const WHEAT_GRAIN_IRRIGATION: TaskDefinition = {
   category: 'irrigation',
   activityType: 'irrigation',
   titles: {
-    en: 'Water while the grain is milky',
-    hi: 'दूधिया दाने पर पानी दें',
-    mr: 'दाणे चिकात असताना पाणी द्या',
-    te: 'పాల గింజ దశలో నీరు పెట్టండి',
-    gu: 'દૂધિયા દાણે પાણી આપો',
-    kn: 'ಕಾಳು ಹಾಲು ತುಂಬುವಾಗ ನೀರು ಕೊಡಿ',
+    en: 'Check the soil while the grain is milky',
+    hi: 'दूधिया दाने पर मिट्टी में नमी जाँचें',
+    mr: 'दाणे चिकात असताना ओलावा तपासा',
+    te: 'పాల గింజ దశలో నేలలో తేమ చూడండి',
+    gu: 'દૂધિયા દાણે જમીનમાં ભેજ તપાસો',
+    kn: 'ಕಾಳು ಹಾಲು ತುಂಬುವಾಗ ಮಣ್ಣಿನ ತೇವಾಂಶ ನೋಡಿ',
   },
   steps: [
     {
