@@ -6,8 +6,8 @@ import { registerRoutes } from './routes';
 export { detachExpert, releaseExpertQuestions } from './assignments';
 export { findMessages } from './messageRepository';
 export { deleteUserPhotos } from './photos';
-export { emitQuestionChange } from './questionChanges';
-export { findQuestions } from './questionRepository';
+export { emitQuestionChange, type QuestionChange } from './questionChanges';
+export { findActiveQuestions, findQuestions } from './questionRepository';
 
 export const questionsFeature: Feature = {
   registerRoutes,

@@ -69,6 +69,14 @@ export async function findActiveAssignments(
   return rows.map(toQuestion);
 }
 
+export async function findActiveQuestions(database: Database, userId: string): Promise<Question[]> {
+  const rows = await selectQuestions(database)
+    .where('userId', '=', userId)
+    .where('state', '!=', 'closed')
+    .execute();
+  return rows.map(toQuestion);
+}
+
 export async function countUnansweredQuestions(
   database: Database,
   userId: string,

@@ -1,5 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createActivity, createPlot } from '../../../__tests__/support';
+import {
+  connectSocket,
+  createActivity,
+  createPlot,
+  waitForEvent,
+} from '../../../__tests__/support';
 import {
   answerQuestion,
   createQuestionServer,
@@ -51,6 +56,12 @@ describe('DELETE /me by a farmer', () => {
     await postPhoto(farmer, question);
     await farmer.delete('/me');
     expect(await listPhotoFiles(api)).toEqual([expect.stringContaining(otherFarmer.user.id)]);
+  });
+
+  it('tells experts that their open question has left the queue', async () => {
+    const event = waitForEvent(await connectSocket(api.server, expert.token), 'question:update');
+    await farmer.delete('/me');
+    expect(await event).toMatchObject({ id: question.id, state: 'closed' });
   });
 
   it('ends their session', async () => {
