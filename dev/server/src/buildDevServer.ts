@@ -42,6 +42,11 @@ export async function buildDevServer(
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 3600,
   });
+  // The access control and the rate limit reply before the CORS plugin's hook runs.
+  server.addHook('onSend', (_request, reply, _payload, done) => {
+    void reply.header('access-control-allow-origin', '*');
+    done();
+  });
   server.get('/dev/sms', () => smsSender.messages);
   server.post(
     '/dev/users/:id/replay-notifications',

@@ -36,6 +36,11 @@ describe('the demo', () => {
     expect(await listItems('/farms')).toHaveLength(2);
   });
 
+  it('lets the browser preview read a 401', async () => {
+    const { statusCode, headers } = await api.server.inject('/me');
+    expect([statusCode, headers['access-control-allow-origin']]).toEqual([401, '*']);
+  });
+
   it('serves its videos', async () => {
     const [video] = await listItems('/content?kind=video');
     const response = await fetch(video.url, { method: 'HEAD' });
