@@ -8,6 +8,8 @@ import type { CalendarTask } from '../schemas/task';
 
 export interface TaskDetails {
   title: string;
+  /** True when `title` is in English because the template lacks the requested language. */
+  isTitleFallback: boolean;
   /** Undefined for a user's task, and for one whose template was withdrawn. */
   template: TaskTemplate | undefined;
   /** Null unless the task applies its stage's dose. */
@@ -25,6 +27,7 @@ export function getTaskDetails(
   const rule = crop?.nutritionRules.find(({ stageKey }) => stageKey === template?.stageKey);
   return {
     title: template ? localizeText(template.titles, language) : task.title,
+    isTitleFallback: template !== undefined && template.titles[language] === undefined,
     template,
     dose: rule && template?.appliesStageDose ? calculateNutrientDose(rule, plot) : null,
   };

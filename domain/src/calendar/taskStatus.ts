@@ -4,7 +4,7 @@ import type { Plot } from '../schemas/plot';
 import type { CalendarTask } from '../schemas/task';
 
 /** A template task's advice no longer fits the crop after this many days. */
-const MAX_OVERDUE_DAYS = 30;
+const MAX_OVERDUE_DAYS = 14;
 
 /** An `inactive` task is not done, and the user is not reminded of it. */
 export type TaskStatus = 'done' | 'overdue' | 'due_today' | 'upcoming' | 'inactive';
@@ -28,6 +28,8 @@ function isTaskInactive(task: CalendarTask, plot: Plot, today: IsoDate): boolean
     task.isSuperseded ||
     plot.status === 'harvested' ||
     task.dueDate < toIndiaDate(new Date(plot.createdAt)) ||
+    // The plot's sowing date already states that the work of that day took place.
+    (task.dueDate === plot.sowingDate && task.dueDate < today) ||
     countDaysBetween(task.dueDate, today) > MAX_OVERDUE_DAYS
   );
 }

@@ -9,6 +9,7 @@ export {
   DRUM_LITRES,
   IRRIGATION_EFFICIENCIES,
   calculateDrumFlowLpm,
+  calculateNetFlowLpm,
   calculatePumpMinutes,
 } from './pump';
 export { WEATHER_HISTORY_DAYS, findLastWatering, getBalanceStartDate } from './waterBalance';

@@ -60,9 +60,12 @@ function describeProbeValue(
   inputs: SoilSensorInputs | ProbeCheckInputs,
   language: Language,
 ): SoilWording {
+  const { vwcPct, refillPointPct } = inputs;
+  // One decimal matches the gauge. A second avoids "22% is below 22%".
+  const decimalCount = formatNumber(vwcPct, 1) === formatNumber(refillPointPct, 1) ? 2 : 1;
   const values = {
-    vwc: formatNumber(inputs.vwcPct, 2),
-    refill: formatNumber(inputs.refillPointPct, 2),
+    vwc: formatNumber(vwcPct, decimalCount),
+    refill: formatNumber(refillPointPct, decimalCount),
   };
   return {
     summary: formatMessage(language, 'probeSummary', values),

@@ -15,3 +15,9 @@ export function closesPlot(activity: HarvestFields, previousActivity?: HarvestFi
     previousActivity?.plotId === activity.plotId && isFinalHarvest(previousActivity);
   return isFinalHarvest(activity) && !wasLogged;
 }
+
+/** Returns true when `removedActivity` was a final harvest and `activities` has none for its plot. */
+export function reopensPlot(removedActivity: HarvestFields, activities: HarvestFields[]): boolean {
+  const plotActivities = activities.filter(({ plotId }) => plotId === removedActivity.plotId);
+  return isFinalHarvest(removedActivity) && !plotActivities.some(isFinalHarvest);
+}

@@ -20,3 +20,12 @@ describe('getTaskDetails', () => {
     expect(getTaskDetails(findTask('scout'), PLOT, CROP, 'en').dose).toBeNull();
   });
 });
+
+describe('isTitleFallback', () => {
+  it.each([
+    [false, 'mr'],
+    [true, 'te'],
+  ])('is %s in %s for a template in English and Marathi', (expected, language) => {
+    expect(getTaskDetails(findTask('weed'), PLOT, CROP, language).isTitleFallback).toBe(expected);
+  });
+});

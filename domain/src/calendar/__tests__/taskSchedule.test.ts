@@ -26,8 +26,8 @@ describe('buildTaskSchedule', () => {
   });
 
   it('lists overdue tasks oldest first', () => {
-    const { overdueTasks } = buildSchedule(25, { tasks: [...TASKS].reverse() });
-    expect(listTitles(overdueTasks)).toEqual(['sow', 'weed']);
+    const { overdueTasks } = buildSchedule(32, { tasks: [...TASKS].reverse() });
+    expect(listTitles(overdueTasks)).toEqual(['weed', 'feed']);
   });
 
   it('shows the weeks up to the end of the current stage', () => {

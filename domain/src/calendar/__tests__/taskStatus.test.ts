@@ -10,10 +10,17 @@ describe('getTaskStatus', () => {
     [19, 'upcoming'],
     [20, 'due_today'],
     [21, 'overdue'],
-    [50, 'overdue'],
-    [51, 'inactive'],
+    [34, 'overdue'],
+    [35, 'inactive'],
   ])('on day %i reports a task of day 20 as %s', (cropDay, expected) => {
     expect(getTaskStatus(DAY_20_TASK, PLOT, getCropDate(cropDay))).toBe(expected);
+  });
+
+  it.each([
+    [0, 'due_today'],
+    [1, 'inactive'],
+  ])('on day %i reports the sowing task as %s', (cropDay, expected) => {
+    expect(getTaskStatus(findTask('sow'), PLOT, getCropDate(cropDay))).toBe(expected);
   });
 
   it('reports a completed task as done', () => {
