@@ -33,7 +33,12 @@ export function useAutoRefetch(
     const ageMs = Date.now() - (query.fulfilledTimeStamp ?? 0);
     if (isIdle && (query.isError || ageMs > maxAgeMs)) query.refetch();
   });
-  useEffect(() => refetchIfOutdated(), [syncedAt]);
+  // The mount is skipped: `refetch` throws in a child's effect, which runs before its parent has
+  // started the query. `refetchOnMountOrArgChange` covers that case.
+  const syncedAtOnMount = useRef(syncedAt);
+  useEffect(() => {
+    if (syncedAt !== syncedAtOnMount.current) refetchIfOutdated();
+  }, [syncedAt]);
 
   // A request in flight may predate the change, so the refetch waits until it has ended.
   const fetchedCursor = useRef(cursor);
