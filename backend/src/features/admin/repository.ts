@@ -32,8 +32,11 @@ export function searchUsers(
 ): Promise<Page<User>> {
   let query = database.selectFrom('users').selectAll();
   if (role) query = query.where('role', '=', role);
-  if (search) {
-    const phonePart = parsePhoneInput(search) ?? (removeDigitSeparators(search) || search);
+  const phone = search && parsePhoneInput(search);
+  if (phone) {
+    query = query.where('phone', '=', phone);
+  } else if (search) {
+    const phonePart = removeDigitSeparators(search) || search;
     query = query.where((eb) =>
       eb.or([
         eb(eb.fn('instr', [eb.fn('lower', ['name']), eb.val(search)]), '>', 0),

@@ -62,17 +62,26 @@ export async function findTrackedAlerts(
   return rows.map((row) => Object.assign(row, { isResolved: row.resolvedAt !== null }));
 }
 
+/** Two queries, because MySQL can plan the join as a scan of every alert. */
 export async function findActiveAlertsOfHarvestedPlots(
   database: Database,
   farmIds: string[],
 ): Promise<OwnedRecord[]> {
   if (farmIds.length === 0) return [];
-  return database
+  const plots = await database
     .selectFrom('plots')
-    .innerJoin('alerts', 'alerts.plotId', 'plots.id')
-    .select(['alerts.id', 'alerts.userId'])
+    .select('id')
     .where('farmId', 'in', farmIds)
     .where('status', '=', 'harvested')
+    .execute();
+  const plotIds = plots.map(({ id }) => id);
+  if (plotIds.length === 0) return [];
+  // Naming every type lets the index on (plot, type, resolvedAt) skip the resolved alerts.
+  return database
+    .selectFrom('alerts')
+    .select(['id', 'userId'])
+    .where('plotId', 'in', plotIds)
+    .where('type', 'in', ALERT_TYPES)
     .where('resolvedAt', 'is', null)
     .execute();
 }
