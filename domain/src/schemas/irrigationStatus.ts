@@ -69,5 +69,7 @@ export type IrrigationStatus = z.infer<typeof irrigationStatusSchema>;
 /** The result of `GET /farms/:id/irrigation-status`: every active plot, the most urgent first. */
 export const farmIrrigationStatusSchema = createPageSchema(irrigationStatusSchema).extend({
   calculatedAt: timestampSchema,
+  /** The statuses reflect every change up to this cursor of `GET /sync`. */
+  syncCursor: z.string(),
 });
 export type FarmIrrigationStatus = z.infer<typeof farmIrrigationStatusSchema>;

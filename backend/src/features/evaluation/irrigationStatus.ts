@@ -8,17 +8,18 @@ import {
 } from '@ritumitra/domain';
 import type { ServerContext } from '../../common/context';
 import { createNotFoundError } from '../../common/records';
+import type { Session } from '../auth';
 import { findDailyProbeMeans, findEvaluatedFarms } from './inputRepository';
 import { loadConditions } from './loadConditions';
 import { loadPlotScopes } from './plotScopes';
 
 export async function getFarmIrrigationStatus(
   { database, clock }: ServerContext,
-  userId: string,
+  { user, latestRevision }: Session,
   farmId: string,
 ): Promise<FarmIrrigationStatus> {
   const [farm] = await findEvaluatedFarms(database, [farmId]);
-  if (farm?.userId !== userId) throw createNotFoundError('farms', farmId);
+  if (farm?.userId !== user.id) throw createNotFoundError('farms', farmId);
 
   const now = clock.now();
   const today = toIndiaDate(now);
@@ -35,5 +36,10 @@ export async function getFarmIrrigationStatus(
   const statuses = evaluations.map(({ conditions }) =>
     buildIrrigationStatus(conditions, probeMeans, now),
   );
-  return { items: sortByUrgency(statuses), nextCursor: null, calculatedAt: now.toISOString() };
+  return {
+    items: sortByUrgency(statuses),
+    nextCursor: null,
+    calculatedAt: now.toISOString(),
+    syncCursor: String(latestRevision),
+  };
 }

@@ -7,6 +7,6 @@ export function registerRoutes(server: ApiServer, context: ServerContext): void 
   server.get(
     '/farms/:id/irrigation-status',
     { schema: { params: idParamsSchema, response: { 200: farmIrrigationStatusSchema } } },
-    ({ session, params }) => getFarmIrrigationStatus(context, session.user.id, params.id),
+    ({ session, params }) => getFarmIrrigationStatus(context, session, params.id),
   );
 }

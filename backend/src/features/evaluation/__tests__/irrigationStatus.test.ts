@@ -71,4 +71,10 @@ describe('GET /farms/:id/irrigation-status', () => {
     const stranger = await createUser();
     expect((await stranger.get(`/farms/${farm.id}/irrigation-status`)).status).toBe(404);
   });
+
+  it('names the sync cursor that it is current for', async () => {
+    const { farmer, plot } = await createStationFarm();
+    const { body } = await farmer.get(`/farms/${plot.farmId}/irrigation-status`);
+    expect(body.syncCursor).toBe((await farmer.get('/sync')).body.cursor);
+  });
 });
