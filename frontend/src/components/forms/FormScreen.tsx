@@ -18,6 +18,8 @@ interface FormScreenProps<Values extends FieldValues, Output> extends ScreenHead
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel: string;
   submitIcon?: IconName;
+  /** Blocks the submit button while a value is still being prepared. */
+  isBusy?: boolean;
   /** A rejection is shown above the button, and the form keeps its values. */
   onSubmit: (values: Output) => Promise<unknown>;
   /** Leaves the screen after a successful submit. The default goes back. */
@@ -30,6 +32,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   form,
   submitLabel,
   submitIcon = 'check-bold',
+  isBusy = false,
   onSubmit,
   onSaved,
   children,
@@ -62,7 +65,7 @@ export function FormScreen<Values extends FieldValues, Output>({
           <SubmitButton
             label={submitLabel}
             icon={submitIcon}
-            action={{ ...submission, isRunning: submission.isRunning || isSaved }}
+            action={{ ...submission, isRunning: submission.isRunning || isBusy || isSaved }}
           />
         </>
       }

@@ -4,6 +4,8 @@ import { z } from 'zod';
 import type { LocalPhoto } from './preparePhoto';
 
 export const questionFormSchema = questionInputSchema.omit({ id: true }).extend({
+  // Required here, unlike in the API, so that the user chooses a plot or another crop.
+  plotId: z.string().nullable(),
   // Empty until a crop is chosen. The API's own message for that is not translated.
   cropId: z.string().min(1),
   photos: z.array(z.custom<LocalPhoto>()),

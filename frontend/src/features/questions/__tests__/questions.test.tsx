@@ -53,11 +53,12 @@ beforeEach(() => {
   });
 });
 
-function renderForm({ questions = [], routes } = {}) {
+function renderForm({ questions = [], plotCount = 1, routes } = {}) {
   const farm = buildFarm();
+  const plots = Array.from({ length: plotCount }, () => buildPlot(farm));
   return renderApp({
     user,
-    records: { farms: [farm], plots: [buildPlot(farm)], questions },
+    records: { farms: [farm], plots, questions },
     routes,
     route: ['QuestionForm'],
   });
@@ -119,6 +120,21 @@ describe('question form', () => {
     await renderForm();
     await pressControl('Camera');
     expect(listPhotoSources()).toEqual([{ uri: 'file:///gallery-original-0.6.jpg' }]);
+  });
+
+  it('cannot be sent while a photo is being resized', async () => {
+    ImageManipulator.manipulate.mockReturnValue({ renderAsync: () => new Promise(() => {}) });
+    const { api } = await renderForm();
+    await pressControl('Gallery');
+    await submitQuestion();
+    expect(listRequestBodies(api, 'POST /questions')).toEqual([]);
+    expect(screen.getByRole('button', { name: 'Send question' })).toBeBusy();
+  });
+
+  it('asks for the plot when there are several', async () => {
+    await renderForm({ plotCount: 2 });
+    await submitQuestion();
+    expect(screen.getByText('This is needed.')).toBeOnTheScreen();
   });
 
   it('asks for the crop when no plot is chosen', async () => {

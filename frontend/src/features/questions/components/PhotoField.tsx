@@ -3,20 +3,21 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LabeledField } from '../../../components/forms';
 import { ActionButton, Column, Row, StatusBanner } from '../../../components/ui';
-import { usePhotoPicker } from '../hooks/usePhotoPicker';
+import type { usePhotoPicker } from '../hooks/usePhotoPicker';
 import type { QuestionForm } from '../questionForm';
 import { PhotoStrip } from './PhotoStrip';
 
-export function PhotoField({ form }: { form: QuestionForm }) {
+interface PhotoFieldProps {
+  form: QuestionForm;
+  picker: ReturnType<typeof usePhotoPicker>;
+}
+
+export function PhotoField({ form, picker }: PhotoFieldProps) {
   const { t } = useTranslation();
   const { value: photos, onChange } = useController({
     control: form.control,
     name: 'photos',
   }).field;
-  const remainingCount = MAX_PHOTOS_PER_QUESTION - photos.length;
-  const picker = usePhotoPicker(remainingCount, (photo) =>
-    onChange([...form.getValues('photos'), photo]),
-  );
 
   return (
     <LabeledField
@@ -30,7 +31,7 @@ export function PhotoField({ form }: { form: QuestionForm }) {
           uris={photos.map((photo) => photo.uri)}
           onRemove={(uri) => onChange(photos.filter((photo) => photo.uri !== uri))}
         />
-        {remainingCount > 0 && (
+        {photos.length < MAX_PHOTOS_PER_QUESTION && (
           <Row wrap>
             <ActionButton
               fill

@@ -14,10 +14,10 @@ const PICTURE_SIZE = 40;
 export function SubjectFields({ form }: { form: QuestionForm }) {
   const { t } = useTranslation();
   const { getCropName } = usePlotLabels();
-  const { value: plotId, onChange } = useController({
-    control: form.control,
-    name: 'plotId',
-  }).field;
+  const {
+    field: { value: plotId, onChange },
+    fieldState,
+  } = useController({ control: form.control, name: 'plotId' });
   const crops = useAppSelector(selectCrops);
   const farms = useAppSelector(selectFarms);
   const plots = useAppSelector(selectPlots).filter(
@@ -39,7 +39,11 @@ export function SubjectFields({ form }: { form: QuestionForm }) {
   return (
     <>
       {plots.length > 0 && (
-        <LabeledField icon="map-marker" label={t('questions.form.plot')}>
+        <LabeledField
+          icon="map-marker"
+          label={t('questions.form.plot')}
+          errorMessage={fieldState.error?.message}
+        >
           <OptionGrid
             label={t('questions.form.plot')}
             columnCount={plots.length === 1 ? 2 : 3}

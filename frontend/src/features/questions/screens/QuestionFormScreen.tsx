@@ -1,4 +1,6 @@
+import { MAX_PHOTOS_PER_QUESTION } from '@ritumitra/domain';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, InputField, useSchemaForm } from '../../../components/forms';
 import { Icon, Row, ThemedText } from '../../../components/ui';
@@ -9,6 +11,7 @@ import { selectPlots } from '../../../store';
 import { PhotoField } from '../components/PhotoField';
 import { QuestionLimitBanner } from '../components/QuestionLimitBanner';
 import { SubjectFields } from '../components/SubjectFields';
+import { usePhotoPicker } from '../hooks/usePhotoPicker';
 import { questionFormSchema } from '../questionForm';
 import { selectIsQuestionLimitReached, selectQueuedPhotos } from '../store/questionSelectors';
 import { queueQuestion } from '../store/questionWrites';
@@ -20,17 +23,21 @@ export function QuestionFormScreen({ route: { params }, navigation }: ScreenProp
   const isLimitReached = useAppSelector((state) => selectIsQuestionLimitReached(state, questionId));
   const queuedPhotos = useAppSelector((state) => selectQueuedPhotos(state, questionId));
   const refusedQuestion = useRecord('questions', params?.questionId);
-  const newestPlot = useAppSelector(selectPlots).find(({ status }) => status === 'active');
-  const plot = useRecord(
-    'plots',
-    refusedQuestion ? refusedQuestion.plotId : (params?.plotId ?? newestPlot?.id),
-  );
+  const activePlots = useAppSelector(selectPlots).filter(({ status }) => status === 'active');
+  // Undefined makes the user choose among several plots; null stands for another crop.
+  const defaultPlotId = activePlots.length > 1 ? undefined : (activePlots[0]?.id ?? null);
+  const plotId = refusedQuestion ? refusedQuestion.plotId : (params?.plotId ?? defaultPlotId);
+  const plot = useRecord('plots', plotId);
   const form = useSchemaForm(questionFormSchema, {
-    plotId: plot?.id ?? null,
+    plotId: plotId === undefined ? undefined : (plot?.id ?? null),
     cropId: plot?.cropId ?? refusedQuestion?.cropId ?? '',
     text: refusedQuestion?.text ?? params?.text ?? '',
     photos: queuedPhotos,
   });
+  const photoCount = useWatch({ control: form.control, name: 'photos' }).length;
+  const photoPicker = usePhotoPicker(MAX_PHOTOS_PER_QUESTION - photoCount, (photo) =>
+    form.setValue('photos', [...form.getValues('photos'), photo], { shouldDirty: true }),
+  );
 
   return (
     <FormScreen
@@ -38,6 +45,7 @@ export function QuestionFormScreen({ route: { params }, navigation }: ScreenProp
       form={form}
       submitLabel={t('questions.form.submit')}
       submitIcon="send"
+      isBusy={photoPicker.isPicking}
       onSubmit={({ photos, ...input }) =>
         dispatch(queueQuestion({ ...input, id: questionId }, photos))
       }
@@ -55,7 +63,7 @@ export function QuestionFormScreen({ route: { params }, navigation }: ScreenProp
         label={t('questions.form.text')}
         placeholder={t('questions.form.textPlaceholder')}
       />
-      <PhotoField form={form} />
+      <PhotoField form={form} picker={photoPicker} />
       <Row align="flex-start">
         <Icon name="shield-check" color="primary" />
         <ThemedText size="label" color="secondary">
