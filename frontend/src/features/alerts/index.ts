@@ -5,4 +5,4 @@ export { FarmerHeaderActions } from './components/FarmerHeaderActions';
 export { AlertDetailScreen } from './screens/AlertDetailScreen';
 export { AlertListScreen } from './screens/AlertListScreen';
 export { selectUnreadAlerts } from './store/alertSelectors';
-export { changeAlertState } from './store/alertThunks';
+export { changeAlertState, completeAlert } from './store/alertThunks';

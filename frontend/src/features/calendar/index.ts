@@ -7,5 +7,6 @@ export { CalendarScreen } from './screens/CalendarScreen';
 export { TaskDetailScreen } from './screens/TaskDetailScreen';
 export { TaskFormScreen } from './screens/TaskFormScreen';
 export { selectDefaultPlot } from './store/plotSelectors';
+export { selectDoseAlerts, selectTasksByPlotId } from './store/taskSelectors';
 export { completeTask } from './store/taskThunks';
 export { TASK_CATEGORY_STYLES } from './taskStyles';

@@ -97,21 +97,11 @@ describe('a template task', () => {
     expect(await screen.findByText(/35 kg urea.*bags/)).toBeOnTheScreen();
   });
 
-  it('dismisses the alert for the same dose when it is completed', async () => {
-    const sampleAlert = buildSampleAlert(COTTON.nutritionRules[0], COTTON, new Date());
-    const alert = {
-      ...sampleAlert,
-      id: 'dose',
-      type: 'nutrition',
-      state: 'new',
-      resolvedAt: null,
-      createdAt: new Date().toISOString(),
-    };
-    const { services } = await renderCalendar({ cropDay: 0, alerts: [alert] });
-    await pressControl('Apply fertiliser at sowing', 'checkbox');
-    await waitFor(() =>
-      expect([...services.storage.values].join()).toContain('"state":"dismissed"'),
-    );
+  it('opens the activity form when a harvest is marked done', async () => {
+    const { openTask } = await renderCalendar({ cropDay: 130 });
+    await openTask('cotton-picking');
+    await pressControl(i18n.t('task.markDone'));
+    expect(getCurrentRouteName()).toBe('ActivityForm');
   });
 
   it('is completed by logging it as an activity', async () => {
@@ -120,6 +110,52 @@ describe('a template task', () => {
     await pressControl('Log as activity');
     await pressControl('Save entry');
     expect(await screen.findByRole('button', { name: 'Not done' })).toBeOnTheScreen();
+  });
+});
+
+describe('a fertiliser task with an alert', () => {
+  const TITLE = 'Apply fertiliser at sowing';
+
+  function renderDose({ isHeavyRainAhead = false } = {}) {
+    const sampleAlert = buildSampleAlert(COTTON.nutritionRules[0], COTTON, new Date());
+    const alert = {
+      ...sampleAlert,
+      calculationInputs: { ...sampleAlert.calculationInputs, isHeavyRainAhead },
+      id: 'dose',
+      type: 'nutrition',
+      state: 'new',
+      resolvedAt: null,
+      createdAt: new Date().toISOString(),
+    };
+    return renderCalendar({ cropDay: 0, alerts: [alert] });
+  }
+
+  it('repeats the advice to wait for heavy rain to pass', async () => {
+    await renderDose({ isHeavyRainAhead: true });
+    const row = await screen.findByRole('button', { name: new RegExp(TITLE) });
+    expect(row).toHaveTextContent(/after the heavy rain/);
+  });
+
+  it('dismisses the alert when fertiliser is logged in the tracker', async () => {
+    const { services } = await renderDose();
+    await screen.findByRole('checkbox', { name: TITLE });
+    await openScreen('ActivityForm', { type: 'fertilising' });
+    await pressControl('Save entry');
+    await waitFor(() =>
+      expect([...services.storage.values].join()).toContain('"state":"dismissed"'),
+    );
+  });
+
+  it('adds a cost to the entry that marking it done has logged', async () => {
+    await renderDose();
+    await pressControl(TITLE, 'checkbox');
+    await screen.findByText('Saved in your Tracker');
+    await pressControl(new RegExp(TITLE));
+    await pressControl('Log as activity');
+    await enterText('Cost (₹)', '270');
+    await pressControl('Save entry');
+    await openScreen('FarmerTabs', { screen: 'Tracker' });
+    expect(await screen.findByRole('button', { name: /Fertilising/ })).toHaveTextContent(/₹270/);
   });
 });
 

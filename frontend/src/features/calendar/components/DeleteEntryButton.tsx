@@ -10,6 +10,7 @@ interface DeleteEntryButtonProps {
   label: string;
   dialogTitle: string;
   dialogMessage: string;
+  onDeleted?: () => Promise<void>;
 }
 
 /** Deletes a task or an activity after confirmation, and leaves its screen. */
@@ -19,10 +20,16 @@ export function DeleteEntryButton({
   label,
   dialogTitle,
   dialogMessage,
+  onDeleted,
 }: DeleteEntryButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+
+  async function deleteEntry(): Promise<void> {
+    await dispatch(removeRecord(entity, recordId));
+    await onDeleted?.();
+  }
 
   return (
     <ConfirmedAction
@@ -30,7 +37,7 @@ export function DeleteEntryButton({
       title={dialogTitle}
       message={dialogMessage}
       confirmLabel={t('common.delete')}
-      action={() => dispatch(removeRecord(entity, recordId))}
+      action={deleteEntry}
       onDone={() => navigation.goBack()}
     />
   );

@@ -11,6 +11,7 @@ import {
   Touchable,
 } from '../../../components/ui';
 import { useLanguage } from '../../../i18n';
+import { useDoseDelayText } from '../hooks/useDoseDelayText';
 import { useTaskDetails } from '../hooks/useTaskDetails';
 import { useTaskToggle } from '../hooks/useTaskToggle';
 import { getTaskStyle } from '../taskStyles';
@@ -26,10 +27,11 @@ export function TaskRow({ task, plot, detail }: TaskRowProps) {
   const navigation = useNavigation();
   const language = useLanguage();
   const { title, template, dose } = useTaskDetails(task, plot);
-  const toggle = useTaskToggle(task);
+  const toggle = useTaskToggle(task, plot);
+  const delayText = useDoseDelayText(task);
   const { icon, tone } = getTaskStyle(template);
-  const productTitles =
-    dose && !task.done ? describeNutrientDose(dose, language).productTitles : [];
+  const productTitles = dose ? describeNutrientDose(dose, language).productTitles : [];
+  const doseTexts = delayText ? [delayText] : productTitles;
 
   return (
     <>
@@ -55,11 +57,12 @@ export function TaskRow({ task, plot, detail }: TaskRowProps) {
         }
       >
         <TaskStatusText task={task} plot={plot} detail={detail} />
-        {productTitles.map((productTitle) => (
-          <ThemedText key={productTitle} size="label" color="nutrition">
-            {productTitle}
-          </ThemedText>
-        ))}
+        {!task.done &&
+          doseTexts.map((doseText) => (
+            <ThemedText key={doseText} size="label" color={delayText ? 'caution' : 'nutrition'}>
+              {doseText}
+            </ThemedText>
+          ))}
         <WriteStatusTag recordId={task.id} />
       </ListRow>
       <ErrorBanner error={toggle.error} />

@@ -13,15 +13,18 @@ import {
   ScreenFrame,
   ScrollContent,
   Separator,
+  StatusBanner,
   ThemedText,
 } from '../../../components/ui';
 import { usePlotLabels, useRecord } from '../../../hooks';
 import { useDateFormats } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
+import { FallbackLanguageTag } from '../../content';
 import { DeleteEntryButton } from '../components/DeleteEntryButton';
 import { DosePanel } from '../components/DosePanel';
 import { TaskGuidance } from '../components/TaskGuidance';
 import { TaskStatusText } from '../components/TaskStatusText';
+import { useDoseDelayText } from '../hooks/useDoseDelayText';
 import { useTaskDetails } from '../hooks/useTaskDetails';
 import { useTaskToggle } from '../hooks/useTaskToggle';
 import { getTaskStyle } from '../taskStyles';
@@ -38,7 +41,7 @@ export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {
   if (!task || task.isSuperseded || !plot) return <DeletedRecordScreen title={t('task.title')} />;
 
   return (
-    <ScreenFrame title={t('task.title')} footer={<CompletionActions task={task} />}>
+    <ScreenFrame title={t('task.title')} footer={<CompletionActions task={task} plot={plot} />}>
       <ScrollContent>
         <TaskOverview task={task} plot={plot} />
         <SecondaryActions task={task} />
@@ -51,7 +54,8 @@ function TaskOverview({ task, plot }: PlotTaskProps) {
   const { t } = useTranslation();
   const { formatWeekdayDate } = useDateFormats();
   const { getPlotLabel } = usePlotLabels();
-  const { title, template, dose } = useTaskDetails(task, plot);
+  const { title, isTitleFallback, template, dose } = useTaskDetails(task, plot);
+  const delayText = useDoseDelayText(task);
   const { icon, tone } = getTaskStyle(template);
   const { guidanceId } = template ?? task;
   const uncategorizedLabel = task.source === 'user' ? t('task.own') : t('task.title');
@@ -68,6 +72,7 @@ function TaskOverview({ task, plot }: PlotTaskProps) {
         <ThemedText size="heading" bold role="heading" aria-level={2}>
           {title}
         </ThemedText>
+        {isTitleFallback && <FallbackLanguageTag />}
         <Separator tone={tone} />
         <Row gap="md">
           <CropIllustration cropId={plot.cropId} size={40} />
@@ -79,6 +84,7 @@ function TaskOverview({ task, plot }: PlotTaskProps) {
           {task.done && <Icon name="check-circle" color="primary" size={32} />}
         </Row>
       </Panel>
+      {delayText !== null && <StatusBanner icon="weather-pouring" message={delayText} />}
       {dose && <DosePanel dose={dose} />}
       {guidanceId && <TaskGuidance cropId={plot.cropId} guidanceId={guidanceId} />}
     </>
@@ -119,10 +125,10 @@ function SecondaryActions({ task }: { task: CalendarTask }) {
   );
 }
 
-function CompletionActions({ task }: { task: CalendarTask }) {
+function CompletionActions({ task, plot }: PlotTaskProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const toggle = useTaskToggle(task);
+  const toggle = useTaskToggle(task, plot);
 
   return (
     <>

@@ -6,7 +6,9 @@ import {
   buildPlot,
   emitSocketEvent,
   enterText,
+  openScreen,
   pressControl,
+  refuseWith,
   renderApp,
 } from '../../../__tests__/support';
 import { i18n } from '../../../i18n';
@@ -97,6 +99,34 @@ describe('activity form', () => {
   it('warns that harvesting wheat closes the plot', async () => {
     await renderForm('harvesting', { plots: [wheatPlot] });
     expect(screen.getByText(/Saving closes this plot/)).toBeOnTheScreen();
+  });
+
+  it('reopens the plot when its harvest is deleted', async () => {
+    const plot = { ...wheatPlot, status: 'harvested' };
+    const activity = buildActivity(plot, { type: 'harvesting' });
+    const { api } = await renderTracker({ plots: [plot], activities: [activity] });
+    api.routes[`DELETE /activities/${activity.id}`] = '';
+    await pressControl(/Harvesting/);
+    await pressControl(i18n.t('activity.delete'));
+    await pressControl('Delete');
+    const findRequest = () => api.requests.find(({ route }) => route === `PUT /plots/${plot.id}`);
+    await waitFor(() => expect(findRequest().body.status).toBe('active'));
+  });
+
+  it('moves an entry that was refused for its deleted plot to another plot', async () => {
+    const { api } = await renderForm('weeding');
+    const { id, plotId } = await submitForm(api);
+    const getSyncPage = api.routes['GET /sync'];
+    api.routes['GET /sync'] = (request) => ({
+      ...getSyncPage(request),
+      tombstones: [{ entity: 'plots', id: plotId, revision: 2 }],
+    });
+    api.routes[`PUT /activities/${id}`] = refuseWith(409, 'record_deleted');
+    await emitSocketEvent('sync:available');
+    await openScreen('PendingWrites');
+    await pressControl('Correct it');
+    api.requests = [];
+    expect(await submitForm(api)).toMatchObject({ id, plotId: expect.not.stringMatching(plotId) });
   });
 
   it('changes only the edited field of an entry', async () => {

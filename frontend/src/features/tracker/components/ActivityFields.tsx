@@ -1,4 +1,9 @@
-import { type ActivityType, INPUT_UNITS_BY_TYPE } from '@ritumitra/domain';
+import {
+  type ActivityType,
+  calculateNetFlowLpm,
+  INPUT_UNITS_BY_TYPE,
+  type Plot,
+} from '@ritumitra/domain';
 import union from 'lodash/union';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -36,13 +41,15 @@ export function TypeField({ form }: { form: ActivityForm }) {
 }
 
 /** Renders nothing until a type, which decides the units, is chosen. */
-export function QuantityField({ form: { control } }: { form: ActivityForm }) {
+export function QuantityField({ form: { control }, plot }: { form: ActivityForm; plot: Plot }) {
   const { t } = useTranslation();
   const type: ActivityType | undefined = useWatch({ control, name: 'type' });
   const { field: unitField } = useController({ control, name: 'inputUnit' });
   if (!type) return null;
 
   const units = union<string>(INPUT_UNITS_BY_TYPE[type], unitField.value ? [unitField.value] : []);
+  const isPumpFlowMissing =
+    type === 'irrigation' && unitField.value === 'hour' && calculateNetFlowLpm(plot) === null;
   return (
     <>
       <NumberField
@@ -50,6 +57,7 @@ export function QuantityField({ form: { control } }: { form: ActivityForm }) {
         name="inputQty"
         label={t('activity.quantity')}
         icon="scale"
+        hint={isPumpFlowMissing ? t('activity.hoursWithoutFlow') : undefined}
         placeholder={t('activity.optional')}
         unit={formatUnit(unitField.value, t)}
       />

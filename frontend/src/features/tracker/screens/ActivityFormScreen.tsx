@@ -1,4 +1,4 @@
-import { closesPlot } from '@ritumitra/domain';
+import { closesPlot, findDueDoseTask } from '@ritumitra/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,7 @@ import { useAppDispatch, useAppSelector, useRecord, useToday } from '../../../ho
 import type { ScreenProps } from '../../../navigation/routes';
 import { createUuid } from '../../../services/createUuid';
 import { saveRecord, selectCrop } from '../../../store';
-import { completeTask, DeleteEntryButton } from '../../calendar';
+import { completeTask, DeleteEntryButton, selectTasksByPlotId } from '../../calendar';
 import {
   type ActivityDraft,
   type ActivityFormOutput,
@@ -25,11 +25,12 @@ import {
 import { LastPickingField, QuantityField, TypeField } from '../components/ActivityFields';
 import { PlotField } from '../components/PlotField';
 import { useActivityDraft } from '../hooks/useActivityDraft';
+import { revertHarvest } from '../store/activityThunks';
 
 export function ActivityFormScreen({ route: { params } }: ScreenProps<'ActivityForm'>) {
   const { t } = useTranslation();
   const draft = useActivityDraft(params);
-  const title = params?.activityId ? t('activity.edit') : t('activity.add');
+  const title = (params?.activityId ?? draft?.id) ? t('activity.edit') : t('activity.add');
   if (!draft) return <DeletedRecordScreen title={title} />;
   return <ActivityEditor title={title} draft={draft} taskId={params?.taskId} />;
 }
@@ -53,21 +54,34 @@ function ActivityEditor({ title, draft, taskId }: ActivityEditorProps) {
 
   const form = useSchemaForm(activityFormSchema, toActivityFormInput(draft));
   const { control } = form;
-  const [plotId, type, isLastPicking] = useWatch({
+  const [plotId, type, date, isLastPicking] = useWatch({
     control,
-    name: ['plotId', 'type', 'isFinalHarvest'],
+    name: ['plotId', 'type', 'date', 'isFinalHarvest'],
   });
   const plot = useRecord('plots', plotId);
   const crop = useAppSelector((state) => selectCrop(state, plot?.cropId));
+  const plotTasks = useAppSelector(selectTasksByPlotId)[plotId] ?? [];
   const isRepeatedHarvest = type === 'harvesting' && crop?.hasRepeatedHarvests;
   const isFinalHarvest = isRepeatedHarvest ? isLastPicking : true;
   if (!plot) return <DeletedRecordScreen title={title} />;
+
+  const dueDoseTask =
+    crop && !task && !storedActivity
+      ? findDueDoseTask({ type, date }, plotTasks, plot, crop)
+      : undefined;
+
+  async function revertStoredHarvest(): Promise<void> {
+    const isReopened = storedActivity && (await dispatch(revertHarvest(storedActivity)));
+    if (isReopened) showToast(t('activity.plotReopened'));
+  }
 
   async function saveActivity(values: ActivityFormOutput): Promise<void> {
     const version = { updatedAt: new Date().toISOString(), revision: draft.revision ?? 0 };
     await dispatch(saveRecord('activities', { ...values, ...version, id, isFinalHarvest }));
     if (task?.plotId === values.plotId && !task.done) await dispatch(completeTask(task));
+    if (dueDoseTask) await dispatch(completeTask(dueDoseTask));
     showToast(t('common.saved'));
+    await revertStoredHarvest();
   }
 
   return (
@@ -77,6 +91,13 @@ function ActivityEditor({ title, draft, taskId }: ActivityEditorProps) {
       {isRepeatedHarvest && <LastPickingField form={form} />}
       {plot.status === 'active' && closesPlot({ plotId, type, isFinalHarvest }, storedActivity) && (
         <StatusBanner icon="lock-outline" message={t('activity.closesPlot')} />
+      )}
+      {dueDoseTask && (
+        <StatusBanner
+          tone="nutrition"
+          icon="calendar-check"
+          message={t('activity.completesDoseTask')}
+        />
       )}
       <NumberField
         control={control}
@@ -92,7 +113,7 @@ function ActivityEditor({ title, draft, taskId }: ActivityEditorProps) {
         icon="calendar"
         maxDate={today}
       />
-      <QuantityField form={form} />
+      <QuantityField form={form} plot={plot} />
       <InputField
         control={control}
         name="notes"
@@ -108,6 +129,7 @@ function ActivityEditor({ title, draft, taskId }: ActivityEditorProps) {
           label={t('activity.delete')}
           dialogTitle={t('activity.deleteTitle')}
           dialogMessage={t('activity.deleteMessage')}
+          onDeleted={revertStoredHarvest}
         />
       )}
     </FormScreen>

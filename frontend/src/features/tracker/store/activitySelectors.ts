@@ -1,10 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { getYear } from '@ritumitra/domain';
+import { type Activity, type CalendarTask, getAlertActivityId, getYear } from '@ritumitra/domain';
 import maxBy from 'lodash/maxBy';
 import orderBy from 'lodash/orderBy';
 import uniq from 'lodash/uniq';
 import { type RootState, selectTables } from '../../../store';
-import { selectDefaultPlot } from '../../calendar';
+import { selectDefaultPlot, selectDoseAlerts } from '../../calendar';
 
 /** Newest first. */
 export const selectActivities = createSelector(
@@ -26,3 +26,9 @@ export const selectSuggestedPlot = createSelector(
     return plot?.status === 'active' && plot.farmId === defaultPlot?.farmId ? plot : defaultPlot;
   },
 );
+
+/** The activity that was logged by completing the alert for the dose of `task`. */
+export function selectDoseActivity(state: RootState, task: CalendarTask): Activity | undefined {
+  const activityIds = selectDoseAlerts(state, task).map(({ id }) => getAlertActivityId(id));
+  return selectActivities(state).find(({ id }) => activityIds.includes(id));
+}
