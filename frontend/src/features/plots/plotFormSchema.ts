@@ -59,7 +59,8 @@ export function buildNewPlotValues(farm: Farm, farmPlots: Plot[], today: IsoDate
     lastIrrigationDate: null,
     name: '',
     pumpFlowLpm: '',
-    usesSoilMoistureSensor: true,
+    // One sensor describes one plot.
+    usesSoilMoistureSensor: !activePlots.some((plot) => plot.usesSoilMoistureSensor),
     hasSoilCard: false,
     soilRatings: MEDIUM_SOIL_RATINGS,
   };

@@ -60,7 +60,7 @@ export function AlertFollowUp({ alert, plot }: { alert: Alert; plot: Plot }) {
         />
       </RowGroup>
       {isAlertActive(alert) && inputs.kind !== 'probe_check' && (
-        <BalanceCorrections plot={plot} onWatered={() => navigation.goBack()} />
+        <BalanceCorrections plot={plot} onCorrected={() => navigation.goBack()} />
       )}
     </>
   );

@@ -51,6 +51,19 @@ describe('Home', () => {
     await expectHeroText(/Water today/);
   });
 
+  it("renews the advice after a station's reading", async () => {
+    const { farm, records, routes } = buildDryPlot();
+    const farms = [{ ...farm, stationId: '1' }];
+    const { api } = await renderApp({ records: { ...records, farms }, routes });
+    await expectHeroText(/Soil moisture now 18%/);
+
+    const route = `GET /farms/${farm.id}/irrigation-status`;
+    api.routes[route] = { ...routes[route], items: [{ ...routes[route].items[0], vwcPct: 17 }] };
+    const reading = { ts: new Date().toISOString(), soilMoistureVwc: 17 };
+    await emitSocketEvent('station:reading', { farmId: farm.id, reading });
+    await expectHeroText(/Soil moisture now 17%/);
+  });
+
   it('opens on the stored advice without a network', async () => {
     const { api, restartApp } = await renderApp(buildDryPlot());
     await expectHeroText(/2,06,397/);

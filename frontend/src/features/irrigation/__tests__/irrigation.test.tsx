@@ -20,6 +20,18 @@ describe("a plot's irrigation", () => {
     expect(await screen.findByText('Watered today')).toBeOnTheScreen();
   });
 
+  it('stops using a sensor that is in another plot', async () => {
+    const { getSentPlot } = await openPlotScreen('PlotIrrigation');
+    await pressControl('The sensor is not in this plot');
+    await waitFor(() => expect(getSentPlot()).toMatchObject({ usesSoilMoistureSensor: false }));
+  });
+
+  it('does not call a day with a full sensor reading a watering', async () => {
+    const plot = { lastFieldCapacityDate: addDays(getToday(), -3) };
+    await openPlotScreen('PlotIrrigation', { plot });
+    expect(await screen.findByText('Moisture last at the full level')).toBeOnTheScreen();
+  });
+
   it('excludes the rain of a day that stayed dry', async () => {
     const yesterday = addDays(getToday(), -1);
     const { getSentFarm } = await openPlotScreen('PlotIrrigation', {

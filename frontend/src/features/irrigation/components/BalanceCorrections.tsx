@@ -2,20 +2,41 @@ import { useNavigation } from '@react-navigation/native';
 import type { Plot } from '@ritumitra/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconTile, ListRow, RowGroup, SectionHeading } from '../../../components/ui';
-import { useRecord } from '../../../hooks';
+import {
+  ErrorBanner,
+  IconTile,
+  ListRow,
+  RowGroup,
+  SectionHeading,
+  useToast,
+} from '../../../components/ui';
+import { useAction, useAppDispatch, useRecord } from '../../../hooks';
+import { saveRecord } from '../../../store';
 import { usePlotAdvice } from '../hooks/useFarmAdvice';
 import { RainDaySheet } from './RainDaySheet';
 import { WateringDaySheet } from './WateringDaySheet';
 
-/** Lets the farmer correct what the advice assumed about watering and rain. */
-export function BalanceCorrections({ plot, onWatered }: { plot: Plot; onWatered?: () => void }) {
+interface BalanceCorrectionsProps {
+  plot: Plot;
+  /** Called after a correction that ends the current advice to water. */
+  onCorrected?: () => void;
+}
+
+/** Lets the farmer correct what the advice assumed about watering, rain and the sensor. */
+export function BalanceCorrections({ plot, onCorrected }: BalanceCorrectionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
   const farm = useRecord('farms', plot.farmId);
   const { advice } = usePlotAdvice(plot);
   const [openSheet, setOpenSheet] = useState<'watering' | 'rain' | null>(null);
   const closeSheet = () => setOpenSheet(null);
+  const sensorRemoval = useAction(async () => {
+    await dispatch(saveRecord('plots', { ...plot, usesSoilMoistureSensor: false }));
+    showToast(t('common.saved'));
+    onCorrected?.();
+  });
   if (!farm || !advice || advice.kind === 'not_sown') return null;
 
   return (
@@ -34,14 +55,22 @@ export function BalanceCorrections({ plot, onWatered }: { plot: Plot; onWatered?
             onPress={() => setOpenSheet('rain')}
           />
         )}
+        {advice.status?.dataSource === 'sensor' && plot.usesSoilMoistureSensor && (
+          <ListRow
+            leading={<IconTile name="access-point-off" tone="caution" />}
+            title={t('irrigation.sensorElsewhere')}
+            onPress={() => sensorRemoval.run()}
+          />
+        )}
       </RowGroup>
+      <ErrorBanner error={sensorRemoval.error} />
       {openSheet === 'watering' && (
         <WateringDaySheet
           plot={plot}
           onClose={closeSheet}
           onSaved={() => {
             closeSheet();
-            onWatered?.();
+            onCorrected?.();
           }}
           onChooseOtherDay={() => {
             closeSheet();

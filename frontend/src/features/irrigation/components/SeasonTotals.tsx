@@ -21,7 +21,11 @@ export function SeasonTotals({
       <ListRow
         leading={<IconTile name="calendar-check" tone="water" />}
         title={wasWatered ? formatDayMonth(lastWatering.date) : MISSING_VALUE_TEXT}
-        subtitle={t('irrigation.lastWatering')}
+        subtitle={
+          lastWatering?.source === 'probe'
+            ? t('irrigation.lastFullLevel')
+            : t('irrigation.lastWatering')
+        }
       />
     </RowGroup>
   );

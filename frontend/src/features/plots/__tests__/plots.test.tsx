@@ -50,6 +50,13 @@ describe('adding a plot', () => {
     await expectSentPlot(api, { cropId: 'wheat', sowingDate: getToday(), areaAcres: 2.9 });
   });
 
+  it('does not use the soil sensor that another plot uses', async () => {
+    const { api } = await openNewPlotForm([buildPlot(farm, { usesSoilMoistureSensor: true })]);
+    await pressControl('Wheat', 'radio');
+    await pressControl('Save plot');
+    await expectSentPlot(api, { usesSoilMoistureSensor: false });
+  });
+
   it('puts a January sowing in the Rabi season of the year before', async () => {
     const { api } = await openNewPlotForm();
     await pressControl('Wheat', 'radio');

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { MISSING_VALUE_TEXT } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
 import { MetricTile } from '../../../components/ui';
+import { useIrrigationStatus } from '../../irrigation';
 import { STATUS_APPEARANCES } from '../appearance';
 import { useLinkedStation } from '../hooks/useLinkedStation';
+import { useLiveRefetch } from '../hooks/useLiveRefetch';
 
 /** A longer status does not fit half of a narrow screen in large type. */
 const MAX_LARGE_VALUE_LENGTH = 8;
@@ -13,6 +15,8 @@ export function StationTile({ farmId }: { farmId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { station, isLinked } = useLinkedStation(farmId);
+  // The watering advice beside this tile quotes the station's latest reading.
+  useLiveRefetch(farmId, useIrrigationStatus(farmId, { skip: !isLinked }));
   const statusText = station ? t(`station.status.${station.status}`) : MISSING_VALUE_TEXT;
   const value = isLinked ? statusText : t('station.notLinked');
 
