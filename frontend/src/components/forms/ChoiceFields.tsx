@@ -28,8 +28,12 @@ export function OptionField<Values extends FieldValues, Output, Name extends Fie
   name,
   options,
   columnCount,
+  onSelect,
   ...labelProps
-}: ChoiceFieldProps<Values, Output, Name> & { columnCount?: number }) {
+}: ChoiceFieldProps<Values, Output, Name> & {
+  columnCount?: number;
+  onSelect?: (value: FieldPathValue<Values, Name>) => void;
+}) {
   const { field, fieldState } = useController({ control, name });
   return (
     <LabeledField {...labelProps} errorMessage={fieldState.error?.message}>
@@ -38,7 +42,10 @@ export function OptionField<Values extends FieldValues, Output, Name extends Fie
         options={options}
         columnCount={columnCount}
         value={field.value}
-        onChange={field.onChange}
+        onChange={(value) => {
+          field.onChange(value);
+          onSelect?.(value);
+        }}
       />
     </LabeledField>
   );

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { HOUR_MS } from '@ritumitra/domain';
+import { screen, waitFor } from '@testing-library/react-native';
 import { SEED_CROPS } from '../../../../../backend/seeds';
 import {
   buildUser,
@@ -7,6 +8,7 @@ import {
   refuseWith,
   renderApp,
 } from '../../../__tests__/support';
+import { i18n } from '../../../i18n';
 
 const [COTTON] = SEED_CROPS;
 const IRRIGATION_RULE = COTTON.rules.find(({ id }) => id === 'cotton-sowing-irrigation');
@@ -39,6 +41,17 @@ const findRequestBody = (api, route) =>
   api.requests.find((request) => request.route === route)?.body;
 
 describe('content', () => {
+  it('opens on a list that was stored an hour ago', async () => {
+    const { services, restartApp } = await renderAdminApp(['ContentGroup', { groupId: 'traps' }], {
+      'GET /admin/content/groups/traps': toPage(ARTICLE),
+    });
+    await waitFor(() => expect([...services.storage.values].join()).toContain(ARTICLE.body));
+    const getRealTime = Date.now;
+    const nowSpy = jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + HOUR_MS);
+    await restartApp().finally(() => nowSpy.mockRestore());
+    expect(await screen.findByRole('button', { name: /Published/ })).toBeOnTheScreen();
+  });
+
   it('shows a withdrawn article as a draft', async () => {
     let storedArticle = ARTICLE;
     await renderAdminApp(['ContentGroup', { groupId: 'traps' }], {
@@ -95,6 +108,15 @@ describe('thresholds', () => {
 });
 
 describe('templates', () => {
+  it('logs a fertiliser task as fertilising by default', async () => {
+    const { api } = await renderAdminApp(STAGE_ROUTE);
+    await pressControl('Add task');
+    await enterText('Title: English', 'Spread zinc');
+    await pressControl('Fertiliser', 'radio');
+    await pressControl('Publish');
+    expect(findRequestBody(api, 'POST /admin/templates').activityType).toBe('fertilising');
+  });
+
   it("converts the crop's age into an offset from the stage's start", async () => {
     const { api } = await renderAdminApp(STAGE_ROUTE);
     await pressControl('Add task');
@@ -129,6 +151,12 @@ describe('stations', () => {
 });
 
 describe('people', () => {
+  it('names the account that already has the typed number', async () => {
+    await renderAdminApp(['AppointmentForm'], { 'GET /admin/users': toPage(buildUser()) });
+    await enterText(i18n.t('terms.phone'), '98765 43210');
+    expect(await screen.findByText(/already has an account: Ramesh/)).toBeOnTheScreen();
+  });
+
   it('explains why the last admin cannot be demoted', async () => {
     await renderAdminApp(['AppointmentForm', { user: buildUser({ role: 'admin' }) }], {
       'POST /admin/users': refuseWith(409, 'last_admin'),

@@ -1,4 +1,5 @@
-import { formatPhone, roleSchema, userNameSchema } from '@ritumitra/domain';
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { formatPhone, parsePhoneInput, roleSchema, userNameSchema } from '@ritumitra/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -13,6 +14,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { AdminForm } from '../components/AdminForm';
 import { HeroPanel } from '../components/HeroPanel';
 import { useRoleOptions } from '../hooks/useRoleOptions';
+import { REFETCH_ON_MOUNT } from '../store/adminApi';
 import { peopleAdminApi } from '../store/peopleAdminApi';
 
 const appointmentFormSchema = z.object({
@@ -37,13 +39,22 @@ export function AppointmentFormScreen({ route }: ScreenProps<'AppointmentForm'>)
     role: user?.role ?? 'expert',
   });
   const { control } = form;
-  const role = useWatch({ control, name: 'role' });
+  const [role, phoneText] = useWatch({ control, name: ['role', 'phone'] });
+  const phone = parsePhoneInput(phoneText);
+  const { currentData: phoneOwner, isFetching } = peopleAdminApi.useFindUserQuery(
+    phone && !user ? { search: phone } : skipToken,
+    REFETCH_ON_MOUNT,
+  );
 
   return (
     <AdminForm
       title={user ? t('admin.people.changeRole') : t('admin.people.appoint')}
       form={form}
-      onSubmit={(appointment) => appointUser(appointment).unwrap()}
+      submitLabel={phoneOwner ? t('admin.people.changeRole') : undefined}
+      isBusy={isFetching}
+      onSubmit={({ name, ...appointment }) =>
+        appointUser({ ...appointment, name: phoneOwner?.name ?? name }).unwrap()
+      }
     >
       {user ? (
         <HeroPanel
@@ -61,13 +72,24 @@ export function AppointmentFormScreen({ route }: ScreenProps<'AppointmentForm'>)
             label={t('terms.phone')}
             hint={t('admin.people.phoneHint')}
           />
-          <InputField
-            control={control}
-            name="name"
-            autoCapitalize="words"
-            icon="account-outline"
-            label={t('admin.name')}
-          />
+          {phoneOwner && (
+            <StatusBanner
+              icon="account-alert"
+              message={t('admin.people.phoneInUse', {
+                name: phoneOwner.name ?? t('admin.people.unnamed'),
+                role: t(`admin.roles.${phoneOwner.role}`),
+              })}
+            />
+          )}
+          {!phoneOwner?.name && (
+            <InputField
+              control={control}
+              name="name"
+              autoCapitalize="words"
+              icon="account-outline"
+              label={t('admin.name')}
+            />
+          )}
         </>
       )}
       <OptionField

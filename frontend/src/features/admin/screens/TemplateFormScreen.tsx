@@ -1,8 +1,10 @@
 import {
+  type ActivityType,
   activityTypeSchema,
   type CropStage,
   localizedNameSchema,
   TASK_CATEGORIES,
+  type TaskCategory,
   taskTemplateSchema,
 } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +27,16 @@ import { StageHero } from '../components/StageHero';
 import { createLocalizedInputSchema, toLocalizedInput } from '../forms/localizedInput';
 import { useGuidanceOptions } from '../hooks/useGuidanceOptions';
 import { catalogAdminApi } from '../store/catalogAdminApi';
+
+const DEFAULT_ACTIVITY_TYPES: Record<TaskCategory, ActivityType> = {
+  sowing: 'sowing',
+  intercultural: 'other',
+  nutrient: 'fertilising',
+  irrigation: 'irrigation',
+  disease: 'other',
+  pest: 'other',
+  harvest: 'harvesting',
+};
 
 /** The form asks for the day since sowing, which is what the calendar shows. */
 function createTemplateFormSchema({ startDay, endDay }: CropStage) {
@@ -88,6 +100,7 @@ export function TemplateFormScreen({ navigation, route }: ScreenProps<'TemplateF
         name="category"
         icon="shape-outline"
         label={t('admin.template.category')}
+        onSelect={(category) => form.setValue('activityType', DEFAULT_ACTIVITY_TYPES[category])}
         options={TASK_CATEGORIES.map((value) => ({
           value,
           label: t(`taskCategories.${value}`),

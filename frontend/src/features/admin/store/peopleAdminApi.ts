@@ -8,6 +8,10 @@ export const peopleAdminApi = adminApi.injectEndpoints({
       query: ({ queryArg, pageParam }) => buildPageRequest('/admin/users', pageParam, queryArg),
       providesTags: ['AdminUsers'],
     }),
+    findUser: build.query<User | null, { search: string }>({
+      query: (params) => ({ url: '/admin/users', params }),
+      transformResponse: (page: Page<User>) => page.items[0] ?? null,
+    }),
     appointUser: build.mutation<User, Appointment>({
       query: (data) => ({ method: 'POST', url: '/admin/users', data }),
       invalidatesTags: invalidateOnSuccess('AdminUsers'),

@@ -207,6 +207,8 @@ export const admin = {
     unnamed: 'No name yet',
     empty: 'Nobody here yet',
     emptyHint: 'Appoint people by their mobile number.',
+    phoneInUse:
+      'This number already has an account: {{name}} ({{role}}). Check it before you change the role.',
     phoneHint: 'They sign in with this number.',
   },
   care: {

@@ -205,6 +205,7 @@ export const admin: Translation<typeof en.admin> = {
     unnamed: 'હજી નામ નથી',
     empty: 'અહીં હજી કોઈ નથી',
     emptyHint: 'મોબાઇલ નંબરથી લોકોની નિમણૂક કરો.',
+    phoneInUse: 'આ નંબર પર પહેલેથી ખાતું છે: {{name}} ({{role}}). ભૂમિકા બદલતાં પહેલાં તપાસો.',
     phoneHint: 'તેઓ આ જ નંબરથી લૉગ ઇન કરશે.',
   },
   care: {

@@ -205,6 +205,7 @@ export const admin: Translation<typeof en.admin> = {
     unnamed: 'अभी नाम नहीं',
     empty: 'यहाँ अभी कोई नहीं',
     emptyHint: 'मोबाइल नंबर से लोगों को नियुक्त करें।',
+    phoneInUse: 'इस नंबर पर पहले से खाता है: {{name}} ({{role}})। भूमिका बदलने से पहले जाँच लें।',
     phoneHint: 'वे इसी नंबर से लॉग इन करेंगे।',
   },
   care: {

@@ -205,6 +205,7 @@ export const admin: Translation<typeof en.admin> = {
     unnamed: 'ಇನ್ನೂ ಹೆಸರಿಲ್ಲ',
     empty: 'ಇಲ್ಲಿ ಇನ್ನೂ ಯಾರೂ ಇಲ್ಲ',
     emptyHint: 'ಮೊಬೈಲ್ ಸಂಖ್ಯೆಯಿಂದ ನೇಮಿಸಿ.',
+    phoneInUse: 'ಈ ಸಂಖ್ಯೆಗೆ ಈಗಾಗಲೇ ಖಾತೆ ಇದೆ: {{name}} ({{role}}). ಪಾತ್ರ ಬದಲಿಸುವ ಮೊದಲು ಪರಿಶೀಲಿಸಿ.',
     phoneHint: 'ಅವರು ಇದೇ ಸಂಖ್ಯೆಯಿಂದ ಲಾಗಿನ್ ಆಗುತ್ತಾರೆ.',
   },
   care: {

@@ -206,6 +206,7 @@ export const admin: Translation<typeof en.admin> = {
     unnamed: 'अजून नाव नाही',
     empty: 'इथे अजून कोणी नाही',
     emptyHint: 'मोबाइल नंबरने लोकांची नेमणूक करा.',
+    phoneInUse: 'या नंबरवर आधीच खाते आहे: {{name}} ({{role}}). भूमिका बदलण्याआधी तपासा.',
     phoneHint: 'ते याच नंबरने लॉग इन करतील.',
   },
   care: {

@@ -205,6 +205,7 @@ export const admin: Translation<typeof en.admin> = {
     unnamed: 'ఇంకా పేరు లేదు',
     empty: 'ఇక్కడ ఇంకా ఎవరూ లేరు',
     emptyHint: 'మొబైల్ నంబర్‌తో నియమించండి.',
+    phoneInUse: 'ఈ నంబర్‌కు ఇప్పటికే ఖాతా ఉంది: {{name}} ({{role}}). పాత్ర మార్చే ముందు సరిచూడండి.',
     phoneHint: 'వారు ఈ నంబర్‌తోనే లాగిన్ అవుతారు.',
   },
   care: {
