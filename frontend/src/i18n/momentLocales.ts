@@ -16,11 +16,12 @@ const DAY_PART_NAMES: Record<string, Record<DayPart, string>> = {
   kn: { night: 'ರಾತ್ರಿ', morning: 'ಬೆಳಿಗ್ಗೆ', afternoon: 'ಮಧ್ಯಾಹ್ನ', evening: 'ಸಂಜೆ' },
 };
 
+const HINDI_MONTH_NAMES = 'जनवरी फरवरी मार्च अप्रैल मई जून जुलाई अगस्त सितंबर अक्टूबर नवंबर दिसंबर';
 const GUJARATI_MONTH_NAMES = 'જાન્યુઆરી ફેબ્રુઆરી માર્ચ એપ્રિલ મે જૂન જુલાઈ ઑગસ્ટ સપ્ટેમ્બર ઑક્ટોબર નવેમ્બર ડિસેમ્બર';
 
 /**
- * Corrects moment's locales, which write digits in their own script, call 10 am the afternoon and
- * misspell some weekdays and the Gujarati October.
+ * Corrects moment's locales, which write digits in their own script, call 10 am the afternoon,
+ * spell Hindi months in two ways, and misspell some weekdays and the Gujarati October.
  */
 export function configureMomentLocales(): void {
   for (const [language, names] of Object.entries(DAY_PART_NAMES)) {
@@ -32,6 +33,7 @@ export function configureMomentLocales(): void {
   moment.updateLocale('hi', { weekdaysShort: ['रवि', 'सोम', 'मंगल', 'बुध', 'गुरु', 'शुक्र', 'शनि'] });
   moment.updateLocale('mr', { weekdaysShort: ['रवि', 'सोम', 'मंगळ', 'बुध', 'गुरु', 'शुक्र', 'शनि'] });
   moment.updateLocale('gu', { weekdaysShort: ['રવિ', 'સોમ', 'મંગળ', 'બુધ', 'ગુરુ', 'શુક્ર', 'શનિ'] });
+  moment.updateLocale('hi', { months: HINDI_MONTH_NAMES.split(' ') });
   moment.updateLocale('gu', { months: GUJARATI_MONTH_NAMES.split(' ') });
 
   // Loading or updating a locale makes it the global one.

@@ -19,6 +19,7 @@ export function PendingWritesScreen() {
   const syncFailureCode = useAppSelector((state) => state.connection.syncFailureCode);
   const sync = useAction(requestSync);
   const hasWaitingEntries = entries.some((entry) => entry.refusalCode === null);
+  const hasRefusedEntries = entries.some((entry) => entry.refusalCode !== null);
 
   return (
     <ScreenFrame
@@ -47,7 +48,7 @@ export function PendingWritesScreen() {
         renderItem={({ item }) => <OutboxEntryPanel entry={item} />}
         onRefresh={requestSync}
         ListHeaderComponent={
-          hasWaitingEntries ? (
+          hasWaitingEntries && !hasRefusedEntries ? (
             <StatusBanner tone="primary" icon="shield-check" message={t('outbox.explanation')} />
           ) : null
         }
