@@ -6,6 +6,7 @@ import tokens from './src/theme/tokens.json';
 const APPLICATION_ID = 'org.ritumitra.app';
 const { foreground: brandColor, fill: brandFill } = tokens.tones.primary;
 const permissionTexts = nativeStrings.en.ios;
+const customerCareNumber: unknown = process.env.CUSTOMER_CARE_NUMBER;
 
 const config: ExpoConfig = {
   name: 'Ritumitra',
@@ -17,7 +18,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   icon: './assets/brand/icon.png',
   locales: nativeStrings,
-  extra: { customerCareNumber: process.env.CUSTOMER_CARE_NUMBER as string | undefined },
+  extra: { customerCareNumber },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },

@@ -2,7 +2,7 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
+import { type MD3Theme, PaperProvider, useTheme } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ToastProvider } from '../components/ui';
@@ -17,6 +17,8 @@ import { useCurrentRuntime } from './useCurrentRuntime';
 export function AppRoot({ services, overlay }: { services: DeviceServices; overlay?: ReactNode }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const { runtime, error, restartRuntime } = useCurrentRuntime(services);
+  // Merges with Paper's light theme. Importing `MD3LightTheme` would bundle the whole library.
+  const paperTheme = useTheme<MD3Theme>(PAPER_THEME);
   if (!areFontsLoaded && !fontError) return null;
   if (error) return <StartupErrorView error={error} onRetry={restartRuntime} />;
   if (!runtime) return null;
@@ -26,7 +28,7 @@ export function AppRoot({ services, overlay }: { services: DeviceServices; overl
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <RuntimeContext value={runtime}>
           <StoreProvider key={runtime.session?.user.id} store={runtime.store}>
-            <PaperProvider theme={PAPER_THEME}>
+            <PaperProvider theme={paperTheme}>
               <ToastProvider>
                 <StatusBar style="light" />
                 <RenderErrorBoundary>
