@@ -18,7 +18,8 @@ const MEDIUM_SOIL_RATINGS = soilRatingsSchema.parse({});
 
 export const plotFormSchema = z
   .object({
-    cropId: shape.cropId,
+    // Empty until a crop is chosen. The API's own message for that is not translated.
+    cropId: z.string().min(1),
     sowingDate: shape.sowingDate,
     areaAcres: createNumberInputSchema(areaAcresSchema),
     /** Null follows the sowing date. */

@@ -50,6 +50,12 @@ describe('adding a plot', () => {
     await expectSentPlot(api, { cropId: 'wheat', sowingDate: getToday(), areaAcres: 2.9 });
   });
 
+  it('asks for the crop in translated words when none is chosen', async () => {
+    await openNewPlotForm();
+    await pressControl('Save plot');
+    expect(await screen.findByText('This is needed.')).toBeOnTheScreen();
+  });
+
   it('does not use the soil sensor that another plot uses', async () => {
     const { api } = await openNewPlotForm([buildPlot(farm, { usesSoilMoistureSensor: true })]);
     await pressControl('Wheat', 'radio');
