@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 
 const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-execFileSync(process.execPath, [expoCliPath, 'export', '--platform', 'web'], {
+execFileSync(process.execPath, [expoCliPath, 'export', '--platform', 'web', '--no-minify'], {
   cwd: new URL('../../app', import.meta.url),
   env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   stdio: ['ignore', 'ignore', 'inherit'],
