@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { io } from 'socket.io-client';
 import { AppRoot } from '../../app/AppRoot';
 import { navigationRef } from '../../navigation/routes';
@@ -54,8 +54,13 @@ export function emitSocketEvent(eventName, payload) {
   return act(async () => io.mock.results.at(-1).value.emit(eventName, payload));
 }
 
+/** Of several controls named `name`, presses the one in the open dialog, which covers the others. */
 export async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
+  const controls = await screen.findAllByRole(role, { name });
+  const control =
+    controls.length === 1
+      ? controls[0]
+      : within(screen.getByTestId('modal')).getByRole(role, { name });
   await act(async () => fireEvent.press(control));
 }
 
