@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { MINUTE_MS } from '@ritumitra/domain';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useAppSelector, useRuntime } from './useRuntime';
 import { socketStatusChanged } from '../store/connectionSlice';
@@ -42,25 +42,29 @@ export function useSyncTriggers(): void {
     });
   }, [services]);
 
+  const reconnect = useCallback(() => {
+    // A socket that the server closed or refused does not reconnect by itself.
+    if (!socket.active) socket.connect();
+    void requestSync();
+  }, [socket, requestSync]);
+
   useEffect(() => {
-    function reconnect(): void {
-      // A socket that the server closed or refused does not reconnect by itself.
-      if (!socket.active) socket.connect();
-      void requestSync();
-    }
     reconnect();
-    const timer = setInterval(
-      reconnect,
-      isSocketConnected ? POLL_INTERVAL_WITH_SOCKET_MS : POLL_INTERVAL_WITHOUT_SOCKET_MS,
-    );
     const unsubscribeNetInfo = NetInfo.addEventListener(reconnect);
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') reconnect();
     });
     return () => {
-      clearInterval(timer);
       unsubscribeNetInfo();
       appStateSubscription.remove();
     };
-  }, [socket, isSocketConnected, requestSync]);
+  }, [reconnect]);
+
+  useEffect(() => {
+    const timer = setInterval(
+      reconnect,
+      isSocketConnected ? POLL_INTERVAL_WITH_SOCKET_MS : POLL_INTERVAL_WITHOUT_SOCKET_MS,
+    );
+    return () => clearInterval(timer);
+  }, [reconnect, isSocketConnected]);
 }
