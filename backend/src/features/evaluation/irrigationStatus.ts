@@ -5,17 +5,17 @@ import {
   OUTLOOK_PAST_DAYS,
   sortByUrgency,
   toIndiaDate,
+  type User,
 } from '@ritumitra/domain';
 import type { ServerContext } from '../../common/context';
 import { createNotFoundError } from '../../common/records';
-import type { Session } from '../auth';
 import { findDailyProbeMeans, findEvaluatedFarms } from './inputRepository';
 import { loadConditions } from './loadConditions';
 import { loadPlotScopes } from './plotScopes';
 
 export async function getFarmIrrigationStatus(
   { database, clock }: ServerContext,
-  { user, latestRevision }: Session,
+  { user, latestRevision }: { user: User; latestRevision: number },
   farmId: string,
 ): Promise<FarmIrrigationStatus> {
   const [farm] = await findEvaluatedFarms(database, [farmId]);
