@@ -1,12 +1,11 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 import { colors, tones } from './designTokens';
 
-export const PAPER_THEME: MD3Theme = {
-  ...MD3LightTheme,
+/** Merged over Paper's light theme by `PaperProvider`. Importing that theme bundles all of Paper. */
+export const PAPER_THEME = {
   fonts: configureFonts({ config: { fontFamily: 'devanagari-regular', letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
     primary: tones.primary.foreground,
     error: tones.danger.foreground,
     background: colors.surface,
