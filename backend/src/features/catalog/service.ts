@@ -16,7 +16,14 @@ const catalogsByVersion = new LRUCache<string, Catalog>({ max: 2 });
 
 /** Returns the current catalogue. Costs one primary-key read unless it was edited. */
 export async function loadCatalog(database: Database): Promise<Catalog> {
-  const version = await findConfigValue(database, 'catalogVersion');
+  return loadCatalogVersion(database, await findConfigValue(database, 'catalogVersion'));
+}
+
+/** As `loadCatalog`, for a caller that has just read `catalogVersion` in a query of its own. */
+export async function loadCatalogVersion(
+  database: Database,
+  version: string | null,
+): Promise<Catalog> {
   if (version === null) throw new Error('catalogVersion is not set: call prepareDatabase first');
 
   const cachedCatalog = catalogsByVersion.get(version);

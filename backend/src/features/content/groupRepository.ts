@@ -43,11 +43,11 @@ function findGroupRows(
     .leftJoin(items.as('older'), (join) =>
       join
         .onRef('older.translationGroupId', '=', 'item.translationGroupId')
-        .on(({ eb, refTuple }) =>
+        .on((eb) =>
           eb(
-            refTuple('older.createdAtMs', 'older.id'),
+            eb.refTuple('older.createdAtMs', 'older.id'),
             '<',
-            refTuple('item.createdAtMs', 'item.id'),
+            eb.refTuple('item.createdAtMs', 'item.id'),
           ),
         ),
     )

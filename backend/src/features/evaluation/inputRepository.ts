@@ -56,12 +56,23 @@ export async function findOwnerIds(database: Database, farmIds: string[]): Promi
   return rows.map((row) => row.userId);
 }
 
-export function findActivePlots(database: Database, farmIds: string[]): Promise<AdvisedPlot[]> {
+/** Each row carries the catalogue's version, which saves every evaluation a query. */
+export function findActivePlots(
+  database: Database,
+  farmIds: string[],
+): Promise<(AdvisedPlot & { catalogVersion: string | null })[]> {
   return database
     .selectFrom('plots')
     .select(['id', 'farmId', 'cropId', 'sowingDate', 'areaAcres', 'irrigation', 'status'])
     .select(['soilType', 'soilRatings', 'wettedAreaPct', 'pumpFlowLpm', 'usesSoilMoistureSensor'])
     .select(['lastIrrigationDate', 'lastFieldCapacityDate'])
+    .select((eb) =>
+      eb
+        .selectFrom('configValues')
+        .select('value')
+        .where('configValues.name', '=', 'catalogVersion')
+        .as('catalogVersion'),
+    )
     .where('farmId', 'in', farmIds)
     .where('status', '=', 'active')
     .execute();

@@ -14,7 +14,7 @@ import {
   type TrackedAlert,
 } from '@ritumitra/domain';
 import type { Database } from '../../common/database';
-import { loadCatalog } from '../catalog';
+import { loadCatalogVersion } from '../catalog';
 import { type EvaluatedFarm, findActivePlots } from './inputRepository';
 
 /** One plot, the rules to run on it, and what those rules will read. */
@@ -36,9 +36,10 @@ export async function loadPlotScopes(
   farms: EvaluatedFarm[],
   now: Date,
 ): Promise<PlotScope[]> {
-  const { cropsById } = await loadCatalog(database);
   const farmsById = new Map(farms.map((farm) => [farm.id, farm]));
   const plots = await findActivePlots(database, [...farmsById.keys()]);
+  if (!plots[0]) return [];
+  const { cropsById } = await loadCatalogVersion(database, plots[0].catalogVersion);
   const today = toIndiaDate(now);
   return plots.flatMap((plot) => {
     const farm = farmsById.get(plot.farmId);

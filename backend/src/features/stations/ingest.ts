@@ -4,17 +4,15 @@ import {
   type IngestResult,
   type ReadingInput,
 } from '@ritumitra/domain';
-import DataLoader from 'dataloader';
 import compact from 'lodash/compact.js';
 import { ApiError } from '../../common/apiError';
 import type { ServerContext } from '../../common/context';
 import { isConnectionError } from '../../common/database';
 import { hashSecret } from '../../common/secrets';
+import { createGroupCommit } from './groupCommit';
 import { findStationKeys } from './ingestRepository';
 import { storeUploads } from './storeReadings';
 
-const MAX_REQUESTS_PER_COMMIT = 200;
-const COMMIT_DELAY_MS = 2;
 const MAX_LOGGED_VALUES = 10;
 
 interface IngestRequest extends CleanedReadings {
@@ -30,18 +28,13 @@ type IngestReadings = (
 
 /** Returns the ingest use case. Requests that arrive together share one transaction. */
 export function createReadingIngest(context: ServerContext): IngestReadings {
-  const commitQueue = new DataLoader<IngestRequest, boolean>(
-    (requests) => commitGroup(context, requests),
-    {
-      cache: false,
-      maxBatchSize: MAX_REQUESTS_PER_COMMIT,
-      batchScheduleFn: (dispatch) => setTimeout(dispatch, COMMIT_DELAY_MS),
-    },
+  const commitRequest = createGroupCommit<IngestRequest, boolean>((requests) =>
+    commitGroup(context, requests),
   );
 
   return async (serial, stationKey, inputs) => {
     const { readings, discardedValues } = cleanReadings(inputs, context.clock.now());
-    const isKeyValid = await commitQueue.load({
+    const isKeyValid = await commitRequest({
       serial,
       keyHash: hashSecret(stationKey),
       readings,
