@@ -1,4 +1,4 @@
 export { findFarmCellIds, findFarmCells, findFarmIdsInCells } from './farmCellRepository';
 export { type FarmLocation, findForecasts } from './readForecasts';
-export { findFreshCellIds, type ForecastCell, listCellTimes } from './repository';
+export { countCellsByTimes, findFreshCellIds, type ForecastCell } from './repository';
 export { storeForecasts } from './storeForecasts';

@@ -98,11 +98,13 @@ export async function upsertCells(transaction: Database, cells: ForecastCell[]):
     .execute();
 }
 
-/** Returns the times of every cell that has ever held a forecast. Reads only the index. */
-export function listCellTimes(database: Database) {
+/** Counts the cells that have ever held a forecast, by their times. Reads only the index. */
+export function countCellsByTimes(database: Database) {
   return database
     .selectFrom('forecastCells')
     .select(['fetchedAt', 'coveredUntil'])
+    .select((eb) => eb.fn.countAll<number>().as('cellCount'))
     .where('fetchedAt', '>', EPOCH)
+    .groupBy(['fetchedAt', 'coveredUntil'])
     .execute();
 }

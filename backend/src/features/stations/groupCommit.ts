@@ -7,7 +7,7 @@ const MAX_REQUESTS_PER_COMMIT = 200;
 const COMMIT_DELAY_MS = 2;
 
 /** With this many commits running, the next group keeps growing until one of them ends. */
-const TARGET_RUNNING_COMMITS = 2;
+const TARGET_RUNNING_COMMITS = 3;
 
 /** Bounds that wait, so that commits blocked on a row lock do not hold up other stations. */
 const MAX_QUEUE_DELAY_MS = 50;

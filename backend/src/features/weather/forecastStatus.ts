@@ -1,7 +1,8 @@
 import { type ForecastStatus, isForecastOutdated } from '@ritumitra/domain';
 import max from 'lodash/max.js';
+import sumBy from 'lodash/sumBy.js';
 import type { ServerContext } from '../../common/context';
-import { listCellTimes } from '../forecasts';
+import { countCellsByTimes } from '../forecasts';
 
 export async function getForecastStatus({
   database,
@@ -9,18 +10,20 @@ export async function getForecastStatus({
   forecastFeed,
 }: ServerContext): Promise<ForecastStatus> {
   const now = clock.now();
-  const cells = await listCellTimes(database);
-  const currentCells = cells.filter(({ coveredUntil }) => coveredUntil > now);
-  const outdatedCells = currentCells.filter(({ fetchedAt }) =>
+  const groups = await countCellsByTimes(database);
+  const currentGroups = groups.filter(({ coveredUntil }) => coveredUntil > now);
+  const outdatedGroups = currentGroups.filter(({ fetchedAt }) =>
     isForecastOutdated(fetchedAt.toISOString(), now),
   );
+  const currentCellCount = sumBy(currentGroups, 'cellCount');
+  const outdatedCellCount = sumBy(outdatedGroups, 'cellCount');
   return {
-    state: getState(currentCells.length, outdatedCells.length),
+    state: getState(currentCellCount, outdatedCellCount),
     isFeedConfigured: forecastFeed !== null,
-    newestFetchedAt: max(cells.map(({ fetchedAt }) => fetchedAt))?.toISOString() ?? null,
-    storedCellCount: cells.length,
-    currentCellCount: currentCells.length,
-    outdatedCellCount: outdatedCells.length,
+    newestFetchedAt: max(groups.map(({ fetchedAt }) => fetchedAt))?.toISOString() ?? null,
+    storedCellCount: sumBy(groups, 'cellCount'),
+    currentCellCount,
+    outdatedCellCount,
   };
 }
 
