@@ -25,7 +25,7 @@ export function CropListField<Values extends FieldValues, Output>({
       <Row wrap>
         <FilterChip
           role="checkbox"
-          label={t('admin.content.allCrops')}
+          label={t('terms.allCrops')}
           isSelected={cropIds.length === 0}
           onPress={() => field.onChange([])}
         />

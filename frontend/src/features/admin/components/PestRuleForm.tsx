@@ -65,7 +65,7 @@ export function PestRuleForm({ crop, rule }: { crop: CatalogCrop; rule: PestRule
         control={control}
         name="condition.symptoms"
         icon="magnify"
-        label={t('admin.rule.symptoms')}
+        label={t('alerts.whatToLookFor')}
       />
       <LocalizedTextField
         multiline

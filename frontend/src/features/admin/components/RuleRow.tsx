@@ -29,7 +29,8 @@ export function RuleRow({ rule, isDraft = false, onPress }: RuleRowProps) {
 }
 
 export function getRuleName(rule: Rule, language: Language, t: TFunction): string {
-  if (rule.type !== 'pest') return t(`admin.rule.kinds.${rule.type}`);
+  if (rule.type === 'irrigation') return t('alertTypes.irrigation');
+  if (rule.type === 'nutrition') return t('admin.rule.kinds.nutrition');
   return (
     localizeText(rule.condition.names, language) || t(`admin.rule.kinds.${rule.condition.trigger}`)
   );

@@ -23,7 +23,7 @@ export function StageRules({ crop, stageKey }: { crop: CatalogCrop; stageKey: st
 
   return (
     <>
-      <SectionHeading icon="bell-ring-outline" title={t('admin.rule.heading')} />
+      <SectionHeading icon="bell-ring-outline" title={t('alerts.title')} />
       <RowGroup>
         {rules.map((rule) => (
           <RuleRow key={rule.id} rule={rule} onPress={() => openRule(rule)} />

@@ -29,7 +29,7 @@ export function StationSummary({ station }: { station: RegisteredStation }) {
           <ThemedText size="label" color="secondary">
             {lastSeen
               ? t('admin.station.lastSeen', { age: formatAge(lastSeen, now) })
-              : t('admin.station.neverSeen')}
+              : t('station.neverSeen')}
           </ThemedText>
         </Row>
       </HeroPanel>

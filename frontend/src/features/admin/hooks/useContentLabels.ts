@@ -30,6 +30,6 @@ export function useContentLabels() {
       crops
         .filter(({ id }) => cropIds.includes(id))
         .map(({ names }) => localizeText(names, language))
-        .join(', ') || t('admin.content.allCrops'),
+        .join(', ') || t('terms.allCrops'),
   };
 }

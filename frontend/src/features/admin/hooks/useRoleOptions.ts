@@ -14,7 +14,7 @@ export function useRoleOptions(): ChoiceOption<Role>[] {
   const { t } = useTranslation();
   return LISTED_ROLES.map((role) => ({
     value: role,
-    label: t(`admin.roles.${role}`),
+    label: t(`roles.${role}`),
     icon: ROLE_ICONS[role],
   }));
 }

@@ -77,7 +77,7 @@ export function AppointmentFormScreen({ route }: ScreenProps<'AppointmentForm'>)
               icon="account-alert"
               message={t('admin.people.phoneInUse', {
                 name: phoneOwner.name ?? t('admin.people.unnamed'),
-                role: t(`admin.roles.${phoneOwner.role}`),
+                role: t(`roles.${phoneOwner.role}`),
               })}
             />
           )}

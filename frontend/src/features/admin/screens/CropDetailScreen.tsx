@@ -33,7 +33,7 @@ export function CropDetailScreen({ navigation, route }: ScreenProps<'CropDetail'
             <HeroPanel
               picture={<CropIllustration cropId={cropId} size={56} />}
               title={localizeText(crop.names, language)}
-              subtitle={t('admin.dayCount', { count: getCropEndDay(crop) })}
+              subtitle={t('units.days', { count: getCropEndDay(crop) })}
             >
               <ActionButton
                 variant="outlined"
@@ -51,7 +51,7 @@ export function CropDetailScreen({ navigation, route }: ScreenProps<'CropDetail'
                   <ListRow
                     key={key}
                     title={localizeText(names, language)}
-                    subtitle={`${t('admin.stage.days', { startDay, endDay })} · ${t('admin.taskCount', { count })}`}
+                    subtitle={`${t('admin.stage.days', { startDay, endDay })} · ${t('calendar.taskCount', { count })}`}
                     leading={<Illustration name={`stage-${illustration}`} size={44} />}
                     onPress={() => navigation.navigate('StageDetail', { cropId, stageKey: key })}
                   />

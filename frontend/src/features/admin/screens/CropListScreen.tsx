@@ -37,7 +37,7 @@ export function CropListScreen() {
               <ListRow
                 key={crop.id}
                 title={localizeText(crop.names, language)}
-                subtitle={`${t('admin.dayCount', { count: getCropEndDay(crop) })} · ${t('admin.taskCount', { count: crop.templates.length })}`}
+                subtitle={`${t('units.days', { count: getCropEndDay(crop) })} · ${t('calendar.taskCount', { count: crop.templates.length })}`}
                 leading={<CropIllustration cropId={crop.id} />}
                 onPress={() => navigation.navigate('CropDetail', { cropId: crop.id })}
               />

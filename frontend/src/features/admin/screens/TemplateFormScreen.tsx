@@ -134,7 +134,7 @@ export function TemplateFormScreen({ navigation, route }: ScreenProps<'TemplateF
       )}
       {template && (
         <ConfirmedAction
-          label={t('admin.template.delete')}
+          label={t('task.delete')}
           message={t('admin.template.reach')}
           action={() => deleteTemplate(template.id).unwrap()}
           onDone={() => navigation.goBack()}

@@ -35,7 +35,7 @@ export function AlertAnswerButtons({ alert }: { alert: Alert }) {
         <ActionButton
           fill
           icon="check-bold"
-          label={t('alerts.done')}
+          label={t('common.done')}
           onPress={() => answering.run('done')}
         />
       </Row>

@@ -21,7 +21,7 @@ export function AlertFollowUp({ alert, plot }: { alert: Alert; plot: Plot }) {
       <RowGroup>
         <ListRow
           leading={<Illustration name="ask-expert" />}
-          title={t('alerts.askExpert')}
+          title={t('terms.askExpert')}
           titleColor="primary"
           subtitle={t('alerts.askExpertHint')}
           onPress={() =>

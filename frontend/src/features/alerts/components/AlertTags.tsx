@@ -16,7 +16,7 @@ export function AlertTags({ alert }: { alert: Alert }) {
     <Row wrap gap="xs">
       {isUrgent && <StatusTag tone="danger" icon="alert" label={t('alerts.urgent')} />}
       {alert.state === 'done' && (
-        <StatusTag tone="primary" icon="check-circle" label={t('alerts.done')} />
+        <StatusTag tone="primary" icon="check-circle" label={t('common.done')} />
       )}
       {alert.state === 'dismissed' && (
         <StatusTag icon="close-circle" label={t('alerts.dismissed')} />

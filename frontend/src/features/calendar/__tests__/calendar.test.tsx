@@ -100,7 +100,7 @@ describe('a template task', () => {
   it('opens the activity form when a harvest is marked done', async () => {
     const { openTask } = await renderCalendar({ cropDay: 130 });
     await openTask('cotton-picking');
-    await pressControl(i18n.t('task.markDone'));
+    await pressControl(i18n.t('common.done'));
     expect(getCurrentRouteName()).toBe('ActivityForm');
   });
 

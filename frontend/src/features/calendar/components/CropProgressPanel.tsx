@@ -34,7 +34,7 @@ export function CropProgressPanel({ plot, crop, progress }: CropProgressPanelPro
       <Column>
         <Row wrap gap="none" align="baseline" justify="space-between">
           <ThemedText size="heading" bold role="heading" aria-level={2}>
-            {phase === 'harvested' ? t('calendar.harvested') : activeTitle}
+            {phase === 'harvested' ? t('terms.harvested') : activeTitle}
           </ThemedText>
           {isGrowing && (
             <ThemedText bold color="primary">

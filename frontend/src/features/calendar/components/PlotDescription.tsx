@@ -12,7 +12,7 @@ export function PlotDescription({ plot }: { plot: Plot }) {
   const details = compact([
     farm?.name,
     `${t(`seasons.${plot.season}`)} ${plot.year}`,
-    plot.status === 'harvested' && t('calendar.harvested'),
+    plot.status === 'harvested' && t('terms.harvested'),
   ]);
 
   return (

@@ -19,7 +19,7 @@ export function PlotStatusBanner({ plot, phase }: { plot: Plot; phase: CropPhase
           icon="sickle"
           message={t('calendar.pastCalendarMessage')}
           action={{
-            label: t('calendar.markHarvested'),
+            label: t('plots.harvestAnswer'),
             onPress: () => statusChange.run('harvested'),
           }}
         />
@@ -28,8 +28,8 @@ export function PlotStatusBanner({ plot, phase }: { plot: Plot; phase: CropPhase
         <StatusBanner
           tone="neutral"
           icon="lock-outline"
-          message={t('calendar.harvestedMessage')}
-          action={{ label: t('calendar.reopenPlot'), onPress: () => statusChange.run('active') }}
+          message={t('plots.harvestedMessage')}
+          action={{ label: t('plots.reopen'), onPress: () => statusChange.run('active') }}
         />
       )}
       <ErrorBanner error={statusChange.error} />

@@ -15,7 +15,7 @@ export function TaskStatusText({ task, plot, detail }: TaskStatusTextProps) {
   const today = useToday();
   const status = getTaskStatus(task, plot, today);
   const statusLabel = {
-    done: t('task.done'),
+    done: t('common.done'),
     overdue: t('task.daysLate', { count: countDaysBetween(task.dueDate, today) }),
     due_today: t('time.today'),
     upcoming: null,

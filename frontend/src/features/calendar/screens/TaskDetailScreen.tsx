@@ -99,7 +99,7 @@ function SecondaryActions({ task }: { task: CalendarTask }) {
   if (task.source === 'template') {
     return (
       <ActionButton
-        label={t('task.askExpert')}
+        label={t('terms.askExpert')}
         icon="account-question"
         variant="text"
         onPress={() => navigation.navigate('QuestionForm', { plotId })}
@@ -136,7 +136,7 @@ function CompletionActions({ task, plot }: PlotTaskProps) {
       <Row wrap>
         <ActionButton
           fill
-          label={task.done ? t('task.markNotDone') : t('task.markDone')}
+          label={task.done ? t('task.markNotDone') : t('common.done')}
           icon={task.done ? 'undo' : 'check-bold'}
           variant="outlined"
           onPress={toggle.run}

@@ -60,7 +60,7 @@ export function ContentFeed({ filter, header, emptyView, renderItem }: ContentFe
             {query.isFetchNextPageError && <ErrorBanner error={query.error} />}
             <ActionButton
               variant="outlined"
-              label={t('content.showMore')}
+              label={t('common.showMore')}
               isLoading={query.isFetchingNextPage}
               onPress={() => void query.fetchNextPage()}
             />

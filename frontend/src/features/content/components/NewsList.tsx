@@ -19,7 +19,7 @@ export function NewsList() {
       header={
         <SectionHeading
           icon="sprout"
-          title={cropIds.length > 0 ? t('content.news.forYourCrops') : t('content.allCrops')}
+          title={cropIds.length > 0 ? t('content.news.forYourCrops') : t('terms.allCrops')}
         />
       }
       emptyView={

@@ -26,7 +26,7 @@ export function useCropFilter() {
   const allCropsOption = {
     value: ALL_CROPS,
     cropIds: [],
-    label: t('content.allCrops'),
+    label: t('terms.allCrops'),
     picture: <Illustration name="stage-growth" />,
   };
   const options = [

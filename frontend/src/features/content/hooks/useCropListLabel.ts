@@ -5,5 +5,5 @@ import { usePlotLabels } from '../../../hooks';
 export function useCropListLabel(cropIds: string[]): string {
   const { t } = useTranslation();
   const { getCropName } = usePlotLabels();
-  return cropIds.length === 0 ? t('content.allCrops') : cropIds.map(getCropName).join(', ');
+  return cropIds.length === 0 ? t('terms.allCrops') : cropIds.map(getCropName).join(', ');
 }

@@ -43,7 +43,7 @@ export function ExpertQuestionList({ request, header, emptyView }: ExpertQuestio
         pages && query.hasNextPage ? (
           <ActionButton
             variant="outlined"
-            label={t('content.showMore')}
+            label={t('common.showMore')}
             isLoading={query.isFetchingNextPage}
             onPress={() => void query.fetchNextPage()}
           />

@@ -25,7 +25,7 @@ export function PlotSummary({ plot }: { plot: PlotContext }) {
       value: formatFullDate(plot.sowingDate),
     },
     { label: t('activityTypes.irrigation'), value: t(`irrigationMethods.${plot.irrigation}`) },
-    { label: t('expert.plot.soil'), value: t(`soilTypes.${plot.soilType ?? 'unknown'}`) },
+    { label: t('terms.soil'), value: t(`soilTypes.${plot.soilType ?? 'unknown'}`) },
   ];
 
   return (

@@ -13,7 +13,7 @@ export function useStageText(plot: PlotContext | null): string | null {
   if (!plot || !crop) return null;
 
   const { phase, stage, cropDay } = getCropProgress(plot, crop, today);
-  if (phase === 'harvested') return t('expert.plot.harvested');
-  if (!stage) return t('expert.plot.notSown');
+  if (phase === 'harvested') return t('terms.harvested');
+  if (!stage) return t('terms.notSown');
   return t('expert.plot.stageDay', { stage: localizeText(stage.names, language), day: cropDay });
 }

@@ -44,7 +44,7 @@ export function QueueScreen() {
                 options={[
                   {
                     value: undefined,
-                    label: t('expert.queue.allCrops'),
+                    label: t('terms.allCrops'),
                     picture: <Illustration name="stage-growth" />,
                   },
                   ...crops.map(({ id }) => ({

@@ -26,7 +26,7 @@ export function HarvestPrompt({ plot }: { plot: Plot }) {
       <Row gap="md">
         <CropIllustration cropId={plot.cropId} />
         <Column fill>
-          <ThemedText bold>{t('home.harvestQuestion')}</ThemedText>
+          <ThemedText bold>{t('plots.harvestQuestion')}</ThemedText>
           <ThemedText size="label" color="secondary">
             {plotLabel}
           </ThemedText>
@@ -35,14 +35,14 @@ export function HarvestPrompt({ plot }: { plot: Plot }) {
       <ActionButton
         variant="outlined"
         icon="check-bold"
-        label={t('home.harvestAnswer')}
+        label={t('plots.harvestAnswer')}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <ActionDialog
           title={plotLabel}
-          message={t('home.harvestEffect')}
-          confirmLabel={t('home.markHarvested')}
+          message={t('plots.harvestEffect')}
+          confirmLabel={t('plots.markHarvested')}
           onConfirm={saving.run}
           onCancel={() => setIsConfirming(false)}
         >

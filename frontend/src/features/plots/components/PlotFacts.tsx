@@ -17,7 +17,7 @@ export function PlotFacts({ plot }: { plot: Plot }) {
         picture={<Illustration name={`irrigation-${plot.irrigation}`} size={40} />}
       />
       <FactTile
-        label={t('plots.soil')}
+        label={t('terms.soil')}
         value={t(`soilTypes.${plot.soilType ?? 'unknown'}`)}
         picture={<SoilPicture soilType={plot.soilType} />}
       />

@@ -44,7 +44,7 @@ export function PlotStagePanel({ plot }: { plot: Plot }) {
           <View style={[styles.elapsed, { width: `${day.elapsedFraction * 100}%` }]} />
         </View>
       )}
-      {plot.status === 'harvested' && <ThemedText>{t('calendar.harvestedMessage')}</ThemedText>}
+      {plot.status === 'harvested' && <ThemedText>{t('plots.harvestedMessage')}</ThemedText>}
       <Column>
         <ValueRow
           label={crop?.isTransplanted ? t('plots.transplantingDate') : t('plots.sowingDate')}

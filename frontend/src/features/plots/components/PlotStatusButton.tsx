@@ -22,22 +22,22 @@ export function PlotStatusButton({ plot }: { plot: Plot }) {
         <ActionButton
           variant="outlined"
           icon="sickle"
-          label={t('home.markHarvested')}
+          label={t('plots.markHarvested')}
           onPress={() => setIsConfirming(true)}
         />
       ) : (
         <ActionButton
           variant="outlined"
           icon="restore"
-          label={t('calendar.reopenPlot')}
+          label={t('plots.reopen')}
           onPress={() => statusChange.run('active')}
         />
       )}
       {isConfirming && (
         <ActionDialog
-          title={t('home.harvestQuestion')}
-          message={t('home.harvestEffect')}
-          confirmLabel={t('home.harvestAnswer')}
+          title={t('plots.harvestQuestion')}
+          message={t('plots.harvestEffect')}
+          confirmLabel={t('plots.harvestAnswer')}
           onConfirm={() => statusChange.run('harvested')}
           onCancel={() => setIsConfirming(false)}
         />

@@ -55,7 +55,7 @@ export function WateringFields({ control }: { control: PlotFormControl }) {
         control={control}
         name="soilType"
         icon="layers"
-        label={t('plots.soil')}
+        label={t('terms.soil')}
         options={[...SOIL_TYPES, null].map((value) => ({
           value,
           label: t(`soilTypes.${value ?? 'unknown'}`),

@@ -16,11 +16,11 @@ export function usePlotStage(plot: Plot): PlotStage {
   const language = useLanguage();
   const today = useToday();
   const crop = useAppSelector((state) => selectCrop(state, plot.cropId));
-  if (plot.status === 'harvested') return { title: t('calendar.harvested') };
+  if (plot.status === 'harvested') return { title: t('terms.harvested') };
   if (!crop) return { title: MISSING_VALUE_TEXT };
 
   const { phase, stage, cropDay, endDay } = getCropProgress(plot, crop, today);
-  const title = stage ? localizeText(stage.names, language) : t('plots.notSown');
+  const title = stage ? localizeText(stage.names, language) : t('terms.notSown');
   if (phase !== 'growing') return { title };
   const text = t('calendar.cropDay', { day: cropDay, total: endDay });
   return { title, day: { text, elapsedFraction: cropDay / endDay } };

@@ -11,8 +11,5 @@ export function useSenderName(
   const { t } = useTranslation();
   const user = useAppSelector(selectUser);
   if (senderId === user.id) return t('questions.thread.you');
-  return (
-    senderName ??
-    t(senderId === question.userId ? 'questions.thread.farmer' : 'questions.thread.expert')
-  );
+  return senderName ?? t(senderId === question.userId ? 'roles.farmer' : 'roles.expert');
 }

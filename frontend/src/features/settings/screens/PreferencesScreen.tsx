@@ -36,7 +36,7 @@ export function PreferencesScreen() {
           {isFarmer && (
             <ListRow
               leading={<IconTile name="map-marker" />}
-              title={t('settings.myFarms')}
+              title={t('farms.listTitle')}
               onPress={() => navigation.navigate('FarmList')}
             />
           )}

@@ -28,9 +28,7 @@ export function SensorChart({ series, field, refillPointPct }: SensorChartProps)
     }),
     points: series.items.map((item) => ({
       label:
-        now.getTime() - Date.parse(item.ts) < intervalMs
-          ? t('station.chart.now')
-          : formatInstant(item.ts),
+        now.getTime() - Date.parse(item.ts) < intervalMs ? t('time.now') : formatInstant(item.ts),
       value: item[field],
     })),
     currentIndex: series.items.length - 1,

@@ -38,7 +38,7 @@ export function HourlyStrip({ hourly, currentTime }: HourlyStripProps) {
               bold={index === 0}
               color={index === 0 ? 'primary' : 'secondary'}
             >
-              {index === 0 ? t('weather.now') : formatHour(hour.time)}
+              {index === 0 ? t('time.now') : formatHour(hour.time)}
             </ThemedText>
             <SkyIllustration condition={getHourlyCondition(hour)} size={32} />
             <ThemedText bold>{formatTemperature(hour.tempC)}</ThemedText>

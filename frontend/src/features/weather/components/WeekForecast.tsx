@@ -33,7 +33,7 @@ export function WeekForecast({ farmId, weather, now }: WeekForecastProps) {
 
       <SectionHeading
         icon="calendar-week"
-        title={t('weather.days', { count: daily.length })}
+        title={t('units.days', { count: daily.length })}
         detail={t('weather.tapDay')}
       />
       {daily.map((day) => (

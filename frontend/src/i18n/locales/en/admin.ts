@@ -11,10 +11,6 @@ export const admin = {
   offline: 'No internet. You can write now and save when it is back.',
   noMatch: 'Nothing found',
   noMatchHint: 'Check the spelling, or type fewer letters.',
-  dayCount_one: '{{count, number}} day',
-  dayCount_other: '{{count, number}} days',
-  taskCount_one: '{{count, number}} task',
-  taskCount_other: '{{count, number}} tasks',
   units: {
     metre: 'm',
     kgPerAcre: 'kg per acre',
@@ -39,7 +35,6 @@ export const admin = {
     search: 'Search by title',
     empty: 'Nothing here yet',
     emptyHint: 'Add the first one. Farmers see it once you publish it.',
-    allCrops: 'All crops',
     translations: 'Translations',
     noFallback: 'Publish the English version. Farmers see it when their language is missing.',
     write: 'Write',
@@ -106,7 +101,6 @@ export const admin = {
     day: 'Day {{day}}',
     add: 'Add task',
     edit: 'Edit task',
-    delete: 'Delete task',
     reach:
       'This changes the calendar of every farmer who grows the crop. Past and finished tasks stay.',
     cropDay: 'Age of the crop in days',
@@ -115,12 +109,10 @@ export const admin = {
     appliesStageDose: 'Show this stage’s fertiliser dose',
   },
   rule: {
-    heading: 'Alerts',
     add: 'Add alert',
     delete: 'Delete alert',
     deleteMessage: 'Farmers will no longer get this alert in this stage.',
     kinds: {
-      irrigation: 'Irrigation',
       nutrition: 'Fertiliser dose',
       leaf_wetness: 'New disease',
       stage_start: 'New insect',
@@ -142,7 +134,6 @@ export const admin = {
     wetHours: 'Wet hours in a row',
     minTemp: 'Lowest temp.',
     maxTemp: 'Highest temp.',
-    symptoms: 'What to look for',
     advice: 'Advice for the farmer',
     formula: 'Quantity formula',
     formulaHint: 'Use numbers, + - * / ( ) and these names: {{variableNames}}',
@@ -174,7 +165,6 @@ export const admin = {
     invalidSerial: 'Use up to 40 English letters, digits and dashes, like RM-20418.',
     notLinked: 'Not linked to a farm',
     lastSeen: 'Last reading {{age}}',
-    neverSeen: 'No reading yet',
     key: 'Station key',
     keyWarning: 'This key is shown only once. Send it now to the person who sets up the station.',
     keyMessage: 'Key of station {{serial}}: {{stationKey}}',
@@ -188,11 +178,6 @@ export const admin = {
     discardedValues: 'Discarded values',
     noDiscardedValues: 'No impossible values in the last 30 days.',
     wrongClock: 'Wrong time on the station',
-  },
-  roles: {
-    expert: 'Expert',
-    admin: 'Admin',
-    farmer: 'Farmer',
   },
   roleHints: {
     expert: 'An expert reads and answers farmers’ questions.',

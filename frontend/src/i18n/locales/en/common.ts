@@ -18,6 +18,8 @@ export const common = {
   discardMessage: 'What you entered here will be lost.',
   discard: 'Leave',
   keepEditing: 'Stay here',
+  done: 'Done',
+  showMore: 'Show more',
 } as const;
 
 export const tabs = {
@@ -40,6 +42,7 @@ export const time = {
   hoursAgo_other: '{{count, number}} hours ago',
   daysAgo_one: '{{count, number}} day ago',
   daysAgo_other: '{{count, number}} days ago',
+  now: 'Now',
 } as const;
 
 export const sync = {

@@ -1,8 +1,6 @@
 export const content = {
   notInYourLanguage: 'Not in your language',
   myCrops: 'My crops',
-  allCrops: 'All crops',
-  showMore: 'Show more',
   video: {
     title: 'Video',
     play: 'Play video',

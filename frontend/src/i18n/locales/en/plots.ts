@@ -7,7 +7,6 @@ export const plots = {
   transplantingDate: 'Transplanting date',
   largerThanFarm: 'This is more than the whole farm ({{area}}). Please check it.',
   irrigationMethod: 'Irrigation method',
-  soil: 'Soil',
   lastWatering: 'Last watering or soaking rain',
   atSowing: 'At planting',
   anotherDay: 'Or another day',
@@ -28,11 +27,16 @@ export const plots = {
     medium: 'Medium',
     high: 'High',
   },
-  notSown: 'Not planted yet',
   irrigationHint: 'When and how much to water',
   calendarHint: 'What to do each week',
   trackerHint: 'Work done and money spent',
   delete: 'Delete plot',
+  harvestQuestion: 'Is this crop harvested?',
+  harvestAnswer: 'Yes, it is harvested',
+  harvestEffect: 'Its alerts will stop. Its records stay, and you can reopen it.',
+  markHarvested: 'Mark as harvested',
+  harvestedMessage: 'This plot is closed and gets no alerts.',
+  reopen: 'Reopen plot',
 } as const;
 
 export const deletion = {

@@ -49,8 +49,6 @@ export const questions = {
   thread: {
     title: 'Question',
     you: 'You',
-    expert: 'Expert',
-    farmer: 'Farmer',
     message: 'Write a message',
     send: 'Send',
     close: 'Close question',

@@ -1,7 +1,6 @@
 export const settings = {
   notifications: 'Notify me about',
   notificationsHint: 'The alert list always shows every alert.',
-  myFarms: 'My farms',
   callCare: 'Call for help',
   account: 'Account',
   about: 'About this app',

@@ -33,7 +33,6 @@ export const station = {
     '24h': '24 hours',
     '7d': '7 days',
     label: 'Chart: {{sensor}}, {{period}}',
-    now: 'Now',
     refillPoint: 'Refill {{value}}',
     rainDepth: 'Total {{depth}}',
     endsAt: 'This chart ends at {{time}}.',

@@ -10,6 +10,11 @@ export const terms = {
   language: 'Language',
   phone: 'Mobile number',
   station: 'Field station',
+  allCrops: 'All crops',
+  soil: 'Soil',
+  notSown: 'Not planted yet',
+  harvested: 'Harvested',
+  askExpert: 'Ask an expert',
 } as const;
 
 export const languages = {
@@ -72,4 +77,12 @@ export const units = {
   millimetre: 'mm',
   millimetres: '{{value}} mm',
   kilometresPerHour: '{{value}} km/h',
+  days_one: '{{count, number}} day',
+  days_other: '{{count, number}} days',
+} as const;
+
+export const roles = {
+  expert: 'Expert',
+  admin: 'Admin',
+  farmer: 'Farmer',
 } as const;

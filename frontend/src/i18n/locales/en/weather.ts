@@ -10,7 +10,6 @@ export const skyConditions = {
 } as const;
 
 export const weather = {
-  now: 'Now',
   rainChance: 'Rain chance',
   rainChanceValue: 'Rain chance {{chance}}',
   rainSoFar: 'Rain so far',
@@ -22,8 +21,6 @@ export const weather = {
   temperature: 'Temperature',
   measured: 'Measured by your station',
   nextHours: 'The next 24 hours',
-  days_one: '{{count, number}} day',
-  days_other: '{{count, number}} days',
   tapDay: 'Tap a day for more',
   previousDay: 'Previous day',
   nextDay: 'Next day',

@@ -21,6 +21,8 @@ export const common: Translation<typeof en.common> = {
   discardMessage: 'તમે અહીં ભરેલી વિગતો ભૂંસાઈ જશે.',
   discard: 'છોડી દો',
   keepEditing: 'અહીં જ રહો',
+  done: 'થઈ ગયું',
+  showMore: 'વધુ બતાવો',
 };
 
 export const tabs: Translation<typeof en.tabs> = {
@@ -43,6 +45,7 @@ export const time: Translation<typeof en.time> = {
   hoursAgo_other: '{{count, number}} કલાક પહેલાં',
   daysAgo_one: '{{count, number}} દિવસ પહેલાં',
   daysAgo_other: '{{count, number}} દિવસ પહેલાં',
+  now: 'અત્યારે',
 };
 
 export const sync: Translation<typeof en.sync> = {

@@ -4,8 +4,6 @@ import type * as en from '../en/content';
 export const content: Translation<typeof en.content> = {
   notInYourLanguage: 'તમારી ભાષામાં નથી',
   myCrops: 'મારા પાક',
-  allCrops: 'બધા પાક',
-  showMore: 'વધુ બતાવો',
   video: {
     title: 'વીડિયો',
     play: 'વીડિયો ચલાવો',

@@ -8,10 +8,6 @@ export const home: Translation<typeof en.home> = {
   allAlerts: 'બધી સૂચનાઓ જુઓ',
   morePlots_one: 'વધુ {{count, number}} પ્લોટ જુઓ',
   morePlots_other: 'વધુ {{count, number}} પ્લોટ જુઓ',
-  harvestQuestion: 'આ પાકની કાપણી થઈ ગઈ?',
-  harvestAnswer: 'હા, કાપણી થઈ ગઈ',
-  harvestEffect: 'તેની સૂચનાઓ બંધ થશે. નોંધો રહેશે. પ્લોટ ફરી ચાલુ કરી શકશો.',
-  markHarvested: 'કાપણી નોંધો',
   benefits: {
     irrigation: 'પાણી ક્યારે અને કેટલું આપવું',
     weather: '7 દિવસની હવામાન આગાહી',

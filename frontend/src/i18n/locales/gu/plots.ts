@@ -10,7 +10,6 @@ export const plots: Translation<typeof en.plots> = {
   transplantingDate: 'રોપણીની તારીખ',
   largerThanFarm: 'આ આખા ખેતર ({{area}}) કરતાં વધારે છે. એક વાર તપાસો.',
   irrigationMethod: 'પિયતની રીત',
-  soil: 'જમીન',
   lastWatering: 'છેલ્લું પિયત કે સારો વરસાદ',
   atSowing: 'વાવેતર વખતે',
   anotherDay: 'અથવા બીજો કોઈ દિવસ',
@@ -31,11 +30,16 @@ export const plots: Translation<typeof en.plots> = {
     medium: 'મધ્યમ',
     high: 'વધુ',
   },
-  notSown: 'પાક હજી વાવ્યો નથી',
   irrigationHint: 'પાણી ક્યારે અને કેટલું આપવું',
   calendarHint: 'દર અઠવાડિયાનાં કામ',
   trackerHint: 'કરેલાં કામ અને ખર્ચ',
   delete: 'પ્લોટ કાઢી નાખો',
+  harvestQuestion: 'આ પાકની કાપણી થઈ ગઈ?',
+  harvestAnswer: 'હા, કાપણી થઈ ગઈ',
+  harvestEffect: 'તેની સૂચનાઓ બંધ થશે. નોંધો રહેશે. પ્લોટ ફરી ચાલુ કરી શકશો.',
+  markHarvested: 'કાપણી નોંધો',
+  harvestedMessage: 'આ પ્લોટ બંધ છે. તેની સૂચનાઓ નહીં આવે.',
+  reopen: 'પ્લોટ ફરી ચાલુ કરો',
 };
 
 export const deletion: Translation<typeof en.deletion> = {

@@ -52,8 +52,6 @@ export const questions: Translation<typeof en.questions> = {
   thread: {
     title: 'પ્રશ્ન',
     you: 'તમે',
-    expert: 'નિષ્ણાત',
-    farmer: 'ખેડૂત',
     message: 'સંદેશ લખો',
     send: 'મોકલો',
     close: 'પ્રશ્ન બંધ કરો',

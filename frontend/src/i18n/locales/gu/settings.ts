@@ -4,7 +4,6 @@ import type * as en from '../en/settings';
 export const settings: Translation<typeof en.settings> = {
   notifications: 'આનું નોટિફિકેશન મોકલો',
   notificationsHint: 'યાદીમાં બધી સૂચનાઓ હંમેશાં દેખાશે.',
-  myFarms: 'મારાં ખેતર',
   callCare: 'મદદ માટે કૉલ કરો',
   account: 'ખાતું',
   about: 'એપ વિશે',

@@ -33,7 +33,6 @@ export const station: Translation<typeof en.station> = {
     '24h': '24 કલાક',
     '7d': '7 દિવસ',
     label: 'ચાર્ટ: {{sensor}}, {{period}}',
-    now: 'અત્યારે',
     refillPoint: 'લઘુતમ સ્તર {{value}}',
     rainDepth: 'કુલ {{depth}}',
     endsAt: 'આ ચાર્ટ {{time}} સુધીનો છે.',

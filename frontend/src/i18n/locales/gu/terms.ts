@@ -13,6 +13,11 @@ export const terms: Translation<typeof en.terms> = {
   language: 'ભાષા',
   phone: 'મોબાઇલ નંબર',
   station: 'હવામાન કેન્દ્ર',
+  allCrops: 'બધા પાક',
+  soil: 'જમીન',
+  notSown: 'પાક હજી વાવ્યો નથી',
+  harvested: 'કાપણી થઈ ગઈ',
+  askExpert: 'નિષ્ણાતને પૂછો',
 };
 
 export const languages: Translation<typeof en.languages> = {
@@ -75,4 +80,12 @@ export const units: Translation<typeof en.units> = {
   millimetre: 'મિમી',
   millimetres: '{{value}} મિમી',
   kilometresPerHour: '{{value}} કિમી/કલાક',
+  days_one: '{{count, number}} દિવસ',
+  days_other: '{{count, number}} દિવસ',
+};
+
+export const roles: Translation<typeof en.roles> = {
+  expert: 'નિષ્ણાત',
+  admin: 'એડમિન',
+  farmer: 'ખેડૂત',
 };

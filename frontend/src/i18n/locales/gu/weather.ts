@@ -13,7 +13,6 @@ export const skyConditions: Translation<typeof en.skyConditions> = {
 };
 
 export const weather: Translation<typeof en.weather> = {
-  now: 'અત્યારે',
   rainChance: 'વરસાદની શક્યતા',
   rainChanceValue: 'વરસાદની શક્યતા {{chance}}',
   rainSoFar: 'અત્યાર સુધી વરસાદ',
@@ -25,8 +24,6 @@ export const weather: Translation<typeof en.weather> = {
   temperature: 'તાપમાન',
   measured: 'તમારા હવામાન કેન્દ્રનું રીડિંગ',
   nextHours: 'આવતા 24 કલાક',
-  days_one: '{{count, number}} દિવસ',
-  days_other: '{{count, number}} દિવસ',
   tapDay: 'વિગત માટે દિવસ પસંદ કરો',
   previousDay: 'પાછલો દિવસ',
   nextDay: 'પછીનો દિવસ',

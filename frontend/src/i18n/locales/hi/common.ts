@@ -21,6 +21,8 @@ export const common: Translation<typeof en.common> = {
   discardMessage: 'आपने यहाँ जो भरा है वह मिट जाएगा।',
   discard: 'छोड़ दें',
   keepEditing: 'यहीं रहें',
+  done: 'हो गया',
+  showMore: 'और दिखाएँ',
 };
 
 export const tabs: Translation<typeof en.tabs> = {
@@ -43,6 +45,7 @@ export const time: Translation<typeof en.time> = {
   hoursAgo_other: '{{count, number}} घंटे पहले',
   daysAgo_one: '{{count, number}} दिन पहले',
   daysAgo_other: '{{count, number}} दिन पहले',
+  now: 'अभी',
 };
 
 export const sync: Translation<typeof en.sync> = {

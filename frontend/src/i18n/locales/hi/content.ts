@@ -4,8 +4,6 @@ import type * as en from '../en/content';
 export const content: Translation<typeof en.content> = {
   notInYourLanguage: 'आपकी भाषा में नहीं',
   myCrops: 'मेरी फसलें',
-  allCrops: 'सभी फसलें',
-  showMore: 'और दिखाएँ',
   video: {
     title: 'वीडियो',
     play: 'वीडियो चलाएँ',

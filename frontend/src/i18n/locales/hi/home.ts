@@ -8,10 +8,6 @@ export const home: Translation<typeof en.home> = {
   allAlerts: 'सभी सूचनाएँ देखें',
   morePlots_one: '{{count, number}} और प्लॉट देखें',
   morePlots_other: '{{count, number}} और प्लॉट देखें',
-  harvestQuestion: 'क्या इस फसल की कटाई हो गई?',
-  harvestAnswer: 'हाँ, कटाई हो गई',
-  harvestEffect: 'इसकी सूचनाएँ बंद हो जाएँगी। हिसाब बना रहेगा। प्लॉट फिर चालू कर सकते हैं।',
-  markHarvested: 'कटाई दर्ज करें',
   benefits: {
     irrigation: 'पानी कब और कितना दें',
     weather: '7 दिन का मौसम',

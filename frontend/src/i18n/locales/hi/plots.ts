@@ -10,7 +10,6 @@ export const plots: Translation<typeof en.plots> = {
   transplantingDate: 'रोपाई की तारीख',
   largerThanFarm: 'यह पूरे खेत ({{area}}) से ज़्यादा है। एक बार जाँच लें।',
   irrigationMethod: 'सिंचाई का तरीका',
-  soil: 'मिट्टी',
   lastWatering: 'आखिरी सिंचाई या अच्छी बारिश',
   atSowing: 'फसल लगाते समय',
   anotherDay: 'या कोई और दिन',
@@ -31,11 +30,16 @@ export const plots: Translation<typeof en.plots> = {
     medium: 'मध्यम',
     high: 'ज़्यादा',
   },
-  notSown: 'फसल अभी लगी नहीं',
   irrigationHint: 'पानी कब और कितना दें',
   calendarHint: 'हर हफ़्ते के काम',
   trackerHint: 'किए गए काम और खर्च',
   delete: 'प्लॉट हटाएँ',
+  harvestQuestion: 'क्या इस फसल की कटाई हो गई?',
+  harvestAnswer: 'हाँ, कटाई हो गई',
+  harvestEffect: 'इसकी सूचनाएँ बंद हो जाएँगी। हिसाब बना रहेगा। प्लॉट फिर चालू कर सकते हैं।',
+  markHarvested: 'कटाई दर्ज करें',
+  harvestedMessage: 'यह प्लॉट बंद है। इसकी सूचनाएँ नहीं आएँगी।',
+  reopen: 'प्लॉट फिर चालू करें',
 };
 
 export const deletion: Translation<typeof en.deletion> = {

@@ -52,8 +52,6 @@ export const questions: Translation<typeof en.questions> = {
   thread: {
     title: 'सवाल',
     you: 'आप',
-    expert: 'विशेषज्ञ',
-    farmer: 'किसान',
     message: 'संदेश लिखें',
     send: 'भेजें',
     close: 'सवाल बंद करें',

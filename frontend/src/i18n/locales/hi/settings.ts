@@ -4,7 +4,6 @@ import type * as en from '../en/settings';
 export const settings: Translation<typeof en.settings> = {
   notifications: 'इनका नोटिफ़िकेशन भेजें',
   notificationsHint: 'सूची में सभी सूचनाएँ हमेशा दिखेंगी।',
-  myFarms: 'मेरे खेत',
   callCare: 'मदद के लिए कॉल करें',
   account: 'खाता',
   about: 'ऐप के बारे में',

@@ -33,7 +33,6 @@ export const station: Translation<typeof en.station> = {
     '24h': '24 घंटे',
     '7d': '7 दिन',
     label: 'चार्ट: {{sensor}}, {{period}}',
-    now: 'अभी',
     refillPoint: 'न्यूनतम स्तर {{value}}',
     rainDepth: 'कुल {{depth}}',
     endsAt: 'यह चार्ट {{time}} बजे तक का है।',

@@ -13,6 +13,11 @@ export const terms: Translation<typeof en.terms> = {
   language: 'भाषा',
   phone: 'मोबाइल नंबर',
   station: 'मौसम केंद्र',
+  allCrops: 'सभी फसलें',
+  soil: 'मिट्टी',
+  notSown: 'फसल अभी लगी नहीं',
+  harvested: 'कटाई हो गई',
+  askExpert: 'विशेषज्ञ से पूछें',
 };
 
 export const languages: Translation<typeof en.languages> = {
@@ -75,4 +80,12 @@ export const units: Translation<typeof en.units> = {
   millimetre: 'मिमी',
   millimetres: '{{value}} मिमी',
   kilometresPerHour: '{{value}} किमी/घंटा',
+  days_one: '{{count, number}} दिन',
+  days_other: '{{count, number}} दिन',
+};
+
+export const roles: Translation<typeof en.roles> = {
+  expert: 'विशेषज्ञ',
+  admin: 'एडमिन',
+  farmer: 'किसान',
 };

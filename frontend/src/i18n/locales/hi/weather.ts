@@ -13,7 +13,6 @@ export const skyConditions: Translation<typeof en.skyConditions> = {
 };
 
 export const weather: Translation<typeof en.weather> = {
-  now: 'अभी',
   rainChance: 'बारिश की संभावना',
   rainChanceValue: 'बारिश की संभावना {{chance}}',
   rainSoFar: 'अब तक बारिश',
@@ -25,8 +24,6 @@ export const weather: Translation<typeof en.weather> = {
   temperature: 'तापमान',
   measured: 'आपके मौसम केंद्र की रीडिंग',
   nextHours: 'अगले 24 घंटे',
-  days_one: '{{count, number}} दिन',
-  days_other: '{{count, number}} दिन',
   tapDay: 'जानकारी के लिए दिन चुनें',
   previousDay: 'पिछला दिन',
   nextDay: 'अगला दिन',

@@ -21,6 +21,8 @@ export const common: Translation<typeof en.common> = {
   discardMessage: 'ನೀವು ಇಲ್ಲಿ ತುಂಬಿದ ವಿವರಗಳು ಅಳಿಸಿಹೋಗುತ್ತವೆ.',
   discard: 'ಬಿಟ್ಟುಬಿಡಿ',
   keepEditing: 'ಇಲ್ಲೇ ಇರಿ',
+  done: 'ಮುಗಿದಿದೆ',
+  showMore: 'ಇನ್ನಷ್ಟು ತೋರಿಸಿ',
 };
 
 export const tabs: Translation<typeof en.tabs> = {
@@ -43,6 +45,7 @@ export const time: Translation<typeof en.time> = {
   hoursAgo_other: '{{count, number}} ಗಂಟೆಗಳ ಹಿಂದೆ',
   daysAgo_one: '{{count, number}} ದಿನದ ಹಿಂದೆ',
   daysAgo_other: '{{count, number}} ದಿನಗಳ ಹಿಂದೆ',
+  now: 'ಈಗ',
 };
 
 export const sync: Translation<typeof en.sync> = {

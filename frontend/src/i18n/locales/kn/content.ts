@@ -4,8 +4,6 @@ import type * as en from '../en/content';
 export const content: Translation<typeof en.content> = {
   notInYourLanguage: 'ನಿಮ್ಮ ಭಾಷೆಯಲ್ಲಿ ಇಲ್ಲ',
   myCrops: 'ನನ್ನ ಬೆಳೆಗಳು',
-  allCrops: 'ಎಲ್ಲಾ ಬೆಳೆಗಳು',
-  showMore: 'ಇನ್ನಷ್ಟು ತೋರಿಸಿ',
   video: {
     title: 'ವೀಡಿಯೊ',
     play: 'ವೀಡಿಯೊ ಪ್ಲೇ ಮಾಡಿ',

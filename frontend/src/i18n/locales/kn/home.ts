@@ -8,10 +8,6 @@ export const home: Translation<typeof en.home> = {
   allAlerts: 'ಎಲ್ಲಾ ಸೂಚನೆಗಳನ್ನು ನೋಡಿ',
   morePlots_one: 'ಇನ್ನೂ {{count, number}} ತಾಕು ನೋಡಿ',
   morePlots_other: 'ಇನ್ನೂ {{count, number}} ತಾಕುಗಳನ್ನು ನೋಡಿ',
-  harvestQuestion: 'ಈ ಬೆಳೆಯ ಕೊಯ್ಲು ಆಯಿತೇ?',
-  harvestAnswer: 'ಹೌದು, ಕೊಯ್ಲು ಮುಗಿದಿದೆ',
-  harvestEffect: 'ಇದರ ಸೂಚನೆಗಳು ನಿಲ್ಲುತ್ತವೆ. ದಾಖಲೆಗಳು ಉಳಿಯುತ್ತವೆ, ಮತ್ತೆ ತೆರೆಯಬಹುದು.',
-  markHarvested: 'ಕೊಯ್ಲು ದಾಖಲಿಸಿ',
   benefits: {
     irrigation: 'ನೀರು ಯಾವಾಗ, ಎಷ್ಟು ಕೊಡಬೇಕು',
     weather: '7 ದಿನಗಳ ಹವಾಮಾನ ಮುನ್ಸೂಚನೆ',

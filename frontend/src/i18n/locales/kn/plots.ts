@@ -10,7 +10,6 @@ export const plots: Translation<typeof en.plots> = {
   transplantingDate: 'ನಾಟಿ ದಿನಾಂಕ',
   largerThanFarm: 'ಇದು ಇಡೀ ಹೊಲಕ್ಕಿಂತ ({{area}}) ಹೆಚ್ಚು. ಒಮ್ಮೆ ಪರಿಶೀಲಿಸಿ.',
   irrigationMethod: 'ನೀರಾವರಿ ವಿಧಾನ',
-  soil: 'ಮಣ್ಣು',
   lastWatering: 'ಕೊನೆಯ ನೀರು ಅಥವಾ ಒಳ್ಳೆಯ ಮಳೆ',
   atSowing: 'ಬೆಳೆ ಹಾಕಿದಾಗ',
   anotherDay: 'ಅಥವಾ ಬೇರೆ ದಿನ',
@@ -31,11 +30,16 @@ export const plots: Translation<typeof en.plots> = {
     medium: 'ಮಧ್ಯಮ',
     high: 'ಹೆಚ್ಚು',
   },
-  notSown: 'ಬೆಳೆ ಇನ್ನೂ ಹಾಕಿಲ್ಲ',
   irrigationHint: 'ನೀರು ಯಾವಾಗ, ಎಷ್ಟು ಕೊಡಬೇಕು',
   calendarHint: 'ಪ್ರತಿ ವಾರದ ಕೆಲಸಗಳು',
   trackerHint: 'ಮಾಡಿದ ಕೆಲಸ ಮತ್ತು ಖರ್ಚು',
   delete: 'ತಾಕು ಅಳಿಸಿ',
+  harvestQuestion: 'ಈ ಬೆಳೆಯ ಕೊಯ್ಲು ಆಯಿತೇ?',
+  harvestAnswer: 'ಹೌದು, ಕೊಯ್ಲು ಮುಗಿದಿದೆ',
+  harvestEffect: 'ಇದರ ಸೂಚನೆಗಳು ನಿಲ್ಲುತ್ತವೆ. ದಾಖಲೆಗಳು ಉಳಿಯುತ್ತವೆ, ಮತ್ತೆ ತೆರೆಯಬಹುದು.',
+  markHarvested: 'ಕೊಯ್ಲು ದಾಖಲಿಸಿ',
+  harvestedMessage: 'ಈ ತಾಕನ್ನು ಮುಚ್ಚಲಾಗಿದೆ. ಇದಕ್ಕೆ ಸೂಚನೆಗಳು ಬರುವುದಿಲ್ಲ.',
+  reopen: 'ತಾಕನ್ನು ಮತ್ತೆ ತೆರೆಯಿರಿ',
 };
 
 export const deletion: Translation<typeof en.deletion> = {

@@ -52,8 +52,6 @@ export const questions: Translation<typeof en.questions> = {
   thread: {
     title: 'ಪ್ರಶ್ನೆ',
     you: 'ನೀವು',
-    expert: 'ತಜ್ಞರು',
-    farmer: 'ರೈತ',
     message: 'ಸಂದೇಶ ಬರೆಯಿರಿ',
     send: 'ಕಳುಹಿಸಿ',
     close: 'ಪ್ರಶ್ನೆ ಮುಗಿಸಿ',

@@ -4,7 +4,6 @@ import type * as en from '../en/settings';
 export const settings: Translation<typeof en.settings> = {
   notifications: 'ಇವುಗಳ ನೋಟಿಫಿಕೇಶನ್ ಕಳುಹಿಸಿ',
   notificationsHint: 'ಪಟ್ಟಿಯಲ್ಲಿ ಎಲ್ಲಾ ಸೂಚನೆಗಳು ಯಾವಾಗಲೂ ಕಾಣಿಸುತ್ತವೆ.',
-  myFarms: 'ನನ್ನ ಹೊಲಗಳು',
   callCare: 'ಸಹಾಯಕ್ಕಾಗಿ ಕರೆ ಮಾಡಿ',
   account: 'ಖಾತೆ',
   about: 'ಆ್ಯಪ್ ಬಗ್ಗೆ',

@@ -33,7 +33,6 @@ export const station: Translation<typeof en.station> = {
     '24h': '24 ಗಂಟೆ',
     '7d': '7 ದಿನ',
     label: 'ಚಾರ್ಟ್: {{sensor}}, {{period}}',
-    now: 'ಈಗ',
     refillPoint: 'ಕನಿಷ್ಠ ಮಟ್ಟ {{value}}',
     rainDepth: 'ಒಟ್ಟು {{depth}}',
     endsAt: 'ಈ ಚಾರ್ಟ್ {{time}} ವರೆಗಿನದು.',

@@ -13,6 +13,11 @@ export const terms: Translation<typeof en.terms> = {
   language: 'ಭಾಷೆ',
   phone: 'ಮೊಬೈಲ್ ಸಂಖ್ಯೆ',
   station: 'ಹವಾಮಾನ ಕೇಂದ್ರ',
+  allCrops: 'ಎಲ್ಲಾ ಬೆಳೆಗಳು',
+  soil: 'ಮಣ್ಣು',
+  notSown: 'ಬೆಳೆ ಇನ್ನೂ ಹಾಕಿಲ್ಲ',
+  harvested: 'ಕೊಯ್ಲು ಮುಗಿದಿದೆ',
+  askExpert: 'ತಜ್ಞರನ್ನು ಕೇಳಿ',
 };
 
 export const languages: Translation<typeof en.languages> = {
@@ -75,4 +80,12 @@ export const units: Translation<typeof en.units> = {
   millimetre: 'ಮಿಮೀ',
   millimetres: '{{value}} ಮಿಮೀ',
   kilometresPerHour: '{{value}} ಕಿಮೀ/ಗಂಟೆ',
+  days_one: '{{count, number}} ದಿನ',
+  days_other: '{{count, number}} ದಿನಗಳು',
+};
+
+export const roles: Translation<typeof en.roles> = {
+  expert: 'ತಜ್ಞರು',
+  admin: 'ಅಡ್ಮಿನ್',
+  farmer: 'ರೈತ',
 };

@@ -13,7 +13,6 @@ export const skyConditions: Translation<typeof en.skyConditions> = {
 };
 
 export const weather: Translation<typeof en.weather> = {
-  now: 'ಈಗ',
   rainChance: 'ಮಳೆ ಸಾಧ್ಯತೆ',
   rainChanceValue: 'ಮಳೆ ಸಾಧ್ಯತೆ {{chance}}',
   rainSoFar: 'ಈವರೆಗಿನ ಮಳೆ',
@@ -25,8 +24,6 @@ export const weather: Translation<typeof en.weather> = {
   temperature: 'ತಾಪಮಾನ',
   measured: 'ನಿಮ್ಮ ಕೇಂದ್ರದ ರೀಡಿಂಗ್',
   nextHours: 'ಮುಂದಿನ 24 ಗಂಟೆಗಳು',
-  days_one: '{{count, number}} ದಿನ',
-  days_other: '{{count, number}} ದಿನಗಳು',
   tapDay: 'ವಿವರಕ್ಕೆ ದಿನ ಆರಿಸಿ',
   previousDay: 'ಹಿಂದಿನ ದಿನ',
   nextDay: 'ಮುಂದಿನ ದಿನ',

@@ -21,6 +21,8 @@ export const common: Translation<typeof en.common> = {
   discardMessage: 'तुम्ही इथे भरलेली माहिती पुसली जाईल.',
   discard: 'सोडून द्या',
   keepEditing: 'इथेच थांबा',
+  done: 'झाले',
+  showMore: 'आणखी दाखवा',
 };
 
 export const tabs: Translation<typeof en.tabs> = {
@@ -43,6 +45,7 @@ export const time: Translation<typeof en.time> = {
   hoursAgo_other: '{{count, number}} तासांपूर्वी',
   daysAgo_one: '{{count, number}} दिवसापूर्वी',
   daysAgo_other: '{{count, number}} दिवसांपूर्वी',
+  now: 'आता',
 };
 
 export const sync: Translation<typeof en.sync> = {

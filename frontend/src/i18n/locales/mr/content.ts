@@ -4,8 +4,6 @@ import type * as en from '../en/content';
 export const content: Translation<typeof en.content> = {
   notInYourLanguage: 'तुमच्या भाषेत नाही',
   myCrops: 'माझी पिके',
-  allCrops: 'सर्व पिके',
-  showMore: 'आणखी दाखवा',
   video: {
     title: 'व्हिडिओ',
     play: 'व्हिडिओ चालू करा',

@@ -8,10 +8,6 @@ export const home: Translation<typeof en.home> = {
   allAlerts: 'सर्व सूचना पाहा',
   morePlots_one: 'आणखी {{count, number}} प्लॉट पाहा',
   morePlots_other: 'आणखी {{count, number}} प्लॉट पाहा',
-  harvestQuestion: 'या पिकाची काढणी झाली का?',
-  harvestAnswer: 'हो, काढणी झाली',
-  harvestEffect: 'याच्या सूचना बंद होतील. नोंदी राहतील. प्लॉट पुन्हा सुरू करता येईल.',
-  markHarvested: 'काढणीची नोंद करा',
   benefits: {
     irrigation: 'पाणी कधी आणि किती द्यावे',
     weather: '7 दिवसांचा हवामान अंदाज',

@@ -10,7 +10,6 @@ export const plots: Translation<typeof en.plots> = {
   transplantingDate: 'लागवडीची तारीख',
   largerThanFarm: 'हे संपूर्ण शेतापेक्षा ({{area}}) जास्त आहे. एकदा तपासा.',
   irrigationMethod: 'सिंचन पद्धत',
-  soil: 'माती',
   lastWatering: 'शेवटचे पाणी किंवा चांगला पाऊस',
   atSowing: 'पीक लावताना',
   anotherDay: 'किंवा वेगळा दिवस',
@@ -31,11 +30,16 @@ export const plots: Translation<typeof en.plots> = {
     medium: 'मध्यम',
     high: 'जास्त',
   },
-  notSown: 'अजून लावलेले नाही',
   irrigationHint: 'पाणी कधी आणि किती द्यायचे',
   calendarHint: 'दर आठवड्याची कामे',
   trackerHint: 'केलेली कामे आणि खर्च',
   delete: 'प्लॉट हटवा',
+  harvestQuestion: 'या पिकाची काढणी झाली का?',
+  harvestAnswer: 'हो, काढणी झाली',
+  harvestEffect: 'याच्या सूचना बंद होतील. नोंदी राहतील. प्लॉट पुन्हा सुरू करता येईल.',
+  markHarvested: 'काढणीची नोंद करा',
+  harvestedMessage: 'हा प्लॉट बंद आहे. याच्या सूचना येणार नाहीत.',
+  reopen: 'प्लॉट पुन्हा सुरू करा',
 };
 
 export const deletion: Translation<typeof en.deletion> = {

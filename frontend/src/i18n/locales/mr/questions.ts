@@ -52,8 +52,6 @@ export const questions: Translation<typeof en.questions> = {
   thread: {
     title: 'प्रश्न',
     you: 'तुम्ही',
-    expert: 'तज्ज्ञ',
-    farmer: 'शेतकरी',
     message: 'संदेश लिहा',
     send: 'पाठवा',
     close: 'प्रश्न बंद करा',

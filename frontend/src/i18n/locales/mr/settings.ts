@@ -4,7 +4,6 @@ import type * as en from '../en/settings';
 export const settings: Translation<typeof en.settings> = {
   notifications: 'यांचे नोटिफिकेशन पाठवा',
   notificationsHint: 'यादीत सर्व सूचना नेहमी दिसतील.',
-  myFarms: 'माझी शेते',
   callCare: 'मदतीसाठी कॉल करा',
   account: 'खाते',
   about: 'ॲपविषयी',

@@ -33,7 +33,6 @@ export const station: Translation<typeof en.station> = {
     '24h': '24 तास',
     '7d': '7 दिवस',
     label: 'आलेख: {{sensor}}, {{period}}',
-    now: 'आता',
     refillPoint: 'किमान पातळी {{value}}',
     rainDepth: 'एकूण {{depth}}',
     endsAt: 'हा आलेख {{time}} वाजेपर्यंतचा आहे.',

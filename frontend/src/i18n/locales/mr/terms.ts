@@ -13,6 +13,11 @@ export const terms: Translation<typeof en.terms> = {
   language: 'भाषा',
   phone: 'मोबाइल नंबर',
   station: 'हवामान केंद्र',
+  allCrops: 'सर्व पिके',
+  soil: 'माती',
+  notSown: 'पीक अजून लावलेले नाही',
+  harvested: 'काढणी झाली',
+  askExpert: 'तज्ज्ञांना विचारा',
 };
 
 export const languages: Translation<typeof en.languages> = {
@@ -75,4 +80,12 @@ export const units: Translation<typeof en.units> = {
   millimetre: 'मिमी',
   millimetres: '{{value}} मिमी',
   kilometresPerHour: '{{value}} किमी/तास',
+  days_one: '{{count, number}} दिवस',
+  days_other: '{{count, number}} दिवस',
+};
+
+export const roles: Translation<typeof en.roles> = {
+  expert: 'तज्ज्ञ',
+  admin: 'प्रशासक',
+  farmer: 'शेतकरी',
 };

@@ -13,7 +13,6 @@ export const skyConditions: Translation<typeof en.skyConditions> = {
 };
 
 export const weather: Translation<typeof en.weather> = {
-  now: 'आता',
   rainChance: 'पावसाची शक्यता',
   rainChanceValue: 'पावसाची शक्यता {{chance}}',
   rainSoFar: 'आतापर्यंत पाऊस',
@@ -25,8 +24,6 @@ export const weather: Translation<typeof en.weather> = {
   temperature: 'तापमान',
   measured: 'तुमच्या हवामान केंद्राची नोंद',
   nextHours: 'पुढील 24 तास',
-  days_one: '{{count, number}} दिवस',
-  days_other: '{{count, number}} दिवस',
   tapDay: 'माहितीसाठी दिवस निवडा',
   previousDay: 'मागील दिवस',
   nextDay: 'पुढील दिवस',

@@ -21,6 +21,8 @@ export const common: Translation<typeof en.common> = {
   discardMessage: 'మీరు ఇక్కడ నింపిన వివరాలు పోతాయి.',
   discard: 'వదిలేయండి',
   keepEditing: 'ఇక్కడే ఉండండి',
+  done: 'పూర్తయింది',
+  showMore: 'మరిన్ని చూపండి',
 };
 
 export const tabs: Translation<typeof en.tabs> = {
@@ -43,6 +45,7 @@ export const time: Translation<typeof en.time> = {
   hoursAgo_other: '{{count, number}} గంటల క్రితం',
   daysAgo_one: '{{count, number}} రోజు క్రితం',
   daysAgo_other: '{{count, number}} రోజుల క్రితం',
+  now: 'ఇప్పుడు',
 };
 
 export const sync: Translation<typeof en.sync> = {

@@ -4,8 +4,6 @@ import type * as en from '../en/content';
 export const content: Translation<typeof en.content> = {
   notInYourLanguage: 'మీ భాషలో లేదు',
   myCrops: 'నా పంటలు',
-  allCrops: 'అన్ని పంటలు',
-  showMore: 'మరిన్ని చూపండి',
   video: {
     title: 'వీడియో',
     play: 'వీడియో ప్లే చేయండి',

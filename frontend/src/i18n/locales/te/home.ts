@@ -8,10 +8,6 @@ export const home: Translation<typeof en.home> = {
   allAlerts: 'అన్ని హెచ్చరికలు చూడండి',
   morePlots_one: 'మరో {{count, number}} మడి చూడండి',
   morePlots_other: 'మరో {{count, number}} మడులు చూడండి',
-  harvestQuestion: 'ఈ పంట కోత పూర్తయిందా?',
-  harvestAnswer: 'అవును, కోత పూర్తయింది',
-  harvestEffect: 'దీని హెచ్చరికలు ఆగిపోతాయి. వివరాలు అలాగే ఉంటాయి, మళ్లీ తెరవవచ్చు.',
-  markHarvested: 'కోత నమోదు చేయండి',
   benefits: {
     irrigation: 'నీరు ఎప్పుడు, ఎంత పెట్టాలి',
     weather: '7 రోజుల వాతావరణ సూచన',

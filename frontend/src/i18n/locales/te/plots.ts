@@ -10,7 +10,6 @@ export const plots: Translation<typeof en.plots> = {
   transplantingDate: 'నాట్ల తేదీ',
   largerThanFarm: 'ఇది మొత్తం పొలం ({{area}}) కంటే ఎక్కువ. ఒకసారి చూడండి.',
   irrigationMethod: 'నీరు పెట్టే పద్ధతి',
-  soil: 'నేల',
   lastWatering: 'చివరి తడి లేదా మంచి వర్షం',
   atSowing: 'పంట వేసిన రోజు',
   anotherDay: 'లేదా వేరే రోజు',
@@ -31,11 +30,16 @@ export const plots: Translation<typeof en.plots> = {
     medium: 'మధ్యస్థం',
     high: 'ఎక్కువ',
   },
-  notSown: 'పంట ఇంకా వేయలేదు',
   irrigationHint: 'నీరు ఎప్పుడు, ఎంత పెట్టాలి',
   calendarHint: 'ప్రతి వారం చేయాల్సిన పనులు',
   trackerHint: 'చేసిన పనులు, ఖర్చు',
   delete: 'మడిని తొలగించండి',
+  harvestQuestion: 'ఈ పంట కోత పూర్తయిందా?',
+  harvestAnswer: 'అవును, కోత పూర్తయింది',
+  harvestEffect: 'దీని హెచ్చరికలు ఆగిపోతాయి. వివరాలు అలాగే ఉంటాయి, మళ్లీ తెరవవచ్చు.',
+  markHarvested: 'కోత నమోదు చేయండి',
+  harvestedMessage: 'ఈ మడిని మూసివేశారు. దీనికి హెచ్చరికలు రావు.',
+  reopen: 'మడిని మళ్లీ తెరవండి',
 };
 
 export const deletion: Translation<typeof en.deletion> = {

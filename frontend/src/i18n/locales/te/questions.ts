@@ -52,8 +52,6 @@ export const questions: Translation<typeof en.questions> = {
   thread: {
     title: 'ప్రశ్న',
     you: 'మీరు',
-    expert: 'నిపుణులు',
-    farmer: 'రైతు',
     message: 'సందేశం రాయండి',
     send: 'పంపండి',
     close: 'ప్రశ్నను ముగించండి',

@@ -4,7 +4,6 @@ import type * as en from '../en/settings';
 export const settings: Translation<typeof en.settings> = {
   notifications: 'వీటికి నోటిఫికేషన్ పంపండి',
   notificationsHint: 'జాబితాలో అన్ని హెచ్చరికలూ ఎప్పుడూ కనిపిస్తాయి.',
-  myFarms: 'నా పొలాలు',
   callCare: 'సహాయం కోసం కాల్ చేయండి',
   account: 'ఖాతా',
   about: 'యాప్ గురించి',

@@ -33,7 +33,6 @@ export const station: Translation<typeof en.station> = {
     '24h': '24 గంటలు',
     '7d': '7 రోజులు',
     label: 'చార్ట్: {{sensor}}, {{period}}',
-    now: 'ఇప్పుడు',
     refillPoint: 'కనీస స్థాయి {{value}}',
     rainDepth: 'మొత్తం {{depth}}',
     endsAt: 'ఈ చార్ట్ {{time}} వరకు ఉంది.',

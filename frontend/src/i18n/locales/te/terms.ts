@@ -13,6 +13,11 @@ export const terms: Translation<typeof en.terms> = {
   language: 'భాష',
   phone: 'మొబైల్ నంబర్',
   station: 'వాతావరణ కేంద్రం',
+  allCrops: 'అన్ని పంటలు',
+  soil: 'నేల',
+  notSown: 'పంట ఇంకా వేయలేదు',
+  harvested: 'కోత పూర్తయింది',
+  askExpert: 'నిపుణులను అడగండి',
 };
 
 export const languages: Translation<typeof en.languages> = {
@@ -75,4 +80,12 @@ export const units: Translation<typeof en.units> = {
   millimetre: 'మి.మీ',
   millimetres: '{{value}} మి.మీ',
   kilometresPerHour: '{{value}} కి.మీ/గంట',
+  days_one: '{{count, number}} రోజు',
+  days_other: '{{count, number}} రోజులు',
+};
+
+export const roles: Translation<typeof en.roles> = {
+  expert: 'నిపుణులు',
+  admin: 'అడ్మిన్',
+  farmer: 'రైతు',
 };

@@ -13,7 +13,6 @@ export const skyConditions: Translation<typeof en.skyConditions> = {
 };
 
 export const weather: Translation<typeof en.weather> = {
-  now: 'ఇప్పుడు',
   rainChance: 'వర్షం అవకాశం',
   rainChanceValue: 'వర్షం అవకాశం {{chance}}',
   rainSoFar: 'పడిన వర్షం',
@@ -25,8 +24,6 @@ export const weather: Translation<typeof en.weather> = {
   temperature: 'ఉష్ణోగ్రత',
   measured: 'మీ కేంద్రం రీడింగ్',
   nextHours: 'రాబోయే 24 గంటలు',
-  days_one: '{{count, number}} రోజు',
-  days_other: '{{count, number}} రోజులు',
   tapDay: 'వివరాలకు రోజు ఎంచుకోండి',
   previousDay: 'మునుపటి రోజు',
   nextDay: 'తర్వాతి రోజు',
