@@ -4,12 +4,15 @@ import { useAppSelector } from './useRuntime';
 
 const DEFAULT_MAX_AGE_MS = 15 * MINUTE_MS;
 
-interface RefetchableQuery {
+/** The part of an RTK Query result that shared hooks and components read. */
+export interface QueryResult<Data = unknown> {
+  currentData?: Data;
+  error?: unknown;
   isUninitialized: boolean;
   isFetching: boolean;
   isError: boolean;
   fulfilledTimeStamp?: number;
-  refetch: () => unknown;
+  refetch: () => Promise<unknown>;
 }
 
 interface AutoRefetchOptions {
@@ -23,7 +26,7 @@ interface AutoRefetchOptions {
  * regained connection and a return from the background.
  */
 export function useAutoRefetch(
-  query: RefetchableQuery,
+  query: QueryResult,
   { maxAgeMs = DEFAULT_MAX_AGE_MS, dependsOnRecords = false }: AutoRefetchOptions = {},
 ): void {
   const { cursor, syncedAt } = useAppSelector((state) => state.records.checkpoint);
@@ -31,7 +34,7 @@ export function useAutoRefetch(
 
   const refetchIfOutdated = useEffectEvent(() => {
     const ageMs = Date.now() - (query.fulfilledTimeStamp ?? 0);
-    if (isIdle && (query.isError || ageMs > maxAgeMs)) query.refetch();
+    if (isIdle && (query.isError || ageMs > maxAgeMs)) void query.refetch();
   });
   // The mount is skipped: `refetch` throws in a child's effect, which runs before its parent has
   // started the query. `refetchOnMountOrArgChange` covers that case.
@@ -46,6 +49,6 @@ export function useAutoRefetch(
   useEffect(() => {
     if (!dependsOnRecords || !isIdle || cursor === fetchedCursor.current) return;
     fetchedCursor.current = cursor;
-    refetch();
+    void refetch();
   }, [cursor, dependsOnRecords, isIdle, refetch]);
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { EmptyView, ScreenFrame } from '../ui';
+import { NotFoundView, ScreenFrame } from '../ui';
 
 /** Replaces the screen of a record that was deleted while it was open. */
 export function DeletedRecordScreen({ title }: { title: string }) {
@@ -8,10 +8,7 @@ export function DeletedRecordScreen({ title }: { title: string }) {
   const navigation = useNavigation();
   return (
     <ScreenFrame title={title}>
-      <EmptyView
-        tone="neutral"
-        picture="delete-empty-outline"
-        title={t('errors.not_found')}
+      <NotFoundView
         action={{ label: t('common.back'), icon: 'arrow-left', onPress: () => navigation.goBack() }}
       />
     </ScreenFrame>

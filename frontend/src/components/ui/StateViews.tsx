@@ -74,6 +74,32 @@ export function ErrorView({ error, onRetry }: { error: unknown; onRetry: () => u
   );
 }
 
+/** Replaces the content of a `query` that has no result yet. */
+export function QueryPlaceholder({
+  query,
+}: {
+  query: { isError: boolean; error?: unknown; refetch: () => unknown };
+}) {
+  return query.isError ? (
+    <ErrorView error={query.error} onRetry={query.refetch} />
+  ) : (
+    <LoadingView />
+  );
+}
+
+/** Replaces the content of a record that was deleted. */
+export function NotFoundView({ action }: Pick<EmptyViewProps, 'action'>) {
+  const { t } = useTranslation();
+  return (
+    <EmptyView
+      tone="neutral"
+      picture="delete-empty-outline"
+      title={t('errors.not_found')}
+      action={action}
+    />
+  );
+}
+
 /** Explains a failed action. Renders nothing without an `error`. */
 export function ErrorBanner({ error }: { error: unknown }) {
   const { t } = useTranslation();

@@ -12,6 +12,7 @@ export * from './ListRow';
 export * from './MetricTile';
 export * from './OptionCard';
 export * from './OptionGrid';
+export * from './PagedList';
 export * from './Panel';
 export * from './PictureTile';
 export * from './ScreenContent';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { Content } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
 import {
-  EmptyView,
   ListRow,
+  NotFoundView,
   RowGroup,
   ScreenFrame,
   StatusBanner,
@@ -37,10 +37,7 @@ function Translations({ groupItems }: { groupItems: Content[] }) {
   const navigation = useNavigation();
   const { findMainItem, formatCropNames, getTranslationState } = useContentLabels();
   const mainItem = findMainItem(groupItems);
-  if (!mainItem)
-    return (
-      <EmptyView tone="neutral" picture="delete-empty-outline" title={t('errors.not_found')} />
-    );
+  if (!mainItem) return <NotFoundView />;
 
   const rows = EDITING_LANGUAGES.map((lang) => {
     const item = groupItems.find((content) => content.lang === lang);

@@ -2,11 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { type ContentKind, contentKindSchema } from '@ritumitra/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, EmptyView, ScreenFrame, SegmentedTabs } from '../../../components/ui';
+import {
+  ActionButton,
+  EmptyView,
+  PagedList,
+  ScreenFrame,
+  SegmentedTabs,
+} from '../../../components/ui';
 import { ContentGroupCard } from '../components/ContentGroupCard';
 import { CONTENT_KIND_ICONS } from '../components/contentStyles';
 import { ForecastStatusBanner } from '../components/ForecastStatusBanner';
-import { PagedList } from '../components/PagedList';
+import { QueryStatusLine } from '../components/QueryContent';
 import { NoMatchView, SearchBox } from '../components/SearchBox';
 import { buildContentDraft } from '../forms/contentForm';
 import { REFETCH_ON_MOUNT } from '../store/adminApi';
@@ -56,6 +62,7 @@ export function ContentListScreen() {
               onChange={setKind}
             />
             <SearchBox label={t('admin.content.search')} onSearch={setSearch} />
+            <QueryStatusLine query={query} />
           </>
         }
         emptyView={

@@ -3,6 +3,7 @@ import {
   ErrorBanner,
   IconTile,
   ListRow,
+  PagedList,
   RowGroup,
   ScreenFrame,
   SectionHeading,
@@ -10,7 +11,7 @@ import {
 } from '../../../components/ui';
 import { useDateFormats } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
-import { PagedList } from '../components/PagedList';
+import { QueryStatusLine } from '../components/QueryContent';
 import { StationSummary } from '../components/StationSummary';
 import { REFETCH_ON_MOUNT } from '../store/adminApi';
 import { stationAdminApi } from '../store/stationAdminApi';
@@ -34,7 +35,6 @@ export function RegisteredStationScreen({ route }: ScreenProps<'RegisteredStatio
     <ScreenFrame title={t('terms.station')}>
       <PagedList
         query={discardedValuesQuery}
-        getKey={(_value, index) => String(index)}
         renderItem={({ ts, field, value }) => (
           <RowGroup>
             <ListRow
@@ -55,6 +55,7 @@ export function RegisteredStationScreen({ route }: ScreenProps<'RegisteredStatio
               icon="filter-remove-outline"
               title={t('admin.station.discardedValues')}
             />
+            <QueryStatusLine query={discardedValuesQuery} />
           </>
         }
         emptyView={

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActionButton, ConfirmedAction, EmptyView, ScreenFrame } from '../../../components/ui';
+import { ActionButton, ConfirmedAction, NotFoundView, ScreenFrame } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/routes';
 import { QueryContent } from '../components/QueryContent';
 import { StageHero } from '../components/StageHero';
@@ -19,14 +19,7 @@ export function StageDetailScreen({ navigation, route }: ScreenProps<'StageDetai
       <QueryContent query={query}>
         {(crop) => {
           const stage = crop.stages.find(({ key }) => key === stageKey);
-          if (!stage)
-            return (
-              <EmptyView
-                tone="neutral"
-                picture="delete-empty-outline"
-                title={t('errors.not_found')}
-              />
-            );
+          if (!stage) return <NotFoundView />;
           return (
             <>
               <StageHero crop={crop} stageKey={stageKey}>

@@ -6,12 +6,13 @@ import {
   EmptyView,
   Illustration,
   ListRow,
+  PagedList,
   RowGroup,
   ScreenFrame,
 } from '../../../components/ui';
 import { StationStatusTag } from '../../station';
 import { ForecastStatusBanner } from '../components/ForecastStatusBanner';
-import { PagedList } from '../components/PagedList';
+import { QueryStatusLine } from '../components/QueryContent';
 import { NoMatchView, SearchBox } from '../components/SearchBox';
 import { REFETCH_ON_MOUNT } from '../store/adminApi';
 import { stationAdminApi } from '../store/stationAdminApi';
@@ -56,6 +57,7 @@ export function StationListScreen() {
           <>
             <ForecastStatusBanner />
             <SearchBox label={t('admin.station.search')} onSearch={setSearch} />
+            <QueryStatusLine query={query} />
           </>
         }
         emptyView={

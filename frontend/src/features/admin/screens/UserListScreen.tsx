@@ -8,12 +8,13 @@ import {
   EmptyView,
   IconTile,
   ListRow,
+  PagedList,
   RowGroup,
   ScreenFrame,
   SegmentedTabs,
 } from '../../../components/ui';
 import { CareNumberRow } from '../components/CareNumberRow';
-import { PagedList } from '../components/PagedList';
+import { QueryStatusLine } from '../components/QueryContent';
 import { NoMatchView, SearchBox } from '../components/SearchBox';
 import { ROLE_ICONS, useRoleOptions } from '../hooks/useRoleOptions';
 import { REFETCH_ON_MOUNT } from '../store/adminApi';
@@ -62,6 +63,7 @@ export function UserListScreen() {
               onChange={setRole}
             />
             <SearchBox label={t('admin.people.search')} onSearch={setSearch} />
+            <QueryStatusLine query={query} />
           </>
         }
         emptyView={

@@ -1,4 +1,4 @@
-import type { Page } from '@ritumitra/domain';
+import type { PageCursor } from '../../../services/cursorPaging';
 import { baseApi } from '../../../store';
 
 const PAGE_SIZE = 30;
@@ -15,11 +15,6 @@ export function invalidateOnSuccess(tag: (typeof TAG_TYPES)[number]) {
 /** A read restored from storage has no tags, and another admin may have edited it since. */
 export const REFETCH_ON_MOUNT = { refetchOnMountOrArgChange: true };
 
-export const CURSOR_PAGING = {
-  initialPageParam: '',
-  getNextPageParam: (lastPage: Page<unknown>) => lastPage.nextCursor,
-};
-
-export function buildPageRequest(url: string, cursor: string, filter: object = {}) {
+export function buildPageRequest(url: string, cursor: PageCursor, filter: object = {}) {
   return { url, params: { ...filter, cursor, limit: PAGE_SIZE } };
 }

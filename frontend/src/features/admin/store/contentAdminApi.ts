@@ -6,14 +6,15 @@ import {
   MAX_PAGE_SIZE,
   type Page,
 } from '@ritumitra/domain';
-import { adminApi, buildPageRequest, CURSOR_PAGING, invalidateOnSuccess } from './adminApi';
+import { CURSOR_PAGING, type PageCursor } from '../../../services/cursorPaging';
+import { adminApi, buildPageRequest, invalidateOnSuccess } from './adminApi';
 
 export const contentAdminApi = adminApi.injectEndpoints({
   endpoints: (build) => ({
     listContentGroups: build.infiniteQuery<
       Page<ContentGroup>,
       { kind: ContentKind; search: string },
-      string
+      PageCursor
     >({
       infiniteQueryOptions: CURSOR_PAGING,
       query: ({ queryArg, pageParam }) => buildPageRequest('/admin/content', pageParam, queryArg),

@@ -1,9 +1,10 @@
 import type { Appointment, Page, RemoteConfig, Role, User } from '@ritumitra/domain';
-import { adminApi, buildPageRequest, CURSOR_PAGING, invalidateOnSuccess } from './adminApi';
+import { CURSOR_PAGING, type PageCursor } from '../../../services/cursorPaging';
+import { adminApi, buildPageRequest, invalidateOnSuccess } from './adminApi';
 
 export const peopleAdminApi = adminApi.injectEndpoints({
   endpoints: (build) => ({
-    listUsers: build.infiniteQuery<Page<User>, { role: Role; search: string }, string>({
+    listUsers: build.infiniteQuery<Page<User>, { role: Role; search: string }, PageCursor>({
       infiniteQueryOptions: CURSOR_PAGING,
       query: ({ queryArg, pageParam }) => buildPageRequest('/admin/users', pageParam, queryArg),
       providesTags: ['AdminUsers'],

@@ -5,7 +5,8 @@ import type {
   RegisteredStation,
   StationCredentials,
 } from '@ritumitra/domain';
-import { adminApi, buildPageRequest, CURSOR_PAGING, invalidateOnSuccess } from './adminApi';
+import { CURSOR_PAGING, type PageCursor } from '../../../services/cursorPaging';
+import { adminApi, buildPageRequest, invalidateOnSuccess } from './adminApi';
 
 const invalidatesTags = invalidateOnSuccess('AdminStations');
 
@@ -18,7 +19,7 @@ export const stationAdminApi = adminApi.injectEndpoints({
     listRegisteredStations: build.infiniteQuery<
       Page<RegisteredStation>,
       { search: string },
-      string
+      PageCursor
     >({
       infiniteQueryOptions: CURSOR_PAGING,
       query: ({ queryArg, pageParam }) => buildPageRequest('/admin/stations', pageParam, queryArg),
@@ -28,7 +29,7 @@ export const stationAdminApi = adminApi.injectEndpoints({
       query: (serial) => ({ url: `/admin/stations/${serial}` }),
       providesTags: ['AdminStations'],
     }),
-    listDiscardedValues: build.infiniteQuery<Page<DiscardedValue>, string, string>({
+    listDiscardedValues: build.infiniteQuery<Page<DiscardedValue>, string, PageCursor>({
       infiniteQueryOptions: CURSOR_PAGING,
       query: ({ queryArg: serial, pageParam }) =>
         buildPageRequest(`/admin/stations/${serial}/discarded-values`, pageParam),

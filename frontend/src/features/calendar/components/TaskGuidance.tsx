@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  ErrorView,
-  LoadingView,
+  QueryPlaceholder,
   Row,
   RowGroup,
   SectionHeading,
@@ -23,12 +22,7 @@ export function TaskGuidance({ cropId, guidanceId }: { cropId: string; guidanceI
   const language = useLanguage();
   const query = useGetCropGuidanceQuery(cropId);
   useAutoRefetch(query);
-  if (!query.currentData)
-    return query.isError ? (
-      <ErrorView error={query.error} onRetry={query.refetch} />
-    ) : (
-      <LoadingView />
-    );
+  if (!query.currentData) return <QueryPlaceholder query={query} />;
 
   const translations = query.currentData.filter((item) => item.translationGroupId === guidanceId);
   const guidance =

@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { PublishedContent } from '@ritumitra/domain';
-import { useAppSelector, useAutoRefetch } from '../../../hooks';
+import { useAppSelector } from '../../../hooks';
 import { useLanguage } from '../../../i18n';
 import { selectIsOffline } from '../../../store';
 import { contentApi, type ContentFilter, selectLatestCachedFilter } from '../store/contentApi';
@@ -15,7 +15,6 @@ export function useContentFeed(filter: ContentFilter) {
   const language = useLanguage();
   const isOffline = useAppSelector(selectIsOffline);
   const query = useInfiniteQuery(filter);
-  useAutoRefetch(query);
 
   const isUnavailable = !query.currentData && (query.isError || isOffline);
   const cachedFilter = useAppSelector((state) =>

@@ -1,5 +1,6 @@
 import type { ContentKind, Language, Page, PublishedContent } from '@ritumitra/domain';
 import maxBy from 'lodash/maxBy';
+import { CURSOR_PAGING, type PageCursor } from '../../../services/cursorPaging';
 import { baseApi, type RootState } from '../../../store';
 
 const PAGE_SIZE = 15;
@@ -13,24 +14,19 @@ export interface ContentFilter {
 
 export const contentApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    listPublishedContent: build.infiniteQuery<Page<PublishedContent>, ContentFilter, string | null>(
-      {
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: (page) => page.nextCursor,
+    listPublishedContent: build.infiniteQuery<Page<PublishedContent>, ContentFilter, PageCursor>({
+      infiniteQueryOptions: CURSOR_PAGING,
+      query: ({ queryArg: { kind, lang, cropIds }, pageParam }) => ({
+        url: '/content',
+        params: {
+          kind,
+          lang,
+          cropId: cropIds.join(',') || null,
+          cursor: pageParam,
+          limit: PAGE_SIZE,
         },
-        query: ({ queryArg: { kind, lang, cropIds }, pageParam }) => ({
-          url: '/content',
-          params: {
-            kind,
-            lang,
-            cropId: cropIds.join(',') || null,
-            cursor: pageParam,
-            limit: PAGE_SIZE,
-          },
-        }),
-      },
-    ),
+      }),
+    }),
   }),
 });
 

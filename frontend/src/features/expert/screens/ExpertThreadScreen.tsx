@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  ErrorView,
-  LoadingView,
+  QueryPlaceholder,
   ScreenFrame,
   ScrollContent,
   SegmentedTabs,
@@ -34,11 +33,7 @@ export function ExpertThreadScreen({ route }: ScreenProps<'ExpertThread'>) {
   if (!thread) {
     return (
       <ScreenFrame title={t('questions.thread.title')}>
-        {query.isError ? (
-          <ErrorView error={query.error} onRetry={query.refetch} />
-        ) : (
-          <LoadingView />
-        )}
+        <QueryPlaceholder query={query} />
       </ScreenFrame>
     );
   }

@@ -9,6 +9,7 @@ import type {
   QueueQuery,
 } from '@ritumitra/domain';
 import unionBy from 'lodash/unionBy';
+import { CURSOR_PAGING, type PageCursor } from '../../../services/cursorPaging';
 import { type AppThunk, baseApi } from '../../../store';
 
 const PAGE_SIZE = 20;
@@ -27,12 +28,9 @@ export const expertApi = baseApi
       listExpertQuestions: build.infiniteQuery<
         Page<ExpertQuestion>,
         QuestionListRequest,
-        string | null
+        PageCursor
       >({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: (page) => page.nextCursor,
-        },
+        infiniteQueryOptions: CURSOR_PAGING,
         query: ({ queryArg: { url, filter }, pageParam }) => ({
           url,
           params: { ...filter, cursor: pageParam, limit: PAGE_SIZE },

@@ -7,7 +7,7 @@ import {
 } from '@ritumitra/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorView, LoadingView, Panel, SegmentedTabs, ThemedText } from '../../../components/ui';
+import { Panel, QueryPlaceholder, SegmentedTabs, ThemedText } from '../../../components/ui';
 import { useFallbackPolling, useNow } from '../../../hooks';
 import { useDateFormats } from '../../../i18n';
 import { useLiveRefetch } from '../hooks/useLiveRefetch';
@@ -34,7 +34,6 @@ export function SensorHistoryPanel({
   const query = stationApi.useGetReadingSeriesQuery({ ...link, range }, useFallbackPolling());
   useLiveRefetch(link.farmId, query);
   const { currentData: series, fulfilledTimeStamp, error } = query;
-  const placeholder = error ? <ErrorView error={error} onRetry={query.refetch} /> : <LoadingView />;
 
   return (
     <Panel>
@@ -54,7 +53,7 @@ export function SensorHistoryPanel({
           refillPointPct={refillPointPct}
         />
       ) : (
-        placeholder
+        <QueryPlaceholder query={query} />
       )}
       {error && fulfilledTimeStamp ? (
         <ThemedText size="label" color="caution">

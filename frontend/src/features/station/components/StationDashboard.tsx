@@ -4,13 +4,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { SyncStatusLine } from '../../../components/sync';
-import {
-  Column,
-  ErrorView,
-  LoadingView,
-  ScrollContent,
-  StatusBanner,
-} from '../../../components/ui';
+import { Column, QueryPlaceholder, ScrollContent, StatusBanner } from '../../../components/ui';
 import { useAppSelector, useRuntime } from '../../../hooks';
 import { selectIsOffline } from '../../../store';
 import { SECONDARY_SENSORS } from '../appearance';
@@ -35,13 +29,7 @@ export function StationDashboard({ link, farmName }: { link: StationLink; farmNa
   const scrollView = useRef<ScrollView>(null);
   const statusHeight = useRef(0);
 
-  if (!station) {
-    return query.error ? (
-      <ErrorView error={query.error} onRetry={query.refetch} />
-    ) : (
-      <LoadingView />
-    );
-  }
+  if (!station) return <QueryPlaceholder query={query} />;
 
   const isUnconfirmed = isOffline || query.error !== undefined;
   // An old cached response looks like a silent station until the request in flight has ended.

@@ -1,11 +1,11 @@
 import { MINUTE_MS, type SensorReading, type StationReadingEvent } from '@ritumitra/domain';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useAutoRefetch, useRuntime } from '../../../hooks';
+import { type QueryResult, useAutoRefetch, useRuntime } from '../../../hooks';
 
 /** Refetches `query` after each reading of the farm's station, and after a gap in the connection. */
 export function useLiveRefetch(
   farmId: string | undefined,
-  query: Parameters<typeof useAutoRefetch>[0],
+  query: QueryResult,
   onReading?: (reading: SensorReading) => void,
 ): void {
   const { socket } = useRuntime();
@@ -16,7 +16,7 @@ export function useLiveRefetch(
   const refetchIfOutdated = useEffectEvent(() => {
     if (!isOutdated.current || query.isFetching || query.isUninitialized) return;
     isOutdated.current = false;
-    query.refetch();
+    void query.refetch();
   });
   useEffect(() => refetchIfOutdated(), [query.isFetching]);
 
