@@ -23,7 +23,7 @@ export function IncomingMessageBanner() {
         <ListRow
           title={title}
           subtitle={body}
-          leading={<IconTile name="message-text" />}
+          leading={<IconTile icon="message-text" />}
           trailing={
             <IconAction
               icon="close"

@@ -20,7 +20,7 @@ export function SwitchRow({ label, icon, hint, tone, value, onChange }: SwitchRo
       <ListRow
         title={label}
         subtitle={hint}
-        leading={icon && <IconTile name={icon} tone={tone} />}
+        leading={icon && <IconTile icon={icon} tone={tone} />}
         trailing={
           <Icon
             name={value ? 'toggle-switch' : 'toggle-switch-off-outline'}

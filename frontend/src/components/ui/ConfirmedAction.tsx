@@ -1,26 +1,21 @@
-import { type ReactNode, useState } from 'react';
-import { useAction } from '../../hooks';
+import { useState } from 'react';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
-import { ActionDialog } from './ActionDialog';
-import { ErrorBanner } from './StateViews';
+import { ConfirmationDialog, type ConfirmationDialogProps } from './ConfirmationDialog';
 
-interface ConfirmedActionProps extends Pick<
-  ActionButtonProps,
-  'label' | 'icon' | 'tone' | 'variant' | 'fill'
-> {
+interface ConfirmedActionProps
+  extends
+    Pick<ActionButtonProps, 'label' | 'icon' | 'variant' | 'fill'>,
+    Omit<ConfirmationDialogProps, 'title' | 'confirmLabel' | 'onClose'> {
   /** The dialog's title. Defaults to `label`, as `confirmLabel` does. */
   title?: string;
   confirmLabel?: string;
-  /** Says what the action destroys. */
-  message: string;
-  /** Shown under `message`. */
-  children?: ReactNode;
-  action: () => Promise<unknown>;
-  onDone?: () => void;
 }
 
-/** A button for an action that cannot be undone. A failure is shown in its dialog. */
+/** A button that runs `action` after a `ConfirmationDialog`. */
 export function ConfirmedAction({
+  label,
+  title = label,
+  confirmLabel = label,
   icon = 'delete-outline',
   tone = 'danger',
   variant = 'text',
@@ -31,7 +26,7 @@ export function ConfirmedAction({
   return (
     <>
       <ActionButton
-        label={dialogProps.label}
+        label={label}
         icon={icon}
         tone={tone}
         variant={variant}
@@ -39,38 +34,14 @@ export function ConfirmedAction({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <ConfirmationDialog {...dialogProps} tone={tone} onClose={() => setIsOpen(false)} />
+        <ConfirmationDialog
+          {...dialogProps}
+          title={title}
+          confirmLabel={confirmLabel}
+          tone={tone}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
-  );
-}
-
-function ConfirmationDialog({
-  label,
-  title = label,
-  confirmLabel = label,
-  children,
-  action,
-  onDone,
-  onClose,
-  ...dialogProps
-}: ConfirmedActionProps & { onClose: () => void }) {
-  const { run, isRunning, error } = useAction(async () => {
-    await action();
-    onClose();
-    onDone?.();
-  });
-  return (
-    <ActionDialog
-      {...dialogProps}
-      title={title}
-      confirmLabel={confirmLabel}
-      isLoading={isRunning}
-      onConfirm={run}
-      onCancel={onClose}
-    >
-      {children}
-      <ErrorBanner error={error} />
-    </ActionDialog>
   );
 }

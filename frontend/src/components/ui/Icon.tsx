@@ -30,10 +30,10 @@ export function Icon({ name, color = 'secondary', size = 20 }: IconProps) {
 }
 
 /** An icon on a tinted square, for the start of a list row. */
-export function IconTile({ name, tone = 'primary' }: { name: IconName; tone?: Tone }) {
+export function IconTile({ icon, tone = 'primary' }: { icon: IconName; tone?: Tone }) {
   return (
     <View style={[styles.tile, { backgroundColor: tones[tone].fill }]}>
-      <Icon name={name} color={tone} size={24} />
+      <Icon name={icon} color={tone} size={24} />
     </View>
   );
 }

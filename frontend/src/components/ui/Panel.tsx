@@ -7,15 +7,18 @@ interface PanelProps {
   children: ReactNode;
   /** White when absent. */
   tone?: Tone;
+  /** False lets the content reach the border. */
+  hasPadding?: boolean;
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
 /** The bordered card that holds most content. */
-export function Panel({ tone, onPress, style, ...viewProps }: PanelProps) {
+export function Panel({ tone, hasPadding = true, onPress, style, ...viewProps }: PanelProps) {
   const panelStyle = [
     styles.panel,
+    !hasPadding && styles.unpadded,
     tone && { backgroundColor: tones[tone].fill, borderColor: tones[tone].border },
     style,
   ];
@@ -52,5 +55,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  unpadded: { gap: 0, padding: 0, overflow: 'hidden' },
   rowGroup: { gap: 0, paddingVertical: 0 },
 });

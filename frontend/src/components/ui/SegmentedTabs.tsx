@@ -32,7 +32,17 @@ export function SegmentedTabs<Value>({ label, options, value, onChange }: Choice
   );
 }
 
+/** `SegmentedTabs` that stay above a screen's scrolling content. */
+export function FixedTabs<Value>(props: ChoiceProps<Value>) {
+  return (
+    <View style={styles.fixedTabs}>
+      <SegmentedTabs {...props} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  fixedTabs: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',

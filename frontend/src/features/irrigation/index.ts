@@ -1,5 +1,4 @@
 export { AdviceCard } from './components/AdviceCard';
-export { AdviceNote } from './components/AdviceNote';
 export { AdviceRow } from './components/AdviceRow';
 export { BalanceCorrections } from './components/BalanceCorrections';
 export { LitresFigure } from './components/LitresFigure';

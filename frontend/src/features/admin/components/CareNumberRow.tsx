@@ -17,7 +17,7 @@ export function CareNumberRow() {
       <ListRow
         title={t('admin.care.title')}
         subtitle={query.data && (careNumber || t('admin.care.notSet'))}
-        leading={<IconTile name="headset" />}
+        leading={<IconTile icon="headset" />}
         onPress={() => navigation.navigate('CareNumberForm', { careNumber })}
       />
     </RowGroup>

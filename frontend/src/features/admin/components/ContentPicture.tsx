@@ -6,5 +6,5 @@ import { CONTENT_KIND_ICONS } from './contentStyles';
 export function ContentPicture({ content }: { content: Pick<Content, 'kind' | 'cropIds'> }) {
   const [cropId, secondCropId] = content.cropIds;
   if (cropId && !secondCropId) return <CropIllustration cropId={cropId} size={44} />;
-  return <IconTile name={CONTENT_KIND_ICONS[content.kind]} />;
+  return <IconTile icon={CONTENT_KIND_ICONS[content.kind]} />;
 }

@@ -44,7 +44,6 @@ export function RuleEditor<Values extends FieldValues, Output extends Rule>({
   const { data: editedRule } = schema.safeParse(useWatch({ control: form.control }));
   const alert = editedRule && buildSampleAlert(editedRule, crop, now);
   const wording = alert && describeAlert(alert, language);
-  const { icon, tone } = ALERT_TYPE_STYLES[rule.type];
   const isDeletable = rule.type !== 'irrigation' && crop.rules.some(({ id }) => id === rule.id);
 
   // The form revalidates only the edited field, but a rule's error may belong to another one.
@@ -63,7 +62,7 @@ export function RuleEditor<Values extends FieldValues, Output extends Rule>({
       <StageHero crop={crop} stageKey={rule.stageKey}>
         <RowGroup>
           <ListRow
-            leading={<IconTile name={icon} tone={tone} />}
+            leading={<IconTile {...ALERT_TYPE_STYLES[rule.type]} />}
             title={wording?.title ?? t('admin.preview')}
             subtitle={wording?.summary ?? t('admin.rule.noPreview')}
           />

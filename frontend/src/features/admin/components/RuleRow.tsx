@@ -22,7 +22,7 @@ export function RuleRow({ rule, isDraft = false, onPress }: RuleRowProps) {
     <ListRow
       title={getRuleName(rule, language, t)}
       subtitle={isDraft ? undefined : describeThresholds(rule, t)}
-      leading={<IconTile name={isDisease ? 'leaf' : icon} tone={tone} />}
+      leading={<IconTile icon={isDisease ? 'leaf' : icon} tone={tone} />}
       onPress={onPress}
     />
   );

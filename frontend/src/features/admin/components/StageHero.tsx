@@ -1,9 +1,8 @@
 import { type Crop, localizeText } from '@ritumitra/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Illustration } from '../../../components/ui';
+import { HeroPanel, Illustration } from '../../../components/ui';
 import { useLanguage } from '../../../i18n';
-import { HeroPanel } from './HeroPanel';
 
 interface StageHeroProps {
   crop: Crop;

@@ -36,20 +36,17 @@ export function StageTemplates({ crop, stage }: { crop: CatalogCrop; stage: Crop
         <ThemedText color="secondary">{t('admin.template.empty')}</ThemedText>
       ) : (
         <RowGroup>
-          {templates.map((template) => {
-            const { icon, tone } = TASK_CATEGORY_STYLES[template.category];
-            return (
-              <ListRow
-                key={template.id}
-                title={localizeText(template.titles, language)}
-                subtitle={t('admin.template.day', {
-                  day: stage.startDay + template.stageDayOffset,
-                })}
-                leading={<IconTile name={icon} tone={tone} />}
-                onPress={() => openTemplate(template)}
-              />
-            );
-          })}
+          {templates.map((template) => (
+            <ListRow
+              key={template.id}
+              title={localizeText(template.titles, language)}
+              subtitle={t('admin.template.day', {
+                day: stage.startDay + template.stageDayOffset,
+              })}
+              leading={<IconTile {...TASK_CATEGORY_STYLES[template.category]} />}
+              onPress={() => openTemplate(template)}
+            />
+          ))}
         </RowGroup>
       )}
       <ActionButton

@@ -1,11 +1,10 @@
 import type { RegisteredStation } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
-import { ConfirmedAction, Illustration, Row, ThemedText } from '../../../components/ui';
+import { ConfirmedAction, HeroPanel, Illustration, Row, ThemedText } from '../../../components/ui';
 import { useNow } from '../../../hooks';
 import { useDateFormats } from '../../../i18n';
 import { StationStatusTag } from '../../station';
 import { stationAdminApi } from '../store/stationAdminApi';
-import { HeroPanel } from './HeroPanel';
 import { StationKeyPanel } from './StationKeyPanel';
 
 /** A station's status and farm, with the actions on its key and link. */

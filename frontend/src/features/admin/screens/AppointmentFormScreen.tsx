@@ -9,10 +9,9 @@ import {
   phoneFieldSchema,
   useSchemaForm,
 } from '../../../components/forms';
-import { Icon, StatusBanner } from '../../../components/ui';
+import { HeroPanel, Icon, StatusBanner } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/routes';
 import { AdminForm } from '../components/AdminForm';
-import { HeroPanel } from '../components/HeroPanel';
 import { useRoleOptions } from '../hooks/useRoleOptions';
 import { REFETCH_ON_MOUNT } from '../store/adminApi';
 import { peopleAdminApi } from '../store/peopleAdminApi';

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Content } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
 import {
+  HeroPanel,
   ListRow,
   NotFoundView,
   RowGroup,
@@ -12,7 +13,6 @@ import {
 import type { ScreenProps } from '../../../navigation/routes';
 import { ContentPicture } from '../components/ContentPicture';
 import { TRANSLATION_STATE_STYLES } from '../components/contentStyles';
-import { HeroPanel } from '../components/HeroPanel';
 import { EDITING_LANGUAGES } from '../components/LanguageMark';
 import { QueryContent } from '../components/QueryContent';
 import { buildContentDraft } from '../forms/contentForm';

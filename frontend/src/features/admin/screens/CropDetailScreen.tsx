@@ -4,6 +4,7 @@ import {
   ActionButton,
   ConfirmedAction,
   CropIllustration,
+  HeroPanel,
   IconTile,
   Illustration,
   ListRow,
@@ -13,7 +14,6 @@ import {
 } from '../../../components/ui';
 import { useLanguage } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
-import { HeroPanel } from '../components/HeroPanel';
 import { QueryContent } from '../components/QueryContent';
 import { REFETCH_ON_MOUNT } from '../store/adminApi';
 import { catalogAdminApi } from '../store/catalogAdminApi';
@@ -71,7 +71,7 @@ export function CropDetailScreen({ navigation, route }: ScreenProps<'CropDetail'
               <ListRow
                 title={t('admin.waterUse.title')}
                 subtitle={t('admin.waterUse.hint')}
-                leading={<IconTile name="water" tone="water" />}
+                leading={<IconTile icon="water" tone="water" />}
                 onPress={() => navigation.navigate('WaterUseForm', { crop })}
               />
             </RowGroup>

@@ -44,7 +44,7 @@ export function RegisteredStationScreen({ route }: ScreenProps<'RegisteredStatio
                   : `${t(`sensors.${field}`)}: ${value}`
               }
               subtitle={`${formatFullDate(ts)}, ${formatTime(ts)}`}
-              leading={<IconTile name="alert-outline" tone="caution" />}
+              leading={<IconTile icon="alert-outline" tone="caution" />}
             />
           </RowGroup>
         )}

@@ -4,11 +4,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { InputField, useSchemaForm } from '../../../components/forms';
-import { ActionButton, Illustration, ScreenFrame, ScrollContent } from '../../../components/ui';
+import {
+  ActionButton,
+  HeroPanel,
+  Illustration,
+  ScreenFrame,
+  ScrollContent,
+} from '../../../components/ui';
 import { i18n } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { AdminForm } from '../components/AdminForm';
-import { HeroPanel } from '../components/HeroPanel';
 import { StationKeyPanel } from '../components/StationKeyPanel';
 import { stationAdminApi } from '../store/stationAdminApi';
 

@@ -48,7 +48,7 @@ export function UserListScreen() {
             <ListRow
               title={user.name ?? t('admin.people.unnamed')}
               subtitle={compact([formatPhone(user.phone), user.district]).join(' · ')}
-              leading={<IconTile name={ROLE_ICONS[user.role]} />}
+              leading={<IconTile icon={ROLE_ICONS[user.role]} />}
               onPress={() => navigation.navigate('AppointmentForm', { user })}
             />
           </RowGroup>

@@ -8,12 +8,11 @@ import {
   SwitchField,
   useSchemaForm,
 } from '../../../components/forms';
-import { CropIllustration } from '../../../components/ui';
+import { CropIllustration, HeroPanel } from '../../../components/ui';
 import { useLanguage } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { AdminForm } from '../components/AdminForm';
 import { FieldRow } from '../components/FieldRow';
-import { HeroPanel } from '../components/HeroPanel';
 import { catalogAdminApi } from '../store/catalogAdminApi';
 
 const waterUseFormSchema = cropWaterUseSchema.extend(

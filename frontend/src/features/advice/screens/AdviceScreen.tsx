@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ScreenFrame, SegmentedTabs } from '../../../components/ui';
-import { spacing } from '../../../theme';
+import { FixedTabs, ScreenFrame } from '../../../components/ui';
 import { FarmerHeaderActions } from '../../alerts';
 import { NewsList, VideoList } from '../../content';
 import { QuestionList } from '../../questions';
@@ -21,23 +19,17 @@ export function AdviceScreen() {
       hasBackButton={false}
       headerActions={<FarmerHeaderActions />}
     >
-      <View style={styles.tabs}>
-        <SegmentedTabs<Section>
-          label={t('tabs.advice')}
-          options={[
-            { value: 'questions', label: t('advice.askExpert'), icon: 'account-question' },
-            { value: 'videos', label: t('advice.videos'), icon: 'play-circle-outline' },
-            { value: 'news', label: t('advice.news'), icon: 'newspaper-variant-outline' },
-          ]}
-          value={section}
-          onChange={setSection}
-        />
-      </View>
+      <FixedTabs<Section>
+        label={t('tabs.advice')}
+        options={[
+          { value: 'questions', label: t('advice.askExpert'), icon: 'account-question' },
+          { value: 'videos', label: t('advice.videos'), icon: 'play-circle-outline' },
+          { value: 'news', label: t('advice.news'), icon: 'newspaper-variant-outline' },
+        ]}
+        value={section}
+        onChange={setSection}
+      />
       <SelectedList />
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
-});

@@ -40,7 +40,7 @@ export function AlertFollowUp({ alert, plot }: { alert: Alert; plot: Plot }) {
     return (
       <RowGroup>
         <ListRow
-          leading={<IconTile name="weather-partly-cloudy" tone="caution" />}
+          leading={<IconTile icon="weather-partly-cloudy" tone="caution" />}
           title={t('alerts.openWeather')}
           onPress={() =>
             navigation.navigate('WeatherDay', { farmId: alert.farmId, date: hazard.date })
@@ -54,7 +54,7 @@ export function AlertFollowUp({ alert, plot }: { alert: Alert; plot: Plot }) {
     <>
       <RowGroup>
         <ListRow
-          leading={<IconTile name="chart-line" tone="water" />}
+          leading={<IconTile icon="chart-line" tone="water" />}
           title={t('alerts.openChart')}
           onPress={() => navigation.navigate('PlotIrrigation', { plotId: plot.id })}
         />

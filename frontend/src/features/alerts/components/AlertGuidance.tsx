@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Icon,
+  IconNote,
   type IconStyle,
   Panel,
   Row,
@@ -35,12 +36,10 @@ export function AlertGuidance({ alert }: { alert: Pick<Alert, 'calculationInputs
           <GuidanceLine key={text} {...REASON_STYLES[topic]} text={text} />
         ))}
         {'readingTs' in inputs && (
-          <Row>
-            <Icon name="clock-outline" />
-            <ThemedText size="label" color="secondary">
-              {t('alerts.readingTime', { time: formatDateTime(inputs.readingTs, now) })}
-            </ThemedText>
-          </Row>
+          <IconNote
+            icon="clock-outline"
+            text={t('alerts.readingTime', { time: formatDateTime(inputs.readingTs, now) })}
+          />
         )}
       </Panel>
       <Panel>

@@ -2,11 +2,11 @@ import { type Alert, isAlertActive, type Plot } from '@ritumitra/domain';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeletedRecordScreen } from '../../../components/sync';
-import { ScreenFrame, ScrollContent } from '../../../components/ui';
+import { IconNote, ScreenFrame, ScrollContent } from '../../../components/ui';
 import { useAppDispatch, useNow, usePlotLabels, useRecord, useRuntime } from '../../../hooks';
 import { useDateFormats } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
-import { AdviceNote, PlotQuestion, PumpFlowRow } from '../../irrigation';
+import { PlotQuestion, PumpFlowRow } from '../../irrigation';
 import { AlertAnswerButtons } from '../components/AlertAnswerButtons';
 import { AlertCalculation } from '../components/AlertCalculation';
 import { AlertFollowUp } from '../components/AlertFollowUp';
@@ -55,7 +55,7 @@ function AlertDetail({ alert, plot }: { alert: Alert; plot: Plot }) {
         <AlertHero inputs={inputs} subtitle={subject} isActive={isActive}>
           <AlertTags alert={alert} />
           {!isActive && (
-            <AdviceNote
+            <IconNote
               icon="clock-outline"
               text={t('alerts.raisedAt', { time: formatDateTime(alert.createdAt, now) })}
             />

@@ -35,7 +35,7 @@ export function PlotSheet({ selectedPlotId, hasAllOption, onSelect, onClose }: P
             onPress={() => selectPlot(undefined)}
             style={styles.option}
           >
-            <IconTile name="view-grid" />
+            <IconTile icon="view-grid" />
             <ThemedText bold>{t('calendar.allPlots')}</ThemedText>
           </OptionCard>
         )}

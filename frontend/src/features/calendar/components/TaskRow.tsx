@@ -29,7 +29,6 @@ export function TaskRow({ task, plot, detail }: TaskRowProps) {
   const { title, template, dose } = useTaskDetails(task, plot);
   const toggle = useTaskToggle(task, plot);
   const delayText = useDoseDelayText(task);
-  const { icon, tone } = getTaskStyle(template);
   const productTitles = dose ? describeNutrientDose(dose, language).productTitles : [];
   const doseTexts = delayText ? [delayText] : productTitles;
 
@@ -38,7 +37,7 @@ export function TaskRow({ task, plot, detail }: TaskRowProps) {
       <ListRow
         title={title}
         titleColor={task.done ? 'secondary' : 'text'}
-        leading={<IconTile name={icon} tone={tone} />}
+        leading={<IconTile {...getTaskStyle(template)} />}
         onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
         trailing={
           <Touchable

@@ -49,7 +49,7 @@ export function TodayTasks({ farmId }: { farmId: string }) {
           <ListRow
             title={t('todayTasks.empty')}
             subtitle={t('todayTasks.openCalendar')}
-            leading={<IconTile name="check-all" />}
+            leading={<IconTile icon="check-all" />}
             onPress={() =>
               navigation.navigate('FarmerTabs', {
                 screen: 'Calendar',

@@ -15,7 +15,7 @@ export function VideoCard({ video }: { video: PublishedContent }) {
   const languageName = t(`languages.${video.lang}`);
 
   return (
-    <Panel style={styles.card} onPress={() => navigation.navigate('VideoPlayer', { video })}>
+    <Panel hasPadding={false} onPress={() => navigation.navigate('VideoPlayer', { video })}>
       <VideoThumbnail video={video} />
       <Column gap="xs" style={styles.caption}>
         <ThemedText bold>{video.title}</ThemedText>
@@ -27,6 +27,5 @@ export function VideoCard({ video }: { video: PublishedContent }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0, overflow: 'hidden' },
   caption: { padding: spacing.md },
 });

@@ -61,7 +61,6 @@ function RecentActivities({ activities }: Pick<PlotContext, 'activities'>) {
   return (
     <RowGroup>
       {activities.map((activity) => {
-        const { icon, tone } = ACTIVITY_TYPE_STYLES[activity.type];
         const details = [
           formatDayMonth(activity.date),
           formatQuantity(activity, t),
@@ -70,7 +69,7 @@ function RecentActivities({ activities }: Pick<PlotContext, 'activities'>) {
         return (
           <ListRow
             key={activity.id}
-            leading={<IconTile name={icon} tone={tone} />}
+            leading={<IconTile {...ACTIVITY_TYPE_STYLES[activity.type]} />}
             title={t(`activityTypes.${activity.type}`)}
             subtitle={compact(details).join(' · ')}
           />
@@ -89,12 +88,11 @@ function RecentAlerts({ alerts }: Pick<PlotContext, 'alerts'>) {
   return (
     <RowGroup>
       {alerts.map((alert) => {
-        const { icon, tone } = ALERT_TYPE_STYLES[alert.type];
         const { title, summary } = describeAlert(alert, language);
         return (
           <ListRow
             key={alert.id}
-            leading={<IconTile name={icon} tone={tone} />}
+            leading={<IconTile {...ALERT_TYPE_STYLES[alert.type]} />}
             title={title}
             subtitle={`${formatDayMonth(alert.date)} · ${summary}`}
           />

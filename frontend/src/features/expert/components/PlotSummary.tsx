@@ -1,13 +1,6 @@
 import type { PlotContext } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
-import {
-  Column,
-  CropIllustration,
-  Panel,
-  Row,
-  Separator,
-  ThemedText,
-} from '../../../components/ui';
+import { CropIllustration, HeroPanel, Row, Separator, ThemedText } from '../../../components/ui';
 import { useAppSelector, usePlotLabels } from '../../../hooks';
 import { useDateFormats } from '../../../i18n';
 import { selectCrop } from '../../../store';
@@ -29,16 +22,12 @@ export function PlotSummary({ plot }: { plot: PlotContext }) {
   ];
 
   return (
-    <Panel tone="primary">
-      <Row gap="md">
-        <CropIllustration cropId={plot.cropId} />
-        <Column fill>
-          <ThemedText size="title" bold>
-            {stageText}
-          </ThemedText>
-          <ThemedText color="secondary">{getPlotLabel({ ...plot, name: null })}</ThemedText>
-        </Column>
-      </Row>
+    <HeroPanel
+      picture={<CropIllustration cropId={plot.cropId} />}
+      title={stageText ?? ''}
+      subtitle={getPlotLabel({ ...plot, name: null })}
+      subtitleSize="body"
+    >
       <Separator tone="primary" />
       {details.map(({ label, value }) => (
         <Row key={label} wrap justify="space-between">
@@ -46,6 +35,6 @@ export function PlotSummary({ plot }: { plot: PlotContext }) {
           <ThemedText bold>{value}</ThemedText>
         </Row>
       ))}
-    </Panel>
+    </HeroPanel>
   );
 }

@@ -1,15 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import {
-  QueryPlaceholder,
-  ScreenFrame,
-  ScrollContent,
-  SegmentedTabs,
-} from '../../../components/ui';
+import { FixedTabs, QueryPlaceholder, ScreenFrame, ScrollContent } from '../../../components/ui';
 import { useAutoRefetch, useFallbackPolling } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/routes';
-import { spacing } from '../../../theme';
 import { MessageList } from '../../questions';
 import { ExpertQuestionPanel } from '../components/ExpertQuestionPanel';
 import { ExpertThreadActions } from '../components/ExpertThreadActions';
@@ -42,17 +35,15 @@ export function ExpertThreadScreen({ route }: ScreenProps<'ExpertThread'>) {
       title={t('questions.thread.title')}
       footer={<ExpertThreadFooter question={thread} />}
     >
-      <View style={styles.tabs}>
-        <SegmentedTabs<Section>
-          label={t('questions.thread.title')}
-          options={[
-            { value: 'conversation', label: t('expert.thread.conversation'), icon: 'forum' },
-            { value: 'plot', label: t('expert.thread.plotDetails'), icon: 'sprout' },
-          ]}
-          value={section}
-          onChange={setSection}
-        />
-      </View>
+      <FixedTabs<Section>
+        label={t('questions.thread.title')}
+        options={[
+          { value: 'conversation', label: t('expert.thread.conversation'), icon: 'forum' },
+          { value: 'plot', label: t('expert.thread.plotDetails'), icon: 'sprout' },
+        ]}
+        value={section}
+        onChange={setSection}
+      />
       {section === 'conversation' ? (
         <MessageList
           question={thread}
@@ -75,7 +66,3 @@ export function ExpertThreadScreen({ route }: ScreenProps<'ExpertThread'>) {
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
-});

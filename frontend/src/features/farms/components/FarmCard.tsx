@@ -32,7 +32,7 @@ export function FarmCard({ farm, isCurrent }: { farm: Farm; isCurrent: boolean }
   return (
     <RowGroup>
       <ListRow
-        leading={<IconTile name="map-marker" />}
+        leading={<IconTile icon="map-marker" />}
         title={farm.name}
         titleColor="primary"
         subtitle={details.join(' · ')}
@@ -48,7 +48,7 @@ export function FarmCard({ farm, isCurrent }: { farm: Farm; isCurrent: boolean }
       ))}
       {plots.length > MAX_LISTED_PLOT_COUNT && (
         <ListRow
-          leading={<IconTile name="dots-horizontal" tone="neutral" />}
+          leading={<IconTile icon="dots-horizontal" tone="neutral" />}
           title={t('farms.allPlots')}
           onPress={openFarm}
         />

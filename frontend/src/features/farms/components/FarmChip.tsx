@@ -53,7 +53,7 @@ export function FarmChip() {
               style={styles.option}
             >
               <ListRow
-                leading={<IconTile name="map-marker" />}
+                leading={<IconTile icon="map-marker" />}
                 title={farm.name}
                 subtitle={t('units.acres', { count: farm.areaAcres })}
               />

@@ -1,25 +1,20 @@
 import type { Plot } from '@ritumitra/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  ActionButton,
-  ActionDialog,
   Column,
+  ConfirmedAction,
   CropIllustration,
-  ErrorBanner,
   Panel,
   Row,
   ThemedText,
 } from '../../../components/ui';
-import { useAction, useAppDispatch, usePlotLabels } from '../../../hooks';
+import { useAppDispatch, usePlotLabels } from '../../../hooks';
 import { saveRecord } from '../../../store';
 
 export function HarvestPrompt({ plot }: { plot: Plot }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const plotLabel = usePlotLabels().getPlotLabel(plot);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const saving = useAction(() => dispatch(saveRecord('plots', { ...plot, status: 'harvested' })));
 
   return (
     <Panel>
@@ -32,23 +27,16 @@ export function HarvestPrompt({ plot }: { plot: Plot }) {
           </ThemedText>
         </Column>
       </Row>
-      <ActionButton
+      <ConfirmedAction
         variant="outlined"
+        tone="primary"
         icon="check-bold"
         label={t('plots.harvestAnswer')}
-        onPress={() => setIsConfirming(true)}
+        title={plotLabel}
+        message={t('plots.harvestEffect')}
+        confirmLabel={t('plots.markHarvested')}
+        action={() => dispatch(saveRecord('plots', { ...plot, status: 'harvested' }))}
       />
-      {isConfirming && (
-        <ActionDialog
-          title={plotLabel}
-          message={t('plots.harvestEffect')}
-          confirmLabel={t('plots.markHarvested')}
-          onConfirm={saving.run}
-          onCancel={() => setIsConfirming(false)}
-        >
-          <ErrorBanner error={saving.error} />
-        </ActionDialog>
-      )}
     </Panel>
   );
 }

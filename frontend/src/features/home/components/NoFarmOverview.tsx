@@ -18,7 +18,7 @@ export function NoFarmOverview() {
         {BENEFITS.map(({ key, icon, tone }) => (
           <ListRow
             key={key}
-            leading={<IconTile name={icon} tone={tone} />}
+            leading={<IconTile icon={icon} tone={tone} />}
             title={t(`home.benefits.${key}`)}
           />
         ))}

@@ -1,9 +1,9 @@
 import type { DatedIrrigationStatus, Plot } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
+import { IconNote } from '../../../components/ui';
 import { useAppSelector, useToday } from '../../../hooks';
 import { useDateFormats } from '../../../i18n';
 import { selectHasUnsentInputs } from '../store/adviceSelectors';
-import { AdviceNote } from './AdviceNote';
 import { SoilGauge } from './SoilGauge';
 
 /** What the advice rests on. Of an earlier day's status, only the date is shown. */
@@ -15,19 +15,19 @@ export function AdviceEvidence({ plot, status }: { plot: Plot; status: DatedIrri
 
   if (status.date < today) {
     const text = t('irrigation.outdated', { date: formatDayMonth(status.date) });
-    return <AdviceNote isWarning icon="history" text={text} />;
+    return <IconNote isWarning icon="history" text={text} />;
   }
   return (
     <>
       <SoilGauge status={status} />
       {status.dataSource === 'forecast' && status.vwcPct !== null && (
-        <AdviceNote icon="weather-cloudy-clock" text={t('irrigation.forecastBased')} />
+        <IconNote icon="weather-cloudy-clock" text={t('irrigation.forecastBased')} />
       )}
       {status.hasProbeFault && (
-        <AdviceNote isWarning icon="alert" text={t('irrigation.probeFault')} />
+        <IconNote isWarning icon="alert" text={t('irrigation.probeFault')} />
       )}
       {hasUnsentInputs && (
-        <AdviceNote isWarning icon="cloud-upload-outline" text={t('irrigation.unsentInputs')} />
+        <IconNote isWarning icon="cloud-upload-outline" text={t('irrigation.unsentInputs')} />
       )}
     </>
   );

@@ -44,20 +44,20 @@ export function BalanceCorrections({ plot, onCorrected }: BalanceCorrectionsProp
       <SectionHeading icon="pencil" title={t('irrigation.corrections')} />
       <RowGroup>
         <ListRow
-          leading={<IconTile name="water-check" tone="water" />}
+          leading={<IconTile icon="water-check" tone="water" />}
           title={t('irrigation.alreadyWatered')}
           onPress={() => setOpenSheet('watering')}
         />
         {advice.status?.dataSource === 'forecast' && (
           <ListRow
-            leading={<IconTile name="weather-sunny" tone="caution" />}
+            leading={<IconTile icon="weather-sunny" tone="caution" />}
             title={t('irrigation.didNotRain')}
             onPress={() => setOpenSheet('rain')}
           />
         )}
         {advice.status?.dataSource === 'sensor' && plot.usesSoilMoistureSensor && (
           <ListRow
-            leading={<IconTile name="access-point-off" tone="caution" />}
+            leading={<IconTile icon="access-point-off" tone="caution" />}
             title={t('irrigation.sensorElsewhere')}
             onPress={() => sensorRemoval.run()}
           />

@@ -11,7 +11,7 @@ export function PumpFlowRow({ plot: { id, irrigation, pumpFlowLpm } }: { plot: P
   return (
     <RowGroup>
       <ListRow
-        leading={<IconTile name="water-pump" tone="water" />}
+        leading={<IconTile icon="water-pump" tone="water" />}
         title={pumpFlowLpm === null ? t('pumpFlow.prompt') : t('pumpFlow.title')}
         subtitle={
           pumpFlowLpm === null

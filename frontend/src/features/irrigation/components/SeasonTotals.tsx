@@ -14,12 +14,12 @@ export function SeasonTotals({
   return (
     <RowGroup>
       <ListRow
-        leading={<IconTile name="cup-water" tone="water" />}
+        leading={<IconTile icon="cup-water" tone="water" />}
         title={t('units.litres', { count: Math.round(seasonLitres) })}
         subtitle={t('irrigation.seasonWater')}
       />
       <ListRow
-        leading={<IconTile name="calendar-check" tone="water" />}
+        leading={<IconTile icon="calendar-check" tone="water" />}
         title={wasWatered ? formatDayMonth(lastWatering.date) : MISSING_VALUE_TEXT}
         subtitle={
           lastWatering?.source === 'probe'

@@ -16,20 +16,20 @@ export function PlotLinks({ plot }: { plot: Plot }) {
     <RowGroup>
       {plot.status === 'active' && (
         <ListRow
-          leading={<IconTile name="water" tone="water" />}
+          leading={<IconTile icon="water" tone="water" />}
           title={t('activityTypes.irrigation')}
           subtitle={t('plots.irrigationHint')}
           onPress={() => navigation.navigate('PlotIrrigation', params)}
         />
       )}
       <ListRow
-        leading={<IconTile name="calendar-month" />}
+        leading={<IconTile icon="calendar-month" />}
         title={t('tabs.calendar')}
         subtitle={t('plots.calendarHint')}
         onPress={() => openTab('Calendar')}
       />
       <ListRow
-        leading={<IconTile name="notebook" tone="caution" />}
+        leading={<IconTile icon="notebook" tone="caution" />}
         title={t('tabs.tracker')}
         subtitle={t('plots.trackerHint')}
         onPress={() => openTab('Tracker')}

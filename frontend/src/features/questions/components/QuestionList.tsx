@@ -4,16 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { SyncStatusLine } from '../../../components/sync';
 import {
   ActionButton,
-  Column,
+  HeroPanel,
   IconTile,
   Illustration,
   ListContent,
   ListRow,
-  Panel,
-  Row,
   RowGroup,
   SectionHeading,
-  ThemedText,
 } from '../../../components/ui';
 import { useAppSelector, useRuntime } from '../../../hooks';
 import { selectIsOffline } from '../../../store';
@@ -66,7 +63,7 @@ export function QuestionList() {
           {STEPS.map(({ key, icon }) => (
             <ListRow
               key={key}
-              leading={<IconTile name={icon} />}
+              leading={<IconTile icon={icon} />}
               title={t(`questions.steps.${key}.title`)}
               subtitle={t(`questions.steps.${key}.detail`)}
             />
@@ -81,23 +78,16 @@ function AskPanel() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Panel tone="primary">
-      <Row gap="md">
-        <Illustration name="ask-expert" size={52} />
-        <Column fill>
-          <ThemedText size="title" bold>
-            {t('questions.heroTitle')}
-          </ThemedText>
-          <ThemedText size="label" color="secondary">
-            {t('questions.heroMessage')}
-          </ThemedText>
-        </Column>
-      </Row>
+    <HeroPanel
+      picture={<Illustration name="ask-expert" size={52} />}
+      title={t('questions.heroTitle')}
+      subtitle={t('questions.heroMessage')}
+    >
       <ActionButton
         icon="camera-plus"
         label={t('questions.ask')}
         onPress={() => navigation.navigate('QuestionForm')}
       />
-    </Panel>
+    </HeroPanel>
   );
 }

@@ -19,7 +19,7 @@ export function CareCallRow() {
     <>
       <RowGroup>
         <ListRow
-          leading={<IconTile name="phone" />}
+          leading={<IconTile icon="phone" />}
           title={t('settings.callCare')}
           titleColor="primary"
           subtitle={formatPhone(careNumber)}

@@ -20,7 +20,7 @@ export function LanguageRow() {
   return (
     <>
       <ListRow
-        leading={<IconTile name="translate" />}
+        leading={<IconTile icon="translate" />}
         title={t('terms.language')}
         subtitle={LANGUAGE_ENDONYMS[language]}
         onPress={() => setIsSheetOpen(true)}

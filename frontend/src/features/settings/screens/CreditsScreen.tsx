@@ -56,7 +56,7 @@ export function CreditsScreen() {
           {CREDITS.map(({ topic, icon, sources }) => (
             <ListRow
               key={topic}
-              leading={<IconTile name={icon} />}
+              leading={<IconTile icon={icon} />}
               title={t(`credits.${topic}`)}
               subtitle={sources.join('\n')}
             />

@@ -25,7 +25,7 @@ export function PreferencesScreen() {
       <ScrollContent>
         <RowGroup>
           <ListRow
-            leading={<IconTile name="account" />}
+            leading={<IconTile icon="account" />}
             title={user.name ?? t('outbox.entities.users')}
             subtitle={compact([formatPhone(user.phone), user.district]).join(' · ')}
             onPress={() => navigation.navigate('ProfileForm')}
@@ -35,7 +35,7 @@ export function PreferencesScreen() {
           <LanguageRow />
           {isFarmer && (
             <ListRow
-              leading={<IconTile name="map-marker" />}
+              leading={<IconTile icon="map-marker" />}
               title={t('farms.listTitle')}
               onPress={() => navigation.navigate('FarmList')}
             />
@@ -45,7 +45,7 @@ export function PreferencesScreen() {
         {isFarmer && <AlertToggleSection />}
         <RowGroup>
           <ListRow
-            leading={<IconTile name="cloud-upload" tone="water" />}
+            leading={<IconTile icon="cloud-upload" tone="water" />}
             title={t('outbox.title')}
             subtitle={
               unsentCount > 0
@@ -55,7 +55,7 @@ export function PreferencesScreen() {
             onPress={() => navigation.navigate('PendingWrites')}
           />
           <ListRow
-            leading={<IconTile name="information" tone="water" />}
+            leading={<IconTile icon="information" tone="water" />}
             title={t('settings.about')}
             subtitle={t('settings.version', { version: getAppVersion() })}
             onPress={() => navigation.navigate('Credits')}

@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { InputField, useSchemaForm } from '../../../components/forms';
 import {
-  Column,
-  Icon,
-  type IconName,
+  HeroPanel,
+  IconNote,
   Illustration,
   Panel,
-  Row,
   ScreenFrame,
   ScrollContent,
   SubmitButton,
@@ -59,18 +57,14 @@ export function StationLinkScreen({ farm }: { farm: Farm }) {
       }
     >
       <ScrollContent>
-        <Panel tone="primary">
-          <Row gap="md">
-            <Illustration name="station" size={72} />
-            <Column fill>
-              <ThemedText size="title" bold>
-                {t('station.link.title')}
-              </ThemedText>
-              <ThemedText color="secondary">{farm.name}</ThemedText>
-            </Column>
-          </Row>
+        <HeroPanel
+          picture={<Illustration name="station" size={72} />}
+          title={t('station.link.title')}
+          subtitle={farm.name}
+          subtitleSize="body"
+        >
           <ThemedText>{t('station.link.benefit')}</ThemedText>
-        </Panel>
+        </HeroPanel>
         <Panel>
           <InputField
             control={form.control}
@@ -84,20 +78,9 @@ export function StationLinkScreen({ farm }: { farm: Farm }) {
             onSubmitEditing={() => submission.run()}
           />
         </Panel>
-        <LinkNote icon="wifi" text={t('station.link.needsNetwork')} />
-        <LinkNote icon="weather-partly-cloudy" text={t('station.link.optional')} />
+        <IconNote icon="wifi" text={t('station.link.needsNetwork')} />
+        <IconNote icon="weather-partly-cloudy" text={t('station.link.optional')} />
       </ScrollContent>
     </ScreenFrame>
-  );
-}
-
-function LinkNote({ icon, text }: { icon: IconName; text: string }) {
-  return (
-    <Row>
-      <Icon name={icon} />
-      <ThemedText size="label" color="secondary">
-        {text}
-      </ThemedText>
-    </Row>
   );
 }

@@ -16,14 +16,13 @@ export const ActivityRow = memo(function ActivityRow({ activity }: { activity: A
   const { formatDayMonth } = useDateFormats();
   const { getPlotLabel } = usePlotLabels();
   const plot = useRecord('plots', activity.plotId);
-  const { icon, tone } = ACTIVITY_TYPE_STYLES[activity.type];
   const context = compact([formatDayMonth(activity.date), plot && getPlotLabel(plot)]);
   const details = compact([formatQuantity(activity, t), activity.notes]);
 
   return (
     <Panel onPress={() => navigation.navigate('ActivityForm', { activityId: activity.id })}>
       <Row gap="md" align="flex-start">
-        <IconTile name={icon} tone={tone} />
+        <IconTile {...ACTIVITY_TYPE_STYLES[activity.type]} />
         <Column fill>
           <Row wrap gap="none" justify="space-between">
             <ThemedText bold>{t(`activityTypes.${activity.type}`)}</ThemedText>

@@ -26,7 +26,7 @@ export function SpendingByType({ summary }: { summary: SpendingSummary }) {
           const sharePct = (totalPaise / summary.totalPaise) * 100;
           return (
             <Row key={type} gap="md" style={styles.row}>
-              <IconTile name={icon} tone={tone} />
+              <IconTile icon={icon} tone={tone} />
               <Column fill>
                 <Row wrap gap="none" justify="space-between">
                   <ThemedText bold>{t(`activityTypes.${type}`)}</ThemedText>

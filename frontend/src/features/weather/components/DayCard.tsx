@@ -31,7 +31,8 @@ export function DayCard({ day, week, now, onPress }: DayCardProps) {
     <Panel
       testID="weather-day"
       onPress={onPress}
-      style={[styles.card, day.hasSprayAdvisory && styles.flaggedCard]}
+      hasPadding={false}
+      style={day.hasSprayAdvisory && styles.flaggedCard}
     >
       <Row wrap gap="xs" style={styles.values}>
         <ThemedText bold style={{ minWidth: DAY_NAME_WIDTH * fontScale }}>
@@ -52,7 +53,6 @@ export function DayCard({ day, week, now, onPress }: DayCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0, overflow: 'hidden' },
   flaggedCard: { borderColor: tones.caution.border },
   values: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
 });

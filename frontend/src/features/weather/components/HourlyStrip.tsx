@@ -22,7 +22,7 @@ export function HourlyStrip({ hourly, currentTime }: HourlyStripProps) {
   const hours = hourly.filter(({ time }) => time >= currentTime).slice(0, HOUR_COUNT);
 
   return (
-    <Panel style={styles.panel}>
+    <Panel hasPadding={false}>
       <ScrollView
         horizontal
         tabIndex={0}
@@ -51,7 +51,6 @@ export function HourlyStrip({ hourly, currentTime }: HourlyStripProps) {
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: 0, overflow: 'hidden' },
   hours: { paddingVertical: spacing.sm },
   hour: { minWidth: 58, paddingHorizontal: spacing.sm },
 });

@@ -44,7 +44,7 @@ export function WeatherSummaryCard({ farmId }: { farmId: string }) {
         <ListRow
           title={t('tabs.weather')}
           subtitle={t(NO_WEATHER_MESSAGE_KEYS[result.status])}
-          leading={<IconTile name="weather-partly-cloudy" tone="water" />}
+          leading={<IconTile icon="weather-partly-cloudy" tone="water" />}
           onPress={openWeather}
         />
       </RowGroup>
@@ -52,7 +52,7 @@ export function WeatherSummaryCard({ farmId }: { farmId: string }) {
   }
 
   return (
-    <Panel testID="weather-summary" onPress={openWeather} style={styles.card}>
+    <Panel testID="weather-summary" onPress={openWeather} hasPadding={false}>
       <Row gap="none" style={styles.summary}>
         <Column fill gap="xs">
           <SkySummary current={weather.current} detail={describeRainChance(today.precipProbPct)} />
@@ -68,6 +68,5 @@ export function WeatherSummaryCard({ farmId }: { farmId: string }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0, overflow: 'hidden' },
   summary: { padding: spacing.md },
 });

@@ -1,15 +1,25 @@
 import type { ReactNode } from 'react';
-import { Column, Panel, Row, ThemedText } from '../../../components/ui';
+import type { TextSize } from '../../theme';
+import { Column, Row } from './Layout';
+import { Panel } from './Panel';
+import { ThemedText } from './ThemedText';
 
 interface HeroPanelProps {
   picture: ReactNode;
   title: string;
   subtitle: string;
+  subtitleSize?: TextSize;
   children?: ReactNode;
 }
 
 /** Names the subject of a screen. */
-export function HeroPanel({ picture, title, subtitle, children }: HeroPanelProps) {
+export function HeroPanel({
+  picture,
+  title,
+  subtitle,
+  subtitleSize = 'label',
+  children,
+}: HeroPanelProps) {
   return (
     <Panel tone="primary">
       <Row gap="md">
@@ -18,7 +28,7 @@ export function HeroPanel({ picture, title, subtitle, children }: HeroPanelProps
           <ThemedText size="title" bold>
             {title}
           </ThemedText>
-          <ThemedText size="label" color="secondary">
+          <ThemedText size={subtitleSize} color="secondary">
             {subtitle}
           </ThemedText>
         </Column>

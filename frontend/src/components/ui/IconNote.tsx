@@ -1,13 +1,15 @@
-import { Icon, type IconName, Row, ThemedText } from '../../../components/ui';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { ThemedText } from './ThemedText';
 
-interface AdviceNoteProps {
+interface IconNoteProps {
   icon: IconName;
   text: string;
   isWarning?: boolean;
 }
 
-/** A small line that qualifies the advice above it. */
-export function AdviceNote({ icon, text, isWarning = false }: AdviceNoteProps) {
+/** A small line that qualifies the content above it. */
+export function IconNote({ icon, text, isWarning = false }: IconNoteProps) {
   const color = isWarning ? 'caution' : 'secondary';
   return (
     <Row>
