@@ -5,7 +5,7 @@ import { useLanguage } from '../i18n';
 import { selectCrops } from '../store';
 import { useAppSelector } from './useRuntime';
 
-/** Returns functions that name crops and plots in the current language. */
+/** Returns functions that name crops, plots and seasons in the current language. */
 export function usePlotLabels() {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -21,6 +21,14 @@ export function usePlotLabels() {
     const getPlotLabel = (plot: Pick<Plot, 'cropId' | 'name' | 'areaAcres'>): string =>
       `${getCropName(plot.cropId)}, ${plot.name || t('units.acres', { count: plot.areaAcres })}`;
 
-    return { getCropName, getPlotLabel };
+    /** Returns "Tomato, Chilli", or "All crops" for an empty list. */
+    const getCropListLabel = (cropIds: string[]): string =>
+      cropIds.length === 0 ? t('terms.allCrops') : cropIds.map(getCropName).join(', ');
+
+    /** Returns "Kharif 2026". */
+    const getSeasonLabel = ({ season, year }: Pick<Plot, 'season' | 'year'>): string =>
+      `${t(`seasons.${season}`)} ${year}`;
+
+    return { getCropName, getPlotLabel, getCropListLabel, getSeasonLabel };
   }, [crops, language, t]);
 }

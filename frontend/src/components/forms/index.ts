@@ -6,4 +6,5 @@ export * from './InputField';
 export * from './LabeledField';
 export * from './SwitchRow';
 export * from './formSchemas';
+export * from './useCropOptions';
 export * from './useSchemaForm';

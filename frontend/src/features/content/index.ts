@@ -5,3 +5,4 @@ export { VideoDetails } from './components/VideoDetails';
 export { VideoList } from './components/VideoList';
 export { ArticleScreen } from './screens/ArticleScreen';
 export { VideoPlayerScreen } from './screens/VideoPlayerScreen';
+export { splitParagraphs } from './splitParagraphs';

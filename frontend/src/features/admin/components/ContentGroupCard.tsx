@@ -3,6 +3,7 @@ import type { ContentGroup } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Icon, Panel, Row, Separator, ThemedText } from '../../../components/ui';
+import { usePlotLabels } from '../../../hooks';
 import { useContentLabels } from '../hooks/useContentLabels';
 import { ContentPicture } from './ContentPicture';
 import { TRANSLATION_STATE_STYLES } from './contentStyles';
@@ -11,7 +12,8 @@ import { EDITING_LANGUAGES, LanguageMark } from './LanguageMark';
 export function ContentGroupCard({ group }: { group: ContentGroup }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { findMainItem, formatCropNames, getTranslationState } = useContentLabels();
+  const { findMainItem, getTranslationState } = useContentLabels();
+  const { getCropListLabel } = usePlotLabels();
   const mainItem = findMainItem(group.translations);
   if (!mainItem) return null;
 
@@ -24,7 +26,7 @@ export function ContentGroupCard({ group }: { group: ContentGroup }) {
         <Column fill>
           <ThemedText bold>{mainItem.title}</ThemedText>
           <ThemedText size="label" color="secondary" numberOfLines={2}>
-            {formatCropNames(mainItem)}
+            {getCropListLabel(mainItem.cropIds)}
           </ThemedText>
         </Column>
         <Icon name="chevron-right" size={24} />

@@ -1,12 +1,8 @@
-import { localizeText } from '@ritumitra/domain';
 import xor from 'lodash/xor';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { type BoundFieldProps, LabeledField } from '../../../components/forms';
+import { type BoundFieldProps, LabeledField, useCropOptions } from '../../../components/forms';
 import { FilterChip, Row } from '../../../components/ui';
-import { useAppSelector } from '../../../hooks';
-import { useLanguage } from '../../../i18n';
-import { selectCrops } from '../../../store';
 
 /** Selects any number of crops. An empty list means every crop. */
 export function CropListField<Values extends FieldValues, Output>({
@@ -15,8 +11,7 @@ export function CropListField<Values extends FieldValues, Output>({
   ...labelProps
 }: BoundFieldProps<Values, Output, string[]>) {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const crops = useAppSelector(selectCrops);
+  const cropOptions = useCropOptions();
   const { field } = useController({ control, name });
   const cropIds: string[] = field.value;
 
@@ -29,11 +24,11 @@ export function CropListField<Values extends FieldValues, Output>({
           isSelected={cropIds.length === 0}
           onPress={() => field.onChange([])}
         />
-        {crops.map(({ id, names }) => (
+        {cropOptions.map(({ value: id, label }) => (
           <FilterChip
             key={id}
             role="checkbox"
-            label={localizeText(names, language)}
+            label={label}
             isSelected={cropIds.includes(id)}
             onPress={() => field.onChange(xor(cropIds, [id]))}
           />

@@ -1,19 +1,15 @@
-import { type Content, getPublicationState, localizeText, MINUTE_MS } from '@ritumitra/domain';
-import { useTranslation } from 'react-i18next';
-import { useAppSelector, useNow } from '../../../hooks';
+import { type Content, getPublicationState, MINUTE_MS } from '@ritumitra/domain';
+import { useNow } from '../../../hooks';
 import { useLanguage } from '../../../i18n';
-import { selectCrops } from '../../../store';
 import type { TranslationState } from '../components/contentStyles';
 
 /** `useNow` can trail the server by this much, which must not make a new item look scheduled. */
 const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
 
-type TranslationSummary = Pick<Content, 'lang' | 'cropIds' | 'publishedAt'>;
+type TranslationSummary = Pick<Content, 'lang' | 'publishedAt'>;
 
 export function useContentLabels() {
-  const { t } = useTranslation();
   const language = useLanguage();
-  const crops = useAppSelector(selectCrops);
   const latestServerTime = new Date(useNow().getTime() + CLOCK_TOLERANCE_MS);
 
   return {
@@ -25,11 +21,5 @@ export function useContentLabels() {
 
     getTranslationState: (item: TranslationSummary | undefined): TranslationState =>
       item ? getPublicationState(item, latestServerTime) : 'missing',
-
-    formatCropNames: ({ cropIds }: TranslationSummary): string =>
-      crops
-        .filter(({ id }) => cropIds.includes(id))
-        .map(({ names }) => localizeText(names, language))
-        .join(', ') || t('terms.allCrops'),
   };
 }

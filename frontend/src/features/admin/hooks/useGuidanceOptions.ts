@@ -2,7 +2,7 @@ import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 import type { ChoiceOption } from '../../../components/ui';
-import { useAutoRefetch } from '../../../hooks';
+import { useAutoRefetch, usePlotLabels } from '../../../hooks';
 import { REFETCH_ON_MOUNT } from '../store/adminApi';
 import { contentAdminApi } from '../store/contentAdminApi';
 import { useContentLabels } from './useContentLabels';
@@ -10,7 +10,8 @@ import { useContentLabels } from './useContentLabels';
 /** Returns "None", the crop's guidance, and then that of other crops with their names. */
 export function useGuidanceOptions(cropId: string): ChoiceOption<string | null>[] {
   const { t } = useTranslation();
-  const { findMainItem, formatCropNames } = useContentLabels();
+  const { findMainItem } = useContentLabels();
+  const { getCropListLabel } = usePlotLabels();
   const query = contentAdminApi.useListGuidanceGroupsQuery(undefined, REFETCH_ON_MOUNT);
   useAutoRefetch(query);
 
@@ -24,7 +25,7 @@ export function useGuidanceOptions(cropId: string): ChoiceOption<string | null>[
     ...ownItems.map((item) => ({ value: item.translationGroupId, label: item.title })),
     ...otherItems.map((item) => ({
       value: item.translationGroupId,
-      label: `${item.title} (${formatCropNames(item)})`,
+      label: `${item.title} (${getCropListLabel(item.cropIds)})`,
     })),
   ];
 }

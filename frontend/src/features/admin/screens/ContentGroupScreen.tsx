@@ -10,6 +10,7 @@ import {
   StatusBanner,
   StatusTag,
 } from '../../../components/ui';
+import { usePlotLabels } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/routes';
 import { ContentPicture } from '../components/ContentPicture';
 import { TRANSLATION_STATE_STYLES } from '../components/contentStyles';
@@ -35,7 +36,8 @@ export function ContentGroupScreen({ route }: ScreenProps<'ContentGroup'>) {
 function Translations({ groupItems }: { groupItems: Content[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { findMainItem, formatCropNames, getTranslationState } = useContentLabels();
+  const { findMainItem, getTranslationState } = useContentLabels();
+  const { getCropListLabel } = usePlotLabels();
   const mainItem = findMainItem(groupItems);
   if (!mainItem) return <NotFoundView />;
 
@@ -50,7 +52,7 @@ function Translations({ groupItems }: { groupItems: Content[] }) {
       <HeroPanel
         picture={<ContentPicture content={mainItem} />}
         title={mainItem.title}
-        subtitle={formatCropNames(mainItem)}
+        subtitle={getCropListLabel(mainItem.cropIds)}
       />
       {!hasFallback && <StatusBanner icon="translate" message={t('admin.content.noFallback')} />}
       <RowGroup>

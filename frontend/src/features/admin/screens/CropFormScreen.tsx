@@ -1,11 +1,9 @@
-import { cropSchema, localizedNameSchema, localizeText } from '@ritumitra/domain';
+import { cropSchema, localizedNameSchema } from '@ritumitra/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { OptionField, SwitchField, useSchemaForm } from '../../../components/forms';
-import { CropIllustration } from '../../../components/ui';
+import { OptionField, SwitchField, useCropOptions, useSchemaForm } from '../../../components/forms';
 import { useAppSelector } from '../../../hooks';
-import { useLanguage } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { selectCrops } from '../../../store';
 import { AdminForm } from '../components/AdminForm';
@@ -23,8 +21,8 @@ const cropFormSchema = cropSchema.pick({ isTransplanted: true, hasRepeatedHarves
 export function CropFormScreen({ navigation, route }: ScreenProps<'CropForm'>) {
   const crop = route.params?.crop;
   const { t } = useTranslation();
-  const language = useLanguage();
   const crops = useAppSelector(selectCrops);
+  const cropOptions = useCropOptions(40);
   const [createCrop] = catalogAdminApi.useCreateCropMutation();
   const [patchCrop] = catalogAdminApi.usePatchCropMutation();
   const [savedCropId, setSavedCropId] = useState('');
@@ -64,11 +62,7 @@ export function CropFormScreen({ navigation, route }: ScreenProps<'CropForm'>) {
           icon="sprout"
           label={t('admin.crop.source')}
           hint={t('admin.crop.sourceHint')}
-          options={crops.map(({ id, names }) => ({
-            value: id,
-            label: localizeText(names, language),
-            picture: <CropIllustration cropId={id} size={40} />,
-          }))}
+          options={cropOptions}
         />
       )}
       <SwitchField

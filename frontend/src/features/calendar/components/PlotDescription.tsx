@@ -7,11 +7,11 @@ import { usePlotLabels, useRecord } from '../../../hooks';
 /** A plot with its farm and season, which tell two plots of one crop apart. */
 export function PlotDescription({ plot }: { plot: Plot }) {
   const { t } = useTranslation();
-  const { getPlotLabel } = usePlotLabels();
+  const { getPlotLabel, getSeasonLabel } = usePlotLabels();
   const farm = useRecord('farms', plot.farmId);
   const details = compact([
     farm?.name,
-    `${t(`seasons.${plot.season}`)} ${plot.year}`,
+    getSeasonLabel(plot),
     plot.status === 'harvested' && t('terms.harvested'),
   ]);
 

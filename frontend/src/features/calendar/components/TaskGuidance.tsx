@@ -11,10 +11,8 @@ import {
 import { useAutoRefetch } from '../../../hooks';
 import { useLanguage } from '../../../i18n';
 import { cornerRadius, spacing, tones } from '../../../theme';
-import { FallbackLanguageTag } from '../../content';
+import { FallbackLanguageTag, splitParagraphs } from '../../content';
 import { useGetCropGuidanceQuery } from '../store/guidanceApi';
-
-const PARAGRAPH_SEPARATOR = /\n\s*\n/;
 
 /** Shows each paragraph of the guidance as a numbered step. */
 export function TaskGuidance({ cropId, guidanceId }: { cropId: string; guidanceId: string }) {
@@ -36,7 +34,7 @@ export function TaskGuidance({ cropId, guidanceId }: { cropId: string; guidanceI
       <SectionHeading title={t('task.guidance')} icon="format-list-numbered" />
       {guidance.lang !== language && <FallbackLanguageTag />}
       <RowGroup>
-        {guidance.body.split(PARAGRAPH_SEPARATOR).map((step, index) => (
+        {splitParagraphs(guidance.body).map((step, index) => (
           <Row key={index} gap="md" align="flex-start" style={styles.step}>
             <View style={styles.stepNumber}>
               <ThemedText size="label" bold color="inverse">

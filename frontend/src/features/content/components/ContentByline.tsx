@@ -1,12 +1,12 @@
 import { Column, ThemedText } from '../../../components/ui';
+import { usePlotLabels } from '../../../hooks';
 import { useDateFormats } from '../../../i18n';
-import { useCropListLabel } from '../hooks/useCropListLabel';
 import type { DisplayedContent } from '../types';
 
 /** An item's crops and, unless it is a draft, its date. */
 export function ContentByline({ item }: { item: DisplayedContent }) {
   const { formatFullDate } = useDateFormats();
-  const cropLabel = useCropListLabel(item.cropIds);
+  const cropLabel = usePlotLabels().getCropListLabel(item.cropIds);
   return (
     <Column style={{ flexShrink: 1 }}>
       <ThemedText size="label" color="primary">

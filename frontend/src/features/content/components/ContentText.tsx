@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { Column, Panel, Row, ThemedText } from '../../../components/ui';
 import { spacing } from '../../../theme';
+import { splitParagraphs } from '../splitParagraphs';
 import type { DisplayedContent } from '../types';
 import { ContentByline } from './ContentByline';
 import { ContentPicture } from './ContentPicture';
 import { FallbackLanguageTag } from './FallbackLanguageTag';
-
-const EMPTY_LINE_PATTERN = /\n\s*\n/;
 
 /** An item's title and text. */
 export function ContentText({ item }: { item: DisplayedContent }) {
@@ -25,9 +24,9 @@ export function ContentText({ item }: { item: DisplayedContent }) {
       </Panel>
       {body ? (
         <Panel style={styles.body}>
-          {body.split(EMPTY_LINE_PATTERN).map((paragraph, index) => (
+          {splitParagraphs(body).map((paragraph, index) => (
             <ThemedText key={index} selectable>
-              {paragraph.trim()}
+              {paragraph}
             </ThemedText>
           ))}
         </Panel>

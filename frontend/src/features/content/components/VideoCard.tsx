@@ -3,15 +3,15 @@ import type { PublishedContent } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Panel, ThemedText } from '../../../components/ui';
+import { usePlotLabels } from '../../../hooks';
 import { spacing } from '../../../theme';
-import { useCropListLabel } from '../hooks/useCropListLabel';
 import { FallbackLanguageTag } from './FallbackLanguageTag';
 import { VideoThumbnail } from './VideoThumbnail';
 
 export function VideoCard({ video }: { video: PublishedContent }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const cropLabel = useCropListLabel(video.cropIds);
+  const cropLabel = usePlotLabels().getCropListLabel(video.cropIds);
   const languageName = t(`languages.${video.lang}`);
 
   return (

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CropIllustration, Illustration } from '../../../components/ui';
-import { useAppSelector, usePlotLabels } from '../../../hooks';
-import { selectCrops } from '../../../store';
+import { useCropOptions } from '../../../components/forms';
+import { Illustration } from '../../../components/ui';
+import { useAppSelector } from '../../../hooks';
 import { selectOwnCropIds } from '../store/selectors';
 
 // A crop's id cannot contain a colon.
@@ -12,8 +12,7 @@ const ALL_CROPS = 'group:all';
 /** Holds a choice of the user's own crops (the default), all crops or one crop. */
 export function useCropFilter() {
   const { t } = useTranslation();
-  const { getCropName } = usePlotLabels();
-  const crops = useAppSelector(selectCrops);
+  const cropOptions = useCropOptions();
   const ownCropIds = useAppSelector(selectOwnCropIds);
   const [value, setValue] = useState(OWN_CROPS);
 
@@ -32,12 +31,7 @@ export function useCropFilter() {
   const options = [
     ...(ownCropIds.length > 0 ? [ownCropsOption] : []),
     allCropsOption,
-    ...crops.map(({ id }) => ({
-      value: id,
-      cropIds: [id],
-      label: getCropName(id),
-      picture: <CropIllustration cropId={id} />,
-    })),
+    ...cropOptions.map((option) => ({ ...option, cropIds: [option.value] })),
   ];
   const selectedOption = options.find((option) => option.value === value) ?? allCropsOption;
 

@@ -1,8 +1,8 @@
 import { type Language, LANGUAGES } from '@ritumitra/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCropOptions } from '../../../components/forms';
 import {
-  CropIllustration,
   EmptyView,
   FilterMenu,
   Illustration,
@@ -10,14 +10,11 @@ import {
   ScreenFrame,
   SectionHeading,
 } from '../../../components/ui';
-import { useAppSelector, usePlotLabels } from '../../../hooks';
-import { selectCrops } from '../../../store';
 import { ExpertQuestionList } from '../components/ExpertQuestionList';
 
 export function QueueScreen() {
   const { t } = useTranslation();
-  const { getCropName } = usePlotLabels();
-  const crops = useAppSelector(selectCrops);
+  const cropOptions = useCropOptions();
   const [filter, setFilter] = useState<{ language?: Language; cropId?: string }>({});
   const isFiltered = filter.language !== undefined || filter.cropId !== undefined;
 
@@ -47,11 +44,7 @@ export function QueueScreen() {
                     label: t('terms.allCrops'),
                     picture: <Illustration name="stage-growth" />,
                   },
-                  ...crops.map(({ id }) => ({
-                    value: id,
-                    label: getCropName(id),
-                    picture: <CropIllustration cropId={id} />,
-                  })),
+                  ...cropOptions,
                 ]}
                 value={filter.cropId}
                 onChange={(cropId) => setFilter({ ...filter, cropId })}

@@ -2,18 +2,24 @@ import { type Farm, parseNumberInput, SEASONS, suggestSeason } from '@ritumitra/
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DateField, LabeledField, NumberField, OptionField } from '../../../components/forms';
-import { CropIllustration, OptionGrid, Row, StatusBanner } from '../../../components/ui';
-import { useAppSelector, usePlotLabels } from '../../../hooks';
+import {
+  DateField,
+  LabeledField,
+  NumberField,
+  OptionField,
+  useCropOptions,
+} from '../../../components/forms';
+import { OptionGrid, Row, StatusBanner } from '../../../components/ui';
+import { useAppSelector } from '../../../hooks';
 import { selectCrops } from '../../../store';
-import { SEASON_ICONS } from '../seasonIcons';
 import type { PlotFormControl } from '../plotFormSchema';
+import { SEASON_ICONS } from '../seasonIcons';
 
 /** The crop, its date, its area and its season. */
 export function CropFields({ control, farm }: { control: PlotFormControl; farm: Farm }) {
   const { t } = useTranslation();
-  const { getCropName } = usePlotLabels();
   const crops = useAppSelector(selectCrops);
+  const cropOptions = useCropOptions(46);
   const [cropId, sowingDate, areaText] = useWatch({
     control,
     name: ['cropId', 'sowingDate', 'areaAcres'],
@@ -30,11 +36,7 @@ export function CropFields({ control, farm }: { control: PlotFormControl; farm: 
         icon="sprout"
         label={t('terms.crop')}
         columnCount={4}
-        options={crops.map(({ id }) => ({
-          value: id,
-          label: getCropName(id),
-          picture: <CropIllustration cropId={id} size={46} />,
-        }))}
+        options={cropOptions}
       />
       <Row wrap align="flex-start">
         <View style={styles.date}>

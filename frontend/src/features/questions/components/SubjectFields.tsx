@@ -2,10 +2,10 @@ import type { Plot } from '@ritumitra/domain';
 import compact from 'lodash/compact';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { LabeledField, OptionField } from '../../../components/forms';
+import { LabeledField, OptionField, useCropOptions } from '../../../components/forms';
 import { CropIllustration, Illustration, OptionGrid } from '../../../components/ui';
 import { useAppSelector, usePlotLabels } from '../../../hooks';
-import { selectCrops, selectFarms, selectPlots } from '../../../store';
+import { selectFarms, selectPlots } from '../../../store';
 import type { QuestionForm } from '../questionForm';
 
 const PICTURE_SIZE = 40;
@@ -18,7 +18,7 @@ export function SubjectFields({ form }: { form: QuestionForm }) {
     field: { value: plotId, onChange },
     fieldState,
   } = useController({ control: form.control, name: 'plotId' });
-  const crops = useAppSelector(selectCrops);
+  const cropOptions = useCropOptions(PICTURE_SIZE);
   const farms = useAppSelector(selectFarms);
   const plots = useAppSelector(selectPlots).filter(
     ({ id, status }) => status === 'active' || id === plotId,
@@ -71,11 +71,7 @@ export function SubjectFields({ form }: { form: QuestionForm }) {
           icon="sprout"
           label={t('terms.crop')}
           columnCount={4}
-          options={crops.map(({ id }) => ({
-            value: id,
-            label: getCropName(id),
-            picture: <CropIllustration cropId={id} size={PICTURE_SIZE} />,
-          }))}
+          options={cropOptions}
         />
       )}
     </>

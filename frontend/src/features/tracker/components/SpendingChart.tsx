@@ -27,7 +27,7 @@ type Grouping = (typeof GROUPINGS)[number]['value'];
 
 export function SpendingChart({ summary }: { summary: SpendingSummary }) {
   const { t } = useTranslation();
-  const { getCropName } = usePlotLabels();
+  const { getCropName, getSeasonLabel } = usePlotLabels();
   const [grouping, setGrouping] = useState<Grouping>('crop');
   const barsByGrouping: Record<Grouping, CategoryBar[]> = {
     crop: summary.byCrop.map(({ cropId, totalPaise }) => ({
@@ -38,7 +38,7 @@ export function SpendingChart({ summary }: { summary: SpendingSummary }) {
     })),
     season: summary.bySeason.map(({ season, year, totalPaise }) => ({
       key: `${season}:${year}`,
-      label: `${t(`seasons.${season}`)} ${year}`,
+      label: getSeasonLabel({ season, year }),
       value: totalPaise,
     })),
     year: summary.byYear.map(({ year, totalPaise }) => ({

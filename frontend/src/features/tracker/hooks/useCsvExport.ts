@@ -21,7 +21,7 @@ const HEADER_KEYS = [
 export function useCsvExport(activities: Activity[]) {
   const { t } = useTranslation();
   const { shareSheet } = useRuntime().services;
-  const { getCropName, getPlotLabel } = usePlotLabels();
+  const { getCropName, getPlotLabel, getSeasonLabel } = usePlotLabels();
   const { farms, plots } = useAppSelector(selectTables);
   const today = useToday();
 
@@ -32,7 +32,7 @@ export function useCsvExport(activities: Activity[]) {
       plot && farms[plot.farmId]?.name,
       plot && getPlotLabel(plot),
       plot && getCropName(plot.cropId),
-      plot && `${t(`seasons.${plot.season}`)} ${plot.year}`,
+      plot && getSeasonLabel(plot),
       t(`activityTypes.${activity.type}`),
       activity.cost,
       activity.inputQty,
