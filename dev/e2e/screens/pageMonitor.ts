@@ -1,7 +1,7 @@
 import { expect, type Page, type Request } from '@playwright/test';
 
 /** What Chromium logs for `disableNetwork`, `failRequests` and the station that is in use. */
-const PROVOKED_FAILURE = /ERR_INTERNET_DISCONNECTED|status of (409|503)/;
+const EXPECTED_ERROR_PATTERN = /ERR_INTERNET_DISCONNECTED|status of (409|503)/;
 const STABLE_FRAME_COUNT = 4;
 
 /** Collects a page's errors, and knows when it has finished loading and rendering. */
@@ -12,7 +12,7 @@ export class PageMonitor {
   constructor(private readonly page: Page) {
     page.on('pageerror', (error) => this.errors.push(`uncaught error: ${error.message}`));
     page.on('console', (message) => {
-      if (message.type() === 'error' && !PROVOKED_FAILURE.test(message.text()))
+      if (message.type() === 'error' && !EXPECTED_ERROR_PATTERN.test(message.text()))
         this.errors.push(`console error: ${message.text()} (${message.location().url})`);
     });
     page.on('request', (request) => {

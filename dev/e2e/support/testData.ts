@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { type ApiClient, createApiClient } from '@ritumitra/dev-server';
 import {
-  addDays,
   type Farm,
-  type IsoDate,
   type Page,
   type Plot,
   type PlotInput,
@@ -11,7 +9,6 @@ import {
   type SensorReading,
   type StationCredentials,
   suggestSeason,
-  toIndiaDate,
 } from '@ritumitra/domain';
 import type { TestApi } from './servers';
 
@@ -27,10 +24,6 @@ export async function createUserWithProfile(api: TestApi, role: Role): Promise<A
   const client = await createUser(api, role);
   client.user = await client.request('PATCH', '/me', { name: 'Lakshmi', district: 'Nashik' });
   return client;
-}
-
-export function getPastDate(api: TestApi, dayCount: number): IsoDate {
-  return addDays(toIndiaDate(api.context.clock.now()), -dayCount);
 }
 
 export function createFarm(farmer: ApiClient): Promise<Farm> {

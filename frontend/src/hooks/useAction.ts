@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-/** Wraps an asynchronous `action` for a button: a second tap is ignored, and a failure is kept. */
+/** Wraps `action` for a button: a concurrent call is ignored, and a rejection sets `error`. */
 export function useAction<Args extends unknown[]>(action: (...args: Args) => Promise<unknown>) {
   const [state, setState] = useState<{ isRunning: boolean; error?: unknown }>({ isRunning: false });
   // Two taps can arrive before the render that disables the button.

@@ -2,8 +2,8 @@ import NetInfo from '@react-native-community/netinfo';
 import { MINUTE_MS } from '@ritumitra/domain';
 import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useAppSelector, useRuntime } from './useRuntime';
 import { socketStatusChanged } from '../store/connectionSlice';
+import { useAppSelector, useRuntime } from './useRuntime';
 
 const POLL_INTERVAL_WITH_SOCKET_MS = 5 * MINUTE_MS;
 const POLL_INTERVAL_WITHOUT_SOCKET_MS = 30_000;
@@ -15,7 +15,7 @@ const RECORD_EVENTS = [
   'notification:new',
 ] as const;
 
-/** Keeps the socket open, and syncs whenever the server may have news or become reachable. */
+/** Keeps the socket open, and syncs whenever the server may have changes or become reachable. */
 export function useSyncTriggers(): void {
   const { services, socket, store, requestSync } = useRuntime();
   const isSocketConnected = useAppSelector((state) => state.connection.isSocketConnected);

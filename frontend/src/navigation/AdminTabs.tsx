@@ -6,7 +6,7 @@ import {
   StationListScreen,
   UserListScreen,
 } from '../features/admin';
-import { PreferencesScreen } from '../features/settings';
+import { SettingsScreen } from '../features/settings';
 import type { AdminTabRoutes } from './adminRoutes';
 import { TabBar, type TabItem } from './TabBar';
 
@@ -42,7 +42,7 @@ export function AdminTabs() {
       <Tabs.Screen name="CropList" component={CropListScreen} />
       <Tabs.Screen name="StationList" component={StationListScreen} />
       <Tabs.Screen name="UserList" component={UserListScreen} />
-      <Tabs.Screen name="Settings" component={PreferencesScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
 }

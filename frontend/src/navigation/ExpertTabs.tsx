@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { AssignmentsScreen, type ExpertTabRoutes, QueueScreen } from '../features/expert';
-import { PreferencesScreen } from '../features/settings';
+import { AssignmentsScreen, QueueScreen } from '../features/expert';
+import { SettingsScreen } from '../features/settings';
+import type { ExpertTabRoutes } from './routes';
 import { TabBar, type TabItem } from './TabBar';
 
 const Tabs = createBottomTabNavigator<ExpertTabRoutes>();
@@ -15,7 +16,7 @@ export function ExpertTabs() {
       icon: 'forum-outline',
       selectedIcon: 'forum',
     },
-    ExpertSettings: { label: t('tabs.settings'), icon: 'cog-outline', selectedIcon: 'cog' },
+    Settings: { label: t('tabs.settings'), icon: 'cog-outline', selectedIcon: 'cog' },
   };
   return (
     <Tabs.Navigator
@@ -24,7 +25,7 @@ export function ExpertTabs() {
     >
       <Tabs.Screen name="Queue" component={QueueScreen} />
       <Tabs.Screen name="Assignments" component={AssignmentsScreen} />
-      <Tabs.Screen name="ExpertSettings" component={PreferencesScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
 }

@@ -7,7 +7,7 @@ import { useNotificationHandling } from '../features/notifications';
 import { PlotDetailScreen, PlotFormScreen } from '../features/plots';
 import { ProfileSetupScreen } from '../features/profile';
 import { QuestionFormScreen, QuestionThreadScreen } from '../features/questions';
-import { PreferencesScreen } from '../features/settings';
+import { SettingsScreen } from '../features/settings';
 import { StationScreen } from '../features/station';
 import { ActivityFormScreen } from '../features/tracker';
 import { WeatherDayScreen } from '../features/weather';
@@ -47,7 +47,7 @@ export function FarmerNavigator() {
         component={QuestionThreadScreen}
         getId={({ params }) => params.questionId}
       />
-      <Stack.Screen name="Settings" component={PreferencesScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Station" component={StationScreen} />
       <Stack.Screen name="ActivityForm" component={ActivityFormScreen} />
       <Stack.Screen name="WeatherDay" component={WeatherDayScreen} />

@@ -51,6 +51,12 @@ export type FarmerRoutes = {
   Article: { article: PublishedContent };
 };
 
+export type ExpertTabRoutes = {
+  Queue: undefined;
+  Assignments: undefined;
+  Settings: undefined;
+};
+
 export type ExpertRoutes = {
   ExpertTabs: undefined;
   ExpertThread: { questionId: string };

@@ -39,7 +39,7 @@ export interface DatePickerProps {
   onDismiss: () => void;
 }
 
-/** What the entry point hands to the app. */
+/** The dependencies that the entry point injects. */
 export interface DeviceServices {
   apiUrl: string;
   storage: KeyValueStorage;

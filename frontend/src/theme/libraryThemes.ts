@@ -2,7 +2,7 @@ import { DefaultTheme, type Theme } from '@react-navigation/native';
 import { configureFonts } from 'react-native-paper';
 import { colors, tones } from './designTokens';
 
-/** Merged over Paper's light theme by `PaperProvider`. Importing that theme bundles all of Paper. */
+/** `AppRoot` merges this over Paper's light theme. */
 export const PAPER_THEME = {
   fonts: configureFonts({ config: { fontFamily: 'devanagari-regular', letterSpacing: 0 } }),
   colors: {

@@ -18,7 +18,7 @@ export function IncomingMessageBanner() {
   // A phone's keyboard covers the bottom of the screen while the code is typed.
   const position = insets.top > 0 ? { top: insets.top } : { bottom: BOTTOM_OFFSET };
   return (
-    <View role="status" testID="incoming-message" style={[styles.banner, position]}>
+    <View role="status" style={[styles.banner, position]}>
       <RowGroup>
         <ListRow
           title={title}

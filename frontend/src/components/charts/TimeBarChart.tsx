@@ -16,7 +16,7 @@ import { CHART_THEME } from './chartTheme';
 import { TimeAxis } from './TimeAxis';
 
 const CHART_HEIGHT = 168;
-/** Tells a value of 0 from a gap. */
+/** Distinguishes a value of 0 from null. */
 const MIN_BAR_HEIGHT = 2;
 const BAR_SWATCH_STROKE = { strokeWidth: 12 };
 

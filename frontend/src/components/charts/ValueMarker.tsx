@@ -11,7 +11,7 @@ interface ValueMarkerProps {
   y: number;
   color: string;
   text: string;
-  /** True when the line comes down to the dot, so that the free side is below it. */
+  /** True when the previous value is higher, so that the badge belongs below the dot. */
   isFalling: boolean;
   chartSize: { width: number; height: number };
 }

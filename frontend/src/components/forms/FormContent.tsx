@@ -4,7 +4,7 @@ import { spacing } from '../../theme';
 import { ScrollContent } from '../ui';
 
 /** An invalid field passes its view to this function, which changes with each submit. */
-export const RevealFieldContext = createContext<((field: View) => void) | null>(null);
+export const ScrollToFieldContext = createContext<((field: View) => void) | null>(null);
 
 /** A form's fields. Scrolls to the first invalid one after each submit. */
 export function FormContent({
@@ -16,12 +16,12 @@ export function FormContent({
 }) {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const revealedSubmitCount = useRef(0);
+  const handledSubmitCount = useRef(0);
 
-  const revealField = useCallback(
+  const scrollToField = useCallback(
     (field: View) => {
-      if (revealedSubmitCount.current === submitCount || !contentRef.current) return;
-      revealedSubmitCount.current = submitCount;
+      if (handledSubmitCount.current === submitCount || !contentRef.current) return;
+      handledSubmitCount.current = submitCount;
       field.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({ y }));
     },
     [submitCount],
@@ -30,7 +30,7 @@ export function FormContent({
   return (
     <ScrollContent ref={scrollRef}>
       <View ref={contentRef} collapsable={false} style={{ gap: spacing.sm }}>
-        <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
+        <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
       </View>
     </ScrollContent>
   );

@@ -27,7 +27,7 @@ interface FormScreenProps<Values extends FieldValues, Output> extends ScreenHead
   children: ReactNode;
 }
 
-/** A form with a fixed submit button that saves once, and a question before changes are lost. */
+/** A form with a fixed submit button that saves once, and a confirmation before changes are lost. */
 export function FormScreen<Values extends FieldValues, Output>({
   form,
   submitLabel,
@@ -50,7 +50,7 @@ export function FormScreen<Values extends FieldValues, Output>({
     }),
   );
 
-  // Leaves after the render that lifts the discard guard.
+  // Navigates after the render that disables `DiscardGuard`.
   const leaveScreen = useEffectEvent(() => (onSaved ? onSaved() : navigation.goBack()));
   useEffect(() => {
     if (isSaved) leaveScreen();

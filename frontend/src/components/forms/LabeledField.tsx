@@ -3,7 +3,7 @@ import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { colors, cornerRadius, spacing } from '../../theme';
 import { Icon, type IconName, Row, ThemedText } from '../ui';
-import { RevealFieldContext } from './FormContent';
+import { ScrollToFieldContext } from './FormContent';
 
 export interface FieldLabelProps {
   label: string;
@@ -29,10 +29,10 @@ export function LabeledField({
   children,
 }: FieldLabelProps & { errorMessage?: string; children: ReactNode }) {
   const fieldRef = useRef<View>(null);
-  const revealField = useContext(RevealFieldContext);
+  const scrollToField = useContext(ScrollToFieldContext);
   useEffect(() => {
-    if (errorMessage && fieldRef.current) revealField?.(fieldRef.current);
-  }, [errorMessage, revealField]);
+    if (errorMessage && fieldRef.current) scrollToField?.(fieldRef.current);
+  }, [errorMessage, scrollToField]);
 
   return (
     <View ref={fieldRef} style={fieldStyles.field}>

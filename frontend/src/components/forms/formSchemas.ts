@@ -34,7 +34,7 @@ function describeInvalidNumber(text: string): string {
   return text.includes(',') ? i18n.t('validation.ambiguousComma') : i18n.t('validation.notANumber');
 }
 
-/** Words a zod issue for the field that it belongs to. */
+/** Returns the translated message of a zod `issue`. */
 export function translateIssue(issue: z.core.$ZodRawIssue, t: TFunction): string {
   if (issue.input === undefined || issue.input === null || issue.input === '')
     return t('validation.required');

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { translateIssue } from './formSchemas';
 
-/** Returns a form that validates with `schema` and words its errors in the current language. */
+/** Returns a form that validates with `schema` and translates its errors. */
 export function useSchemaForm<Values extends FieldValues, Output>(
   schema: z.ZodType<Output, Values>,
   defaultValues: DefaultValues<NoInfer<Values>>,

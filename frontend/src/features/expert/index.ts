@@ -2,4 +2,3 @@ export { useLiveQuestions } from './hooks/useLiveQuestions';
 export { AssignmentsScreen } from './screens/AssignmentsScreen';
 export { ExpertThreadScreen } from './screens/ExpertThreadScreen';
 export { QueueScreen } from './screens/QueueScreen';
-export type { ExpertTabRoutes } from './tabRoutes';

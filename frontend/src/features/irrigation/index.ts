@@ -2,7 +2,7 @@ export { AdviceCard } from './components/AdviceCard';
 export { AdviceRow } from './components/AdviceRow';
 export { BalanceCorrections } from './components/BalanceCorrections';
 export { LitresFigure } from './components/LitresFigure';
-export { PlotQuestion } from './components/PlotQuestion';
+export { MissingFieldPrompt } from './components/MissingFieldPrompt';
 export { PumpFlowRow } from './components/PumpFlowRow';
 export { formatPumpTime } from './formatPumpTime';
 export { useFarmAdvice, usePlotAdvice } from './hooks/useFarmAdvice';

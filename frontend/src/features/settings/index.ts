@@ -1,4 +1,4 @@
 export { CareCallRow } from './components/CareCallRow';
 export { CreditsScreen } from './screens/CreditsScreen';
-export { PreferencesScreen } from './screens/PreferencesScreen';
+export { SettingsScreen } from './screens/SettingsScreen';
 export { configApi } from './store/configApi';

@@ -59,7 +59,7 @@ function toPickerLimits({ minDate, maxDate }: DatePickerProps) {
   };
 }
 
-// The picker works in the phone's time zone, so a day crosses it as local noon.
+// The picker works in the phone's time zone, so an `IsoDate` is passed as local noon.
 function toPickerDate(date: IsoDate): Date {
   return new Date(`${date}T12:00:00`);
 }

@@ -33,13 +33,13 @@ export function createPushChannel({
     const http = createHttpClient({ apiUrl, token: session.token });
     const cursorStorage = new JsonStorage<string>(storage, `${session.user.id}/notifications`);
     let cursor = await cursorStorage.read('cursor');
-    // What was sent before the first poll on this phone is history, not news.
+    // The first poll on a phone only stores the cursor, and shows no earlier notification.
     const isFirstPoll = cursor === undefined;
 
     let page: NotificationPage;
     do {
       page = (await http.get<NotificationPage>('/notifications', { params: { cursor } })).data;
-      for (const payload of isFirstPoll ? [] : page.items.filter(isCurrent)) {
+      for (const payload of isFirstPoll ? [] : page.items.filter(isUnexpired)) {
         await tray.show(payload);
         listeners.forEach((listener) => listener(payload));
       }
@@ -72,7 +72,7 @@ export function createPushChannel({
   };
 }
 
-function isCurrent({ target, sentAt }: PushPayload): boolean {
+function isUnexpired({ target, sentAt }: PushPayload): boolean {
   return (
     target.kind === 'question' || Date.now() - Date.parse(sentAt) < ALERT_NOTIFICATION_MAX_AGE_MS
   );

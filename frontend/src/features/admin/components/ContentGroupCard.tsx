@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Icon, Panel, Row, Separator, ThemedText } from '../../../components/ui';
 import { usePlotLabels } from '../../../hooks';
+import { TRANSLATION_STATE_STYLES } from '../contentStyles';
 import { useContentLabels } from '../hooks/useContentLabels';
-import { ContentPicture } from './ContentPicture';
-import { TRANSLATION_STATE_STYLES } from './contentStyles';
+import { ContentGroupPicture } from './ContentGroupPicture';
 import { EDITING_LANGUAGES, LanguageMark } from './LanguageMark';
 
 export function ContentGroupCard({ group }: { group: ContentGroup }) {
@@ -22,7 +22,7 @@ export function ContentGroupCard({ group }: { group: ContentGroup }) {
       onPress={() => navigation.navigate('ContentGroup', { groupId: group.translationGroupId })}
     >
       <Row gap="md">
-        <ContentPicture content={mainItem} />
+        <ContentGroupPicture content={mainItem} />
         <Column fill>
           <ThemedText bold>{mainItem.title}</ThemedText>
           <ThemedText size="label" color="secondary" numberOfLines={2}>

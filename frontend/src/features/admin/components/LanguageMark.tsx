@@ -3,7 +3,7 @@ import union from 'lodash/union';
 import { Column, Icon, type IconStyle, ThemedText } from '../../../components/ui';
 import { LANGUAGE_ENDONYMS } from '../../../i18n';
 
-/** English comes first, because it stands in for every missing translation. */
+/** English comes first, because it is the fallback for every missing translation. */
 export const EDITING_LANGUAGES = union<Language>(['en'], LANGUAGES);
 
 /** A language's name under the icon of its state. Six fit in one row of a small phone. */

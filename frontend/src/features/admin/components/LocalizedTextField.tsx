@@ -7,8 +7,8 @@ import { type BoundFieldProps, LabeledField, TextBox } from '../../../components
 import { Row, Touchable } from '../../../components/ui';
 import { LANGUAGE_ENDONYMS, useLanguage } from '../../../i18n';
 import { cornerRadius, tones } from '../../../theme';
+import { TRANSLATION_STATE_STYLES } from '../contentStyles';
 import type { LocalizedInput } from '../forms/localizedInput';
-import { TRANSLATION_STATE_STYLES } from './contentStyles';
 import { EDITING_LANGUAGES, LanguageMark } from './LanguageMark';
 
 /** Edits a text in six languages, one at a time, and marks those that are still blank. */

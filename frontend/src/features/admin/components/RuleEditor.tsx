@@ -27,7 +27,7 @@ interface RuleEditorProps<Values extends FieldValues, Output extends Rule> {
   children: ReactNode;
 }
 
-/** What the three rule forms share: saving, deleting, and the alert in brief and in full. */
+/** What the three rule forms share: saving, deleting, and the preview of the alert. */
 export function RuleEditor<Values extends FieldValues, Output extends Rule>({
   crop,
   rule,
@@ -43,7 +43,7 @@ export function RuleEditor<Values extends FieldValues, Output extends Rule>({
   const now = useNow();
   const { data: editedRule } = schema.safeParse(useWatch({ control: form.control }));
   const alert = editedRule && buildSampleAlert(editedRule, crop, now);
-  const wording = alert && describeAlert(alert, language);
+  const description = alert && describeAlert(alert, language);
   const isDeletable = rule.type !== 'irrigation' && crop.rules.some(({ id }) => id === rule.id);
 
   // The form revalidates only the edited field, but a rule's error may belong to another one.
@@ -63,8 +63,8 @@ export function RuleEditor<Values extends FieldValues, Output extends Rule>({
         <RowGroup>
           <ListRow
             leading={<IconTile {...ALERT_TYPE_STYLES[rule.type]} />}
-            title={wording?.title ?? t('admin.preview')}
-            subtitle={wording?.summary ?? t('admin.rule.noPreview')}
+            title={description?.title ?? t('admin.preview')}
+            subtitle={description?.summary ?? t('admin.rule.noPreview')}
           />
         </RowGroup>
       </StageHero>

@@ -30,7 +30,7 @@ function createThresholdInputSchema(schema: z.ZodDefault<z.ZodNumber>) {
   return createNumberInputSchema(schema.unwrap());
 }
 
-function addRuleProblems(rule: Rule, context: z.RefinementCtx): void {
+function addRuleIssues(rule: Rule, context: z.RefinementCtx): void {
   for (const { field, cause, variableName = '' } of validateRule(rule)) {
     const message = i18n.t(`admin.ruleProblems.${cause}`, { variableName });
     context.addIssue({ code: 'custom', path: field.split('.'), message });
@@ -44,7 +44,7 @@ export const irrigationFormSchema = irrigationRuleSchema
       mapValues(irrigationRuleSchema.shape.condition.shape, createThresholdInputSchema),
     ),
   })
-  .superRefine(addRuleProblems);
+  .superRefine(addRuleIssues);
 
 const ratesInputSchema = z.object(
   mapValues(
@@ -61,7 +61,7 @@ export const nutritionFormSchema = nutritionRuleSchema
       rainfedKgPerAcre: ratesInputSchema,
     }),
   })
-  .superRefine(addRuleProblems);
+  .superRefine(addRuleIssues);
 
 export const pestFormSchema = pestRuleSchema
   .extend({
@@ -77,4 +77,4 @@ export const pestFormSchema = pestRuleSchema
       })
       .transform((pest) => ({ ...pest, pestKey: pest.pestKey || createSlug(pest.names) })),
   })
-  .superRefine(addRuleProblems);
+  .superRefine(addRuleIssues);

@@ -1,9 +1,9 @@
 import { type Content, getPublicationState, MINUTE_MS } from '@ritumitra/domain';
 import { useNow } from '../../../hooks';
 import { useLanguage } from '../../../i18n';
-import type { TranslationState } from '../components/contentStyles';
+import type { TranslationState } from '../contentStyles';
 
-/** `useNow` can trail the server by this much, which must not make a new item look scheduled. */
+/** `useNow` can lag behind the server by this much, which must not make a new item look scheduled. */
 const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
 
 type TranslationSummary = Pick<Content, 'lang' | 'publishedAt'>;

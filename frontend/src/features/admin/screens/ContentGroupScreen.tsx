@@ -12,10 +12,10 @@ import {
 } from '../../../components/ui';
 import { usePlotLabels } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/routes';
-import { ContentPicture } from '../components/ContentPicture';
-import { TRANSLATION_STATE_STYLES } from '../components/contentStyles';
+import { ContentGroupPicture } from '../components/ContentGroupPicture';
 import { EDITING_LANGUAGES } from '../components/LanguageMark';
 import { QueryContent } from '../components/QueryContent';
+import { TRANSLATION_STATE_STYLES } from '../contentStyles';
 import { buildContentDraft } from '../forms/contentForm';
 import { useContentLabels } from '../hooks/useContentLabels';
 import { REFETCH_ON_MOUNT } from '../store/adminApi';
@@ -50,7 +50,7 @@ function Translations({ groupItems }: { groupItems: Content[] }) {
   return (
     <>
       <HeroPanel
-        picture={<ContentPicture content={mainItem} />}
+        picture={<ContentGroupPicture content={mainItem} />}
         title={mainItem.title}
         subtitle={getCropListLabel(mainItem.cropIds)}
       />

@@ -10,10 +10,10 @@ import {
   SegmentedTabs,
 } from '../../../components/ui';
 import { ContentGroupCard } from '../components/ContentGroupCard';
-import { CONTENT_KIND_ICONS } from '../components/contentStyles';
 import { ForecastStatusBanner } from '../components/ForecastStatusBanner';
 import { QueryStatusLine } from '../components/QueryContent';
 import { NoMatchView, SearchBox } from '../components/SearchBox';
+import { CONTENT_KIND_ICONS } from '../contentStyles';
 import { buildContentDraft } from '../forms/contentForm';
 import { REFETCH_ON_MOUNT } from '../store/adminApi';
 import { contentAdminApi } from '../store/contentAdminApi';

@@ -12,7 +12,7 @@ import {
 import { useDateFormats } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { QueryStatusLine } from '../components/QueryContent';
-import { StationSummary } from '../components/StationSummary';
+import { RegisteredStationSummary } from '../components/RegisteredStationSummary';
 import { REFETCH_ON_MOUNT } from '../store/adminApi';
 import { stationAdminApi } from '../store/stationAdminApi';
 
@@ -50,7 +50,11 @@ export function RegisteredStationScreen({ route }: ScreenProps<'RegisteredStatio
         )}
         header={
           <>
-            {station ? <StationSummary station={station} /> : <ErrorBanner error={error} />}
+            {station ? (
+              <RegisteredStationSummary station={station} />
+            ) : (
+              <ErrorBanner error={error} />
+            )}
             <SectionHeading
               icon="filter-remove-outline"
               title={t('admin.station.discardedValues')}

@@ -11,7 +11,7 @@ import noop from 'lodash/noop';
 import { cropsApi } from '../../../store';
 import { adminApi, invalidateOnSuccess } from './adminApi';
 
-interface StageAddress {
+interface StageId {
   cropId: string;
   key: string;
 }
@@ -22,7 +22,7 @@ interface MutationLifecycle {
 }
 
 /** An edit also renews the published catalogue, which the crop list and the pickers show. */
-const CATALOG_EDIT = {
+const CATALOG_MUTATION_OPTIONS = {
   invalidatesTags: invalidateOnSuccess('AdminCatalog'),
   onQueryStarted(_argument: unknown, { dispatch, queryFulfilled }: MutationLifecycle) {
     const options = { forceRefetch: true, subscribe: false };
@@ -40,46 +40,46 @@ export const catalogAdminApi = adminApi.injectEndpoints({
       providesTags: ['AdminCatalog'],
     }),
     createCrop: build.mutation<CatalogCrop, Crop>({
-      ...CATALOG_EDIT,
+      ...CATALOG_MUTATION_OPTIONS,
       query: (data) => ({ method: 'POST', url: '/admin/crops', data }),
     }),
     patchCrop: build.mutation<CatalogCrop, CropPatch & { id: string }>({
-      ...CATALOG_EDIT,
+      ...CATALOG_MUTATION_OPTIONS,
       query: ({ id, ...data }) => ({ method: 'PATCH', url: `/admin/crops/${id}`, data }),
     }),
     deleteCrop: build.mutation<unknown, string>({
-      ...CATALOG_EDIT,
+      ...CATALOG_MUTATION_OPTIONS,
       query: (id) => ({ method: 'DELETE', url: `/admin/crops/${id}` }),
     }),
-    saveStage: build.mutation<CatalogCrop, StageAddress & StageInput>({
-      ...CATALOG_EDIT,
+    saveStage: build.mutation<CatalogCrop, StageId & StageInput>({
+      ...CATALOG_MUTATION_OPTIONS,
       query: ({ cropId, key, ...data }) => ({
         method: 'PUT',
         url: `/admin/crops/${cropId}/stages/${key}`,
         data,
       }),
     }),
-    deleteStage: build.mutation<unknown, StageAddress>({
-      ...CATALOG_EDIT,
+    deleteStage: build.mutation<unknown, StageId>({
+      ...CATALOG_MUTATION_OPTIONS,
       query: ({ cropId, key }) => ({
         method: 'DELETE',
         url: `/admin/crops/${cropId}/stages/${key}`,
       }),
     }),
     saveTemplate: build.mutation<TaskTemplate, TaskTemplate>({
-      ...CATALOG_EDIT,
+      ...CATALOG_MUTATION_OPTIONS,
       query: (data) => ({ method: 'POST', url: '/admin/templates', data }),
     }),
     deleteTemplate: build.mutation<unknown, string>({
-      ...CATALOG_EDIT,
+      ...CATALOG_MUTATION_OPTIONS,
       query: (id) => ({ method: 'DELETE', url: `/admin/templates/${id}` }),
     }),
     saveRule: build.mutation<Rule, Rule>({
-      ...CATALOG_EDIT,
+      ...CATALOG_MUTATION_OPTIONS,
       query: (data) => ({ method: 'POST', url: '/admin/rules', data }),
     }),
     deleteRule: build.mutation<unknown, string>({
-      ...CATALOG_EDIT,
+      ...CATALOG_MUTATION_OPTIONS,
       query: (id) => ({ method: 'DELETE', url: `/admin/rules/${id}` }),
     }),
   }),

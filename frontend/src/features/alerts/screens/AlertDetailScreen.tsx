@@ -6,7 +6,7 @@ import { IconNote, ScreenFrame, ScrollContent } from '../../../components/ui';
 import { useAppDispatch, useNow, usePlotLabels, useRecord, useRuntime } from '../../../hooks';
 import { useDateFormats } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
-import { PlotQuestion, PumpFlowRow } from '../../irrigation';
+import { MissingFieldPrompt, PumpFlowRow } from '../../irrigation';
 import { AlertAnswerButtons } from '../components/AlertAnswerButtons';
 import { AlertCalculation } from '../components/AlertCalculation';
 import { AlertFollowUp } from '../components/AlertFollowUp';
@@ -66,7 +66,7 @@ function AlertDetail({ alert, plot }: { alert: Alert; plot: Plot }) {
           <PumpFlowRow plot={plot} />
         )}
         <AlertGuidance alert={alert} />
-        {isActiveIrrigation && <PlotQuestion plot={plot} />}
+        {isActiveIrrigation && <MissingFieldPrompt plot={plot} />}
         <AlertCalculation alert={alert} />
         <AlertFollowUp alert={alert} plot={plot} />
       </ScrollContent>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyView, SectionHeading } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks';
 import { useLanguage } from '../../../i18n';
-import { selectOwnCropIds } from '../store/selectors';
+import { selectOwnCropIds } from '../store/contentSelectors';
 import { ArticleCard } from './ArticleCard';
 import { ContentFeed } from './ContentFeed';
 

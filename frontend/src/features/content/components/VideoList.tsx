@@ -13,9 +13,9 @@ const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_ENDO
 export function VideoList() {
   const { t } = useTranslation();
   const appLanguage = useLanguage();
-  const [chosenLanguage, setChosenLanguage] = useState<Language>();
+  const [selectedLanguage, setSelectedLanguage] = useState<Language>();
   const { cropIds, menuProps, selectAllCrops } = useCropFilter();
-  const lang = chosenLanguage ?? appLanguage;
+  const lang = selectedLanguage ?? appLanguage;
 
   return (
     <ContentFeed
@@ -29,7 +29,7 @@ export function VideoList() {
             label={t('terms.language')}
             options={LANGUAGE_OPTIONS}
             value={lang}
-            onChange={setChosenLanguage}
+            onChange={setSelectedLanguage}
           />
         </Row>
       }

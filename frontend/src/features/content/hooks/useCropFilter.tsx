@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCropOptions } from '../../../components/forms';
 import { Illustration } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks';
-import { selectOwnCropIds } from '../store/selectors';
+import { selectOwnCropIds } from '../store/contentSelectors';
 
 // A crop's id cannot contain a colon.
 const OWN_CROPS = 'group:own';

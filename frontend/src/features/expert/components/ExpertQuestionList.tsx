@@ -3,7 +3,7 @@ import { PagedList } from '../../../components/ui';
 import { useFallbackPolling } from '../../../hooks';
 import { expertApi, type QuestionListRequest } from '../store/expertApi';
 import { ExpertQuestionCard } from './ExpertQuestionCard';
-import { RefreshFailure } from './RefreshFailure';
+import { RefreshFailureBanner } from './RefreshFailureBanner';
 
 interface ExpertQuestionListProps {
   request: QuestionListRequest;
@@ -20,7 +20,7 @@ export function ExpertQuestionList({ request, header, emptyView }: ExpertQuestio
       renderItem={(question) => <ExpertQuestionCard question={question} />}
       header={
         <>
-          {query.currentData && <RefreshFailure query={query} />}
+          {query.currentData && <RefreshFailureBanner query={query} />}
           {header}
         </>
       }

@@ -5,7 +5,7 @@ import { useAction, useAppDispatch, useAppSelector, useNow } from '../../../hook
 import { useDateFormats } from '../../../i18n';
 import { selectUser } from '../../../store';
 import { CloseQuestionButton } from '../../questions';
-import { submitQuestionAction } from '../store/expertApi';
+import { submitQuestionAction } from '../store/expertThunks';
 
 /** The claim's deadline, release and close, for the expert who holds the question. */
 export function ExpertThreadActions({ question }: { question: Question }) {

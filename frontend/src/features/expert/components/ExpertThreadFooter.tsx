@@ -7,7 +7,7 @@ import { useAction, useAppDispatch, useAppSelector } from '../../../hooks';
 import { selectUser } from '../../../store';
 import { ReplyBox } from '../../questions';
 import { useReplySender } from '../hooks/useReplySender';
-import { submitQuestionAction } from '../store/expertApi';
+import { submitQuestionAction } from '../store/expertThunks';
 
 /** The thread's main action: claim, or reply. A draft stays visible when the claim is lost. */
 export function ExpertThreadFooter({ question }: { question: Question }) {

@@ -3,8 +3,8 @@ import { ASSIGNMENT_GROUPS, type AssignmentGroup } from '@ritumitra/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyView, ScreenFrame, SegmentedTabs } from '../../../components/ui';
+import type { ExpertTabRoutes } from '../../../navigation/routes';
 import { ExpertQuestionList } from '../components/ExpertQuestionList';
-import type { ExpertTabRoutes } from '../tabRoutes';
 
 export function AssignmentsScreen({
   navigation,

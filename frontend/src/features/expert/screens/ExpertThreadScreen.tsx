@@ -8,7 +8,7 @@ import { ExpertQuestionPanel } from '../components/ExpertQuestionPanel';
 import { ExpertThreadActions } from '../components/ExpertThreadActions';
 import { ExpertThreadFooter } from '../components/ExpertThreadFooter';
 import { PlotDetails } from '../components/PlotDetails';
-import { RefreshFailure } from '../components/RefreshFailure';
+import { RefreshFailureBanner } from '../components/RefreshFailureBanner';
 import { expertApi } from '../store/expertApi';
 
 type Section = 'conversation' | 'plot';
@@ -51,7 +51,7 @@ export function ExpertThreadScreen({ route }: ScreenProps<'ExpertThread'>) {
           onRefresh={query.refetch}
           header={
             <>
-              <RefreshFailure query={query} />
+              <RefreshFailureBanner query={query} />
               <ExpertQuestionPanel thread={thread} />
             </>
           }
@@ -59,7 +59,7 @@ export function ExpertThreadScreen({ route }: ScreenProps<'ExpertThread'>) {
         />
       ) : (
         <ScrollContent tabIndex={0} onRefresh={query.refetch}>
-          <RefreshFailure query={query} />
+          <RefreshFailureBanner query={query} />
           <PlotDetails plot={thread.plot} />
         </ScrollContent>
       )}

@@ -8,9 +8,8 @@ import type {
   QuestionMessage,
   QueueQuery,
 } from '@ritumitra/domain';
-import unionBy from 'lodash/unionBy';
 import { CURSOR_PAGING, type PageCursor } from '../../../services/cursorPaging';
-import { type AppThunk, baseApi } from '../../../store';
+import { baseApi } from '../../../store';
 
 const PAGE_SIZE = 20;
 
@@ -18,7 +17,7 @@ export type QuestionListRequest =
   | { url: '/expert/queue'; filter: Pick<QueueQuery, 'language' | 'cropId'> }
   | { url: '/expert/questions'; filter: Pick<AssignmentQuery, 'group'> };
 
-type StateAction = 'claim' | 'release' | 'close';
+export type StateAction = 'claim' | 'release' | 'close';
 
 // A failed mutation also invalidates, so a lost claim shows the question's real state.
 export const expertApi = baseApi
@@ -59,35 +58,3 @@ export const expertApi = baseApi
       }),
     }),
   });
-
-/** Shows the new state without waiting for the thread to be fetched again. */
-export function submitQuestionAction(
-  questionId: string,
-  action: StateAction,
-): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    const question = await dispatch(
-      expertApi.endpoints.postQuestionAction.initiate({ questionId, action }, { track: false }),
-    ).unwrap();
-    dispatch(
-      expertApi.util.updateQueryData('getExpertThread', questionId, (thread) => ({
-        ...thread,
-        ...question,
-      })),
-    );
-  };
-}
-
-/** Shows the reply without waiting for the thread to be fetched again. */
-export function submitExpertReply(questionId: string, data: MessageInput): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    const message = await dispatch(
-      expertApi.endpoints.postExpertReply.initiate({ questionId, data }, { track: false }),
-    ).unwrap();
-    dispatch(
-      expertApi.util.updateQueryData('getExpertThread', questionId, (thread) => {
-        thread.messages = unionBy(thread.messages, [message], 'id');
-      }),
-    );
-  };
-}

@@ -84,14 +84,14 @@ describe('adding a farm', () => {
   });
 
   it('keeps a confirmed pin when a GPS fix arrives after it', async () => {
-    let deliverFix;
+    let resolvePosition;
     Location.getCurrentPositionAsync.mockReturnValue(
-      new Promise((resolve) => (deliverFix = resolve)),
+      new Promise((resolve) => (resolvePosition = resolve)),
     );
     const { api } = await fillNewFarm();
     await pressControl('I am at the farm now');
     await confirmPin();
-    await act(async () => deliverFix(SINNAR_FIX));
+    await act(async () => resolvePosition(SINNAR_FIX));
     await pressControl('Save farm');
     await expectSentFarm(api, { lat: 19.997, lon: 73.791 });
   });

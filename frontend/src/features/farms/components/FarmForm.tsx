@@ -16,7 +16,7 @@ import { useAppDispatch } from '../../../hooks';
 import { createUuid } from '../../../services/createUuid';
 import { spacing } from '../../../theme';
 import { CascadeDeleteButton } from '../../plots';
-import { saveFarm } from '../store/saveFarm';
+import { saveFarm } from '../store/farmThunks';
 import { LocationField } from './LocationField';
 
 const farmFormSchema = z.object({

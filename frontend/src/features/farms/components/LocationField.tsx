@@ -30,7 +30,7 @@ export function LocationField({ location, isInvalid, onChange }: LocationFieldPr
 
   function openPicker(): void {
     Keyboard.dismiss();
-    gps.cancel();
+    gps.cancelRequest();
     setIsPickerOpen(true);
   }
 
@@ -48,7 +48,7 @@ export function LocationField({ location, isInvalid, onChange }: LocationFieldPr
           icon="crosshairs-gps"
           label={gps.isLocating ? t('farms.locating') : t('farms.useGps')}
           isLoading={gps.isLocating}
-          onPress={() => void gps.start()}
+          onPress={() => void gps.startRequest()}
         />
         {gps.failure && (
           <StatusBanner icon="crosshairs-off" message={t(`farms.gpsFailures.${gps.failure}`)} />

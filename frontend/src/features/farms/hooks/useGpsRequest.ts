@@ -8,7 +8,7 @@ export function useGpsRequest(onFix: (location: GeoLocation) => void) {
   });
   const currentRequest = useRef<Promise<unknown>>(null);
 
-  async function start(): Promise<void> {
+  async function startRequest(): Promise<void> {
     const request = readDeviceLocation();
     currentRequest.current = request;
     setState({ isLocating: true });
@@ -24,10 +24,10 @@ export function useGpsRequest(onFix: (location: GeoLocation) => void) {
   }
 
   /** Clears a failure, and discards the result of a running request. */
-  function cancel(): void {
+  function cancelRequest(): void {
     currentRequest.current = null;
     setState({ isLocating: false });
   }
 
-  return { ...state, start, cancel };
+  return { ...state, startRequest, cancelRequest };
 }

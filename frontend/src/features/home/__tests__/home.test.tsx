@@ -9,29 +9,29 @@ import {
 } from '../../../__tests__/support';
 import { buildAlert, buildDryPlot, findRequestBody } from '../../irrigation/__tests__/dryPlot';
 
-function expectHeroText(pattern) {
+function expectAdviceText(pattern) {
   return waitFor(() => expect(screen.getByTestId('advice-card')).toHaveTextContent(pattern));
 }
 
 describe('Home', () => {
   it('gives the litres, pump time and soil moisture of a dry plot', async () => {
     await renderApp(buildDryPlot({ plot: { pumpFlowLpm: 500 } }));
-    await expectHeroText(/Water today.*2,06,397.*11 h 28 min.*Soil moisture now 18%/);
+    await expectAdviceText(/Water today.*2,06,397.*11 h 28 min.*Soil moisture now 18%/);
   });
 
   it('shows dry soil and the rain that it waits for', async () => {
     await renderApp(buildDryPlot({ forecast: { rainNext48hMm: 12 } }));
-    await expectHeroText(/The soil is dry, but 12 mm of rain.*Soil moisture now 18%/);
+    await expectAdviceText(/The soil is dry, but 12 mm of rain.*Soil moisture now 18%/);
   });
 
   it('does not assume that a rainfed plot can be watered', async () => {
     await renderApp(buildDryPlot({ plot: { irrigation: 'rainfed' } }));
-    await expectHeroText(/if you can get water/);
+    await expectAdviceText(/if you can get water/);
   });
 
   it("does not present an earlier day's status as today's", async () => {
     await renderApp(buildDryPlot({ now: new Date(Date.now() - 3 * DAY_MS) }));
-    await expectHeroText(/The soil may be dry/);
+    await expectAdviceText(/The soil may be dry/);
     expect(screen.queryByText(/2,06,397|Soil moisture now/)).toBeNull();
   });
 
@@ -42,34 +42,34 @@ describe('Home', () => {
       latestProbeValue: { vwcPct: 30, timeMs: now.getTime() },
     });
     const { api } = await renderApp({ records, routes });
-    await expectHeroText(/No water needed today/);
+    await expectAdviceText(/No water needed today/);
 
     const alert = buildAlert(plot, 'irrigation', { createdAt: new Date().toISOString() });
     const getSyncPage = api.routes['GET /sync'];
     api.routes['GET /sync'] = (request) => ({ ...getSyncPage(request), alerts: [alert] });
     await emitSocketEvent('sync:available');
-    await expectHeroText(/Water today/);
+    await expectAdviceText(/Water today/);
   });
 
   it("renews the advice after a station's reading", async () => {
     const { farm, records, routes } = buildDryPlot();
     const farms = [{ ...farm, stationId: '1' }];
     const { api } = await renderApp({ records: { ...records, farms }, routes });
-    await expectHeroText(/Soil moisture now 18%/);
+    await expectAdviceText(/Soil moisture now 18%/);
 
     const route = `GET /farms/${farm.id}/irrigation-status`;
     api.routes[route] = { ...routes[route], items: [{ ...routes[route].items[0], vwcPct: 17 }] };
     const reading = { ts: new Date().toISOString(), soilMoistureVwc: 17 };
     await emitSocketEvent('station:reading', { farmId: farm.id, reading });
-    await expectHeroText(/Soil moisture now 17%/);
+    await expectAdviceText(/Soil moisture now 17%/);
   });
 
   it('opens on the stored advice without a network', async () => {
     const { api, restartApp } = await renderApp(buildDryPlot());
-    await expectHeroText(/2,06,397/);
+    await expectAdviceText(/2,06,397/);
     api.isOffline = true;
     await restartApp();
-    await expectHeroText(/2,06,397/);
+    await expectAdviceText(/2,06,397/);
   });
 
   it('remembers Done across a restart without a network', async () => {
@@ -78,12 +78,12 @@ describe('Home', () => {
       records: { ...records, alerts: [buildAlert(plot, 'irrigation')] },
       routes,
     });
-    await expectHeroText(/Soil moisture now/);
+    await expectAdviceText(/Soil moisture now/);
     api.isOffline = true;
     await pressControl(/Water today/);
     await pressControl('Done');
     await restartApp();
-    await expectHeroText(/Watered today/);
+    await expectAdviceText(/Watered today/);
   });
 
   it('says why the advice could not be loaded', async () => {
@@ -94,7 +94,7 @@ describe('Home', () => {
         [`GET /farms/${farm.id}/irrigation-status`]: refuseWith(503, 'service_unavailable'),
       },
     });
-    await expectHeroText(/The service is down/);
+    await expectAdviceText(/The service is down/);
   });
 
   it('offers to close a plot that is past its calendar', async () => {

@@ -12,7 +12,7 @@ import {
 import { usePlotLabels } from '../../../hooks';
 import { getFailureCode } from '../../../services/httpClient';
 import { formatPumpTime } from '../formatPumpTime';
-import { useAdviceWording } from '../hooks/useAdviceWording';
+import { useAdviceDescription } from '../hooks/useAdviceDescription';
 import type { PlotAdvice } from '../store/adviceSelectors';
 import { AdviceEvidence } from './AdviceEvidence';
 import { LitresFigure } from './LitresFigure';
@@ -27,11 +27,11 @@ interface AdviceCardProps {
   onPress?: () => void;
 }
 
-/** Answers "should I water this plot?". */
+/** One plot's irrigation advice, with its dose and soil moisture. */
 export function AdviceCard({ advice, query, onPress }: AdviceCardProps) {
   const { t } = useTranslation();
   const { getPlotLabel } = usePlotLabels();
-  const { title, message, icon, tone } = useAdviceWording(advice);
+  const { title, message, icon, tone } = useAdviceDescription(advice);
   const { kind, plot, status } = advice;
   const dueDose = kind === 'water_now' ? advice.dose : null;
   // From the plot, so that a flow that was entered offline counts at once.

@@ -6,7 +6,7 @@ import { useDateFormats } from '../../../i18n';
 import { selectHasUnsentInputs } from '../store/adviceSelectors';
 import { SoilGauge } from './SoilGauge';
 
-/** What the advice rests on. Of an earlier day's status, only the date is shown. */
+/** The data behind the advice. Of an earlier day's status, only the date is shown. */
 export function AdviceEvidence({ plot, status }: { plot: Plot; status: DatedIrrigationStatus }) {
   const { t } = useTranslation();
   const { formatDayMonth } = useDateFormats();

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { CropIllustration, ListRow } from '../../../components/ui';
 import { usePlotLabels } from '../../../hooks';
-import { useAdviceWording } from '../hooks/useAdviceWording';
+import { useAdviceDescription } from '../hooks/useAdviceDescription';
 import type { PlotAdvice } from '../store/adviceSelectors';
 
 export function AdviceRow({ advice, onPress }: { advice: PlotAdvice; onPress: () => void }) {
   const { t } = useTranslation();
   const { getPlotLabel } = usePlotLabels();
-  const { title, tone } = useAdviceWording(advice);
+  const { title, tone } = useAdviceDescription(advice);
   const { kind, dose, plot } = advice;
   const plotLabel = getPlotLabel(plot);
   return (

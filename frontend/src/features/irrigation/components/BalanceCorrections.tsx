@@ -72,7 +72,7 @@ export function BalanceCorrections({ plot, onCorrected }: BalanceCorrectionsProp
             closeSheet();
             onCorrected?.();
           }}
-          onChooseOtherDay={() => {
+          onSelectOtherDay={() => {
             closeSheet();
             navigation.navigate('ActivityForm', { plotId: plot.id, type: 'irrigation' });
           }}

@@ -15,14 +15,14 @@ const RECENT_DAY_COUNT = 6;
 
 interface WateringDaySheetProps {
   plot: Plot;
-  onChooseOtherDay: () => void;
+  onSelectOtherDay: () => void;
   onSaved: () => void;
   onClose: () => void;
 }
 
 export function WateringDaySheet({
   plot,
-  onChooseOtherDay,
+  onSelectOtherDay,
   onSaved,
   onClose,
 }: WateringDaySheetProps) {
@@ -56,7 +56,7 @@ export function WateringDaySheet({
         variant="text"
         icon="calendar"
         label={t('irrigation.otherDay')}
-        onPress={onChooseOtherDay}
+        onPress={onSelectOtherDay}
       />
     </ActionSheet>
   );

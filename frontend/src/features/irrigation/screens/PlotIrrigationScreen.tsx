@@ -13,8 +13,8 @@ import { useRecord } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/routes';
 import { AdviceCard } from '../components/AdviceCard';
 import { BalanceCorrections } from '../components/BalanceCorrections';
+import { MissingFieldPrompt } from '../components/MissingFieldPrompt';
 import { OutlookCharts } from '../components/OutlookCharts';
-import { PlotQuestion } from '../components/PlotQuestion';
 import { PumpFlowRow } from '../components/PumpFlowRow';
 import { SeasonTotals } from '../components/SeasonTotals';
 import { usePlotAdvice } from '../hooks/useFarmAdvice';
@@ -65,7 +65,7 @@ function PlotIrrigation({ plot }: { plot: Plot }) {
           </>
         )}
         <PumpFlowRow plot={plot} />
-        <PlotQuestion plot={plot} />
+        <MissingFieldPrompt plot={plot} />
         <BalanceCorrections plot={plot} />
       </ScrollContent>
     </ScreenFrame>

@@ -8,7 +8,7 @@ import { DISTRICT_ZOOM, getPointsPerKm } from '../geometry/camera';
 import { layOutLabels, type PlaceLabel } from '../geometry/labelLayout';
 import { buildPathData } from '../geometry/shapes';
 import type { MapScene } from '../hooks/useMapScene';
-import { MAP_COLORS, PLACE_STYLES } from '../mapStyle';
+import { MAP_COLORS, PLACE_STYLES } from '../mapStyles';
 
 export const MapDrawing = memo(function MapDrawing({ scene }: { scene: MapScene }) {
   const { camera, size, overview, places } = scene;

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { cornerRadius } from '../../../theme';
 import { useInitialCamera } from '../hooks/useInitialCamera';
 import { useMapScene } from '../hooks/useMapScene';
-import { MAP_COLORS } from '../mapStyle';
-import { CentrePin } from './CentrePin';
+import { MAP_COLORS } from '../mapStyles';
+import { CenterPin } from './CenterPin';
 import { MapDrawing } from './MapDrawing';
 
 const PREVIEW_HEIGHT = 148;
@@ -17,7 +17,7 @@ export function MapPreview({ location }: { location?: GeoLocation }) {
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.preview}>
       {scene.value && <MapDrawing scene={scene.value} />}
-      {location && <CentrePin />}
+      {location && <CenterPin />}
     </View>
   );
 }

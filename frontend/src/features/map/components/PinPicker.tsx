@@ -17,14 +17,14 @@ import { unprojectPoint } from '../geometry/projection';
 import { useInitialCamera } from '../hooks/useInitialCamera';
 import { useMapCamera } from '../hooks/useMapCamera';
 import { useMapScene } from '../hooks/useMapScene';
-import { MAP_COLORS } from '../mapStyle';
-import { CentrePin } from './CentrePin';
+import { MAP_COLORS } from '../mapStyles';
+import { AnimatedMap } from './AnimatedMap';
+import { CenterPin } from './CenterPin';
 import { LocationCaption } from './LocationCaption';
-import { MovingMap } from './MovingMap';
 import { ScaleBar } from './ScaleBar';
 import { ZoomButtons } from './ZoomButtons';
 
-/** The drawing is larger than the view, so that a drag uncovers more of the map. */
+/** The drawing is larger than the view, so that a drag shows more of the map. */
 const DRAWING_WIDTH_RATIO = 1.8;
 
 interface PinPickerProps {
@@ -102,7 +102,7 @@ export function PinPicker({ initialLocation, onConfirm, onClose }: PinPickerProp
               >
                 {/* The key mounts each drawing together with its own transform. */}
                 {scene.value && (
-                  <MovingMap
+                  <AnimatedMap
                     key={JSON.stringify(scene.value.camera)}
                     scene={scene.value}
                     liveCamera={liveCamera}
@@ -110,7 +110,7 @@ export function PinPicker({ initialLocation, onConfirm, onClose }: PinPickerProp
                 )}
               </View>
             </GestureDetector>
-            <CentrePin />
+            <CenterPin />
             <ScaleBar camera={camera} />
             <ZoomButtons zoom={camera.zoom} onZoom={changeZoom} />
           </Column>

@@ -73,14 +73,14 @@ export function searchDistricts(text: string): DistrictEntry[] {
   const districts = listDistricts();
   const startsWithQuery = (key: string) => key.startsWith(query);
 
-  const closeMatches = uniq([
+  const prefixMatches = uniq([
     ...findNamedDistricts(text),
-    // The script that the farmer types in tells their state.
+    // A match in the script of `text` ranks above a transliterated one.
     ...districts.filter(({ localName }) => localName?.startsWith(text.trim())),
     ...districts.filter(({ nameKeys }) => nameKeys.some(startsWithQuery)),
     ...districts.filter(({ allKeys }) => allKeys.some(startsWithQuery)),
   ]);
-  if (closeMatches.length > 0) return closeMatches;
+  if (prefixMatches.length > 0) return prefixMatches;
 
   return uniq([
     ...districts.filter(({ allKeys }) => allKeys.some((key) => key.includes(query))),

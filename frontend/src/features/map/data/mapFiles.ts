@@ -34,14 +34,14 @@ export async function loadOverview(): Promise<Overview> {
 
 /** Returns the places of every tile that `bounds` touches, largest first. */
 export async function loadPlaces({ left, top, right, bottom }: Bounds): Promise<Place[]> {
-  const assetIds = listTileEdges(left, right).flatMap((x) =>
-    listTileEdges(top, bottom).flatMap((y) => TILE_ASSETS[getTileKey({ x, y })] ?? []),
+  const assetIds = listTileOffsets(left, right).flatMap((x) =>
+    listTileOffsets(top, bottom).flatMap((y) => TILE_ASSETS[getTileKey({ x, y })] ?? []),
   );
   const tiles = await Promise.all(assetIds.map(loadTile));
   return orderBy(tiles.flat(), 'radiusKm', 'desc');
 }
 
-function listTileEdges(start: number, end: number): number[] {
+function listTileOffsets(start: number, end: number): number[] {
   return range(Math.floor(start / TILE_SIZE) * TILE_SIZE, end, TILE_SIZE);
 }
 

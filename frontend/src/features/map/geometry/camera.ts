@@ -68,12 +68,12 @@ export function toScreenPoint(point: Point, camera: Camera, size: Size): Point {
   };
 }
 
-export function createBounds(centre: Point, { width, height }: Size): Bounds {
+export function createBounds(center: Point, { width, height }: Size): Bounds {
   return {
-    left: centre.x - width / 2,
-    top: centre.y - height / 2,
-    right: centre.x + width / 2,
-    bottom: centre.y + height / 2,
+    left: center.x - width / 2,
+    top: center.y - height / 2,
+    right: center.x + width / 2,
+    bottom: center.y + height / 2,
   };
 }
 

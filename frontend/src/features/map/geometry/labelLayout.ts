@@ -1,7 +1,7 @@
 import type { Language } from '@ritumitra/domain';
 import { fontSizes, lineHeightRatio } from '../../../theme';
 import { localizePlaceName, type Place } from '../data/places';
-import { PIN_SIZE, PLACE_STYLES } from '../mapStyle';
+import { PIN_SIZE, PLACE_STYLES } from '../mapStyles';
 import {
   areOverlapping,
   type Bounds,
@@ -37,9 +37,9 @@ export function layOutLabels(
   size: Size,
   language: Language,
 ): PlaceLabel[] {
-  const centre = toScreenPoint(camera, camera, size);
-  const viewBounds = createBounds(centre, size);
-  const pinBounds = createBounds({ x: centre.x, y: centre.y - PIN_SIZE.height / 2 }, PIN_SIZE);
+  const center = toScreenPoint(camera, camera, size);
+  const viewBounds = createBounds(center, size);
+  const pinBounds = createBounds({ x: center.x, y: center.y - PIN_SIZE.height / 2 }, PIN_SIZE);
   const occupiedBounds: Bounds[] = [];
   const isFree = (bounds: Bounds) =>
     isWithin(bounds, viewBounds) &&
@@ -73,8 +73,8 @@ function listLabelPositions(place: Place, text: string, dot: Point, pinBounds: B
   };
   const offset = dotRadius + LABEL_GAP + size.height / 2;
   const isBehindPin = areOverlapping(createBounds(dot, DOT_CLEARANCE), pinBounds);
-  const centreLines = isBehindPin
+  const centerYValues = isBehindPin
     ? [Math.max(dot.y, pinBounds.bottom) + offset]
     : [dot.y + offset, dot.y - offset];
-  return centreLines.map((y) => createBounds({ x: dot.x, y }, size));
+  return centerYValues.map((y) => createBounds({ x: dot.x, y }, size));
 }

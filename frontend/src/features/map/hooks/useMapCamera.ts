@@ -4,7 +4,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { type Camera, moveCamera, type Size, zoomCamera } from '../geometry/camera';
 
-/** `liveCamera` follows the fingers on the UI thread; `camera` catches up when a gesture ends. */
+/** `liveCamera` is updated on the UI thread during a gesture, and `camera` when the gesture ends. */
 export function useMapCamera(initialCamera: Camera, { width, height }: Size) {
   const [camera, setCamera] = useState(initialCamera);
   const liveCamera = useSharedValue(initialCamera);

@@ -4,7 +4,7 @@ import type { Place } from '../data/places';
 import { type Camera, getVisibleBounds, MIN_DETAIL_ZOOM, type Size } from '../geometry/camera';
 import { useLoadedValue } from './useLoadedValue';
 
-/** All that one drawing of the map needs. */
+/** The input of one `MapDrawing`. */
 export interface MapScene {
   camera: Camera;
   size: Size;

@@ -18,14 +18,14 @@ export function PendingWritesScreen() {
   const entries = useAppSelector(selectOutboxEntries);
   const syncFailureCode = useAppSelector((state) => state.connection.syncFailureCode);
   const sync = useAction(requestSync);
-  const hasWaitingEntries = entries.some((entry) => entry.refusalCode === null);
+  const hasPendingEntries = entries.some((entry) => entry.refusalCode === null);
   const hasRefusedEntries = entries.some((entry) => entry.refusalCode !== null);
 
   return (
     <ScreenFrame
       title={t('outbox.title')}
       footer={
-        hasWaitingEntries && (
+        hasPendingEntries && (
           <>
             {syncFailureCode && (
               <ThemedText size="label" color="caution" align="center">
@@ -48,7 +48,7 @@ export function PendingWritesScreen() {
         renderItem={({ item }) => <OutboxEntryPanel entry={item} />}
         onRefresh={requestSync}
         ListHeaderComponent={
-          hasWaitingEntries && !hasRefusedEntries ? (
+          hasPendingEntries && !hasRefusedEntries ? (
             <StatusBanner tone="primary" icon="shield-check" message={t('outbox.explanation')} />
           ) : null
         }

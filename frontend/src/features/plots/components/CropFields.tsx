@@ -12,7 +12,7 @@ import {
 import { OptionGrid, Row, StatusBanner } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks';
 import { selectCrops } from '../../../store';
-import type { PlotFormControl } from '../plotFormSchema';
+import type { PlotFormControl } from '../plotForm';
 import { SEASON_ICONS } from '../seasonIcons';
 
 /** The crop, its date, its area and its season. */

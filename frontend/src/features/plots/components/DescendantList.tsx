@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { Icon, Panel, Row, ThemedText } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks';
-import { countDescendants } from '../store/countDescendants';
+import { selectDescendantCounts } from '../store/plotSelectors';
 
 const DESCENDANT_KINDS = [
   { kind: 'plots', icon: 'sprout' },
@@ -19,7 +19,10 @@ export interface DescendantListProps {
 /** Lists what is deleted together with a farm or a plot. */
 export function DescendantList({ entity, recordId }: DescendantListProps) {
   const { t } = useTranslation();
-  const counts = useAppSelector((state) => countDescendants(state, entity, recordId), shallowEqual);
+  const counts = useAppSelector(
+    (state) => selectDescendantCounts(state, entity, recordId),
+    shallowEqual,
+  );
   const presentKinds = DESCENDANT_KINDS.filter(({ kind }) => counts[kind] > 0);
   if (presentKinds.length === 0) return null;
 

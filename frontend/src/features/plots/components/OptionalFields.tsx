@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { InputField, NumberField, OptionField, SwitchField } from '../../../components/forms';
 import { Separator, ThemedText } from '../../../components/ui';
-import type { PlotFormControl } from '../plotFormSchema';
+import type { PlotFormControl } from '../plotForm';
 
 const RATED_NUTRIENTS = soilRatingsSchema.keyof().options;
 

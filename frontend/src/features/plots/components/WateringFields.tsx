@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { DateField, LabeledField, OptionField } from '../../../components/forms';
 import { Illustration, OptionGrid, ThemedText } from '../../../components/ui';
 import { useToday } from '../../../hooks';
-import type { PlotFormControl } from '../plotFormSchema';
+import type { PlotFormControl } from '../plotForm';
 import { SoilPicture } from './SoilPicture';
 
 /** A crop up to this age still has the moisture that it was sown in. */

@@ -12,18 +12,18 @@ interface DistrictSuggestionsProps {
 export function DistrictSuggestions({ text, onPick }: DistrictSuggestionsProps) {
   const language = useLanguage();
   const matches = searchDistricts(text).slice(0, MAX_SUGGESTION_COUNT);
-  const chosenDistrict = matches.find((district) => formatDistrict(district, language) === text);
+  const selectedDistrict = matches.find((district) => formatDistrict(district, language) === text);
   if (matches.length === 0) return null;
 
   return (
     <RowGroup>
-      {(chosenDistrict ? [chosenDistrict] : matches).map((district) => (
+      {(selectedDistrict ? [selectedDistrict] : matches).map((district) => (
         <ListRow
           key={`${district.state.name}/${district.name}`}
           leading={<Icon name="map-marker" color="primary" size={24} />}
           title={localizePlaceName(district, language)}
           subtitle={localizePlaceName(district.state, language)}
-          trailing={chosenDistrict && <Icon name="check-circle" color="primary" size={24} />}
+          trailing={selectedDistrict && <Icon name="check-circle" color="primary" size={24} />}
           onPress={() => onPick(formatDistrict(district, language))}
         />
       ))}

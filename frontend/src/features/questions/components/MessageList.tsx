@@ -21,14 +21,14 @@ export function MessageList({ question, messages, header, footer, onRefresh }: M
   const listRef = useRef<FlatList<QuestionMessage>>(null);
   const contentHeight = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
-  const [tailLayout, setTailLayout] = useState<LayoutRectangle>();
+  const [footerLayout, setFooterLayout] = useState<LayoutRectangle>();
   const latestMessage = messages.at(-1);
 
   useEffect(() => {
-    if (!tailLayout) return;
-    const offset = contentHeight.current - tailLayout.height - spacing.xl;
+    if (!footerLayout) return;
+    const offset = contentHeight.current - footerLayout.height - spacing.xl;
     listRef.current?.scrollToOffset({ offset, animated: false });
-  }, [tailLayout, viewportHeight]);
+  }, [footerLayout, viewportHeight]);
 
   return (
     <ListContent
@@ -43,7 +43,7 @@ export function MessageList({ question, messages, header, footer, onRefresh }: M
           <Column
             key={latestMessage.id}
             gap="sm"
-            onLayout={({ nativeEvent }) => setTailLayout(nativeEvent.layout)}
+            onLayout={({ nativeEvent }) => setFooterLayout(nativeEvent.layout)}
           >
             <MessageRow question={question} message={latestMessage} />
             {footer}

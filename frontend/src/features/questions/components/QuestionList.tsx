@@ -46,7 +46,7 @@ export function QuestionList() {
       ListHeaderComponent={
         <>
           {isOffline && <SyncStatusLine />}
-          <AskPanel />
+          <NewQuestionPanel />
           {questions.length > 0 ? (
             <SectionHeading
               icon="forum"
@@ -74,7 +74,7 @@ export function QuestionList() {
   );
 }
 
-function AskPanel() {
+function NewQuestionPanel() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (

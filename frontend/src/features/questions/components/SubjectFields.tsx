@@ -24,7 +24,7 @@ export function SubjectFields({ form }: { form: QuestionForm }) {
     ({ id, status }) => status === 'active' || id === plotId,
   );
 
-  function choosePlot(nextPlotId: string | null): void {
+  function selectPlot(nextPlotId: string | null): void {
     onChange(nextPlotId);
     const cropId = plots.find(({ id }) => id === nextPlotId)?.cropId ?? '';
     form.setValue('cropId', cropId, { shouldValidate: nextPlotId !== null });
@@ -60,7 +60,7 @@ export function SubjectFields({ form }: { form: QuestionForm }) {
               },
             ]}
             value={plotId}
-            onChange={choosePlot}
+            onChange={selectPlot}
           />
         </LabeledField>
       )}

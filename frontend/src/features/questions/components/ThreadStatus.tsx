@@ -4,7 +4,7 @@ import { ErrorBanner, StatusBanner } from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../hooks';
 import { RefusalActions } from '../../outbox';
 import { selectThreadEntries } from '../store/questionSelectors';
-import { queueQuestionClosure } from '../store/questionWrites';
+import { queueQuestionClosure } from '../store/questionThunks';
 import { CloseQuestionButton } from './CloseQuestionButton';
 
 /** Tells the farmer what happens next to their question, and offers what they can do. */

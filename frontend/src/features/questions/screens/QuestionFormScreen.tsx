@@ -14,7 +14,7 @@ import { SubjectFields } from '../components/SubjectFields';
 import { usePhotoPicker } from '../hooks/usePhotoPicker';
 import { questionFormSchema } from '../questionForm';
 import { selectIsQuestionLimitReached, selectQueuedPhotos } from '../store/questionSelectors';
-import { queueQuestion } from '../store/questionWrites';
+import { queueQuestion } from '../store/questionThunks';
 
 export function QuestionFormScreen({ route: { params }, navigation }: ScreenProps<'QuestionForm'>) {
   const { t } = useTranslation();

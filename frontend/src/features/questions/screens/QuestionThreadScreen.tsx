@@ -18,7 +18,7 @@ import { QuestionStateTag } from '../components/QuestionStateTag';
 import { ReplyBox } from '../components/ReplyBox';
 import { ThreadStatus } from '../components/ThreadStatus';
 import { selectMessagesByQuestionId, selectQueuedPhotos } from '../store/questionSelectors';
-import { queueMessage } from '../store/questionWrites';
+import { queueMessage } from '../store/questionThunks';
 
 export function QuestionThreadScreen({ route }: ScreenProps<'QuestionThread'>) {
   const { questionId } = route.params;

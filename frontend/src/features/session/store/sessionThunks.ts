@@ -55,7 +55,7 @@ export function saveProfile(
     );
 }
 
-/** Switches the interface at once, and tells the server, which words the notifications. */
+/** Switches the interface at once, and tells the server, which translates the notifications. */
 export function changeLanguage(language: Language): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     dispatch(preferencesChanged({ language }));

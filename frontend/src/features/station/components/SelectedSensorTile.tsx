@@ -2,8 +2,8 @@ import type { SensorField } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
 import { Column, Icon, Panel, Row, ThemedText } from '../../../components/ui';
 import { tones } from '../../../theme';
-import { SENSOR_APPEARANCES } from '../appearance';
 import { type LatestValues, useSensorFormats } from '../hooks/useSensorFormats';
+import { SENSOR_STYLES } from '../stationStyles';
 
 interface SelectedSensorTileProps {
   station: LatestValues;
@@ -15,7 +15,7 @@ interface SelectedSensorTileProps {
 /** The latest value of the sensor that the chart shows. */
 export function SelectedSensorTile({ station, field, refillPointPct }: SelectedSensorTileProps) {
   const { label, value, unit } = useSensorFormats().describeLatestValue(station, field);
-  const { icon, tone } = SENSOR_APPEARANCES[field];
+  const { icon, tone } = SENSOR_STYLES[field];
   const vwcPct = station.latestReading?.soilMoistureVwc ?? null;
 
   return (
@@ -29,7 +29,7 @@ export function SelectedSensorTile({ station, field, refillPointPct }: SelectedS
             </ThemedText>
           </Row>
           {refillPointPct !== undefined && vwcPct !== null && (
-            <MoistureVerdict isDry={vwcPct < refillPointPct} />
+            <MoistureStatus isDry={vwcPct < refillPointPct} />
           )}
         </Column>
         <ThemedText size="metric" bold>
@@ -41,7 +41,7 @@ export function SelectedSensorTile({ station, field, refillPointPct }: SelectedS
   );
 }
 
-function MoistureVerdict({ isDry }: { isDry: boolean }) {
+function MoistureStatus({ isDry }: { isDry: boolean }) {
   const { t } = useTranslation();
   const tone = isDry ? 'caution' : 'primary';
   return (

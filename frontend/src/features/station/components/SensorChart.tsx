@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { TimeBarChart, TimeLineChart } from '../../../components/charts';
 import { useNow } from '../../../hooks';
 import { useDateFormats } from '../../../i18n';
-import { SENSOR_APPEARANCES } from '../appearance';
 import { useSensorFormats } from '../hooks/useSensorFormats';
+import { SENSOR_STYLES } from '../stationStyles';
 
 interface SensorChartProps {
   series: ReadingSeries;
@@ -45,7 +45,7 @@ export function SensorChart({ series, field, refillPointPct }: SensorChartProps)
     );
   }
 
-  const { tone, chartSymbol } = SENSOR_APPEARANCES[field];
+  const { tone, chartSymbol } = SENSOR_STYLES[field];
   const referenceLine =
     refillPointPct === undefined
       ? undefined

@@ -1,8 +1,8 @@
 import type { SensorField } from '@ritumitra/domain';
 import chunk from 'lodash/chunk';
 import { Column, MetricTile, Row } from '../../../components/ui';
-import { SECONDARY_SENSORS, SENSOR_APPEARANCES } from '../appearance';
 import { type LatestValues, useSensorFormats } from '../hooks/useSensorFormats';
+import { SECONDARY_SENSORS, SENSOR_STYLES } from '../stationStyles';
 
 const ALL_SENSOR_ROWS: SensorField[][] = [['soilMoistureVwc'], ...chunk(SECONDARY_SENSORS, 2)];
 
@@ -23,8 +23,8 @@ export function SensorGrid({ station, rows = ALL_SENSOR_ROWS, onSelect }: Sensor
             <MetricTile
               key={field}
               {...describeLatestValue(station, field)}
-              icon={SENSOR_APPEARANCES[field].icon}
-              tone={SENSOR_APPEARANCES[field].tone}
+              icon={SENSOR_STYLES[field].icon}
+              tone={SENSOR_STYLES[field].tone}
               onPress={onSelect && (() => onSelect(field))}
             />
           ))}

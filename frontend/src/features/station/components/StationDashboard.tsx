@@ -7,9 +7,9 @@ import { SyncStatusLine } from '../../../components/sync';
 import { Column, QueryPlaceholder, ScrollContent, StatusBanner } from '../../../components/ui';
 import { useAppSelector, useRuntime } from '../../../hooks';
 import { selectIsOffline } from '../../../store';
-import { SECONDARY_SENSORS } from '../appearance';
 import { useLinkedStation } from '../hooks/useLinkedStation';
 import { useSoilProbe } from '../hooks/useSoilProbe';
+import { SECONDARY_SENSORS } from '../stationStyles';
 import type { StationLink } from '../store/stationApi';
 import { SelectedSensorTile } from './SelectedSensorTile';
 import { SensorGrid } from './SensorGrid';
@@ -32,7 +32,7 @@ export function StationDashboard({ link, farmName }: { link: StationLink; farmNa
   if (!station) return <QueryPlaceholder query={query} />;
 
   const isUnconfirmed = isOffline || query.error !== undefined;
-  // An old cached response looks like a silent station until the request in flight has ended.
+  // The status that is derived from an old cached response is unreliable until the refetch ends.
   const isCheckingStatus =
     query.isFetching && !isUnconfirmed && station.status !== query.currentData?.status;
   const refillPointPct =

@@ -9,7 +9,7 @@ interface StationNoticeProps {
   isUnconfirmed: boolean;
 }
 
-/** Says what a silent station means for the advice. Renders nothing while it is online. */
+/** Explains the effect of missing readings on the advice. Renders nothing for an online station. */
 export function StationNotice({ station, isUnconfirmed }: StationNoticeProps) {
   const { t } = useTranslation();
   const now = useNow();

@@ -1,9 +1,9 @@
 import type { StationStatus } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
 import { StatusTag } from '../../../components/ui';
-import { STATUS_APPEARANCES } from '../appearance';
+import { STATION_STATUS_STYLES } from '../stationStyles';
 
 export function StationStatusTag({ status }: { status: StationStatus }) {
   const { t } = useTranslation();
-  return <StatusTag {...STATUS_APPEARANCES[status]} label={t(`station.status.${status}`)} />;
+  return <StatusTag {...STATION_STATUS_STYLES[status]} label={t(`station.status.${status}`)} />;
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, Icon, Illustration, Panel, Row, ThemedText } from '../../../components/ui';
 import { useNow } from '../../../hooks';
 import { useDateFormats } from '../../../i18n';
-import { STATUS_APPEARANCES } from '../appearance';
+import { STATION_STATUS_STYLES } from '../stationStyles';
 
 interface StationSummaryProps {
   station: LinkedStation;
@@ -14,7 +14,7 @@ export function StationSummary({ station, farmName }: StationSummaryProps) {
   const { t } = useTranslation();
   const { formatAge } = useDateFormats();
   const now = useNow();
-  const { icon, tone } = STATUS_APPEARANCES[station.status];
+  const { icon, tone } = STATION_STATUS_STYLES[station.status];
 
   return (
     <Panel>

@@ -3,9 +3,9 @@ import { MISSING_VALUE_TEXT } from '@ritumitra/domain';
 import { useTranslation } from 'react-i18next';
 import { MetricTile } from '../../../components/ui';
 import { useIrrigationStatus } from '../../irrigation';
-import { STATUS_APPEARANCES } from '../appearance';
 import { useLinkedStation } from '../hooks/useLinkedStation';
 import { useLiveRefetch } from '../hooks/useLiveRefetch';
+import { STATION_STATUS_STYLES } from '../stationStyles';
 
 /** A longer status does not fit half of a narrow screen in large type. */
 const MAX_LARGE_VALUE_LENGTH = 8;
@@ -26,7 +26,7 @@ export function StationTile({ farmId }: { farmId: string }) {
       label={t('station.shortName')}
       value={value}
       valueSize={value.length > MAX_LARGE_VALUE_LENGTH ? 'body' : 'title'}
-      tone={station && STATUS_APPEARANCES[station.status].tone}
+      tone={station && STATION_STATUS_STYLES[station.status].tone}
       onPress={() => navigation.navigate('Station', { farmId })}
     />
   );

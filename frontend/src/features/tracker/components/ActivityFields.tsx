@@ -22,8 +22,8 @@ export function TypeField({ form }: { form: ActivityForm }) {
   function selectType(type: ActivityType): void {
     const { inputQty, inputUnit } = form.getValues();
     const units = INPUT_UNITS_BY_TYPE[type];
-    const keepsUnit = inputQty !== '' && units.some((unit) => unit === inputUnit);
-    if (!keepsUnit) form.setValue('inputUnit', units[0]);
+    const shouldKeepUnit = inputQty !== '' && units.some((unit) => unit === inputUnit);
+    if (!shouldKeepUnit) form.setValue('inputUnit', units[0]);
     field.onChange(type);
   }
 

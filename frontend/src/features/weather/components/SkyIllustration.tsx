@@ -17,7 +17,7 @@ interface SkyIllustrationProps {
   size: number;
 }
 
-/** An unknown sky shows a thermometer, which promises neither sun nor cloud. */
+/** Shows a thermometer icon when `condition` is null. */
 export function SkyIllustration({ condition, size }: SkyIllustrationProps) {
   if (condition === null) return <Icon name="thermometer" color="water" size={size} />;
   return <Illustration name={ILLUSTRATION_NAMES[condition]} size={size} />;

@@ -52,7 +52,7 @@ export function WeatherSummaryCard({ farmId }: { farmId: string }) {
   }
 
   return (
-    <Panel testID="weather-summary" onPress={openWeather} hasPadding={false}>
+    <Panel onPress={openWeather} hasPadding={false}>
       <Row gap="none" style={styles.summary}>
         <Column fill gap="xs">
           <SkySummary current={weather.current} detail={describeRainChance(today.precipProbPct)} />

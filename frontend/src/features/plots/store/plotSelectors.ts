@@ -1,7 +1,11 @@
 import { type RootState, selectFarmPlots, selectTables } from '../../../store';
 
 /** Returns how many records that the user can see are deleted together with a farm or a plot. */
-export function countDescendants(state: RootState, entity: 'farms' | 'plots', recordId: string) {
+export function selectDescendantCounts(
+  state: RootState,
+  entity: 'farms' | 'plots',
+  recordId: string,
+) {
   const { tasks, activities, alerts } = selectTables(state);
   const childPlots = entity === 'farms' ? selectFarmPlots(state, recordId) : [];
   const parentIds = new Set([recordId, ...childPlots.map((plot) => plot.id)]);

@@ -20,7 +20,7 @@ const WETTED_AREA_ICONS = {
 } as const;
 
 /** Asks in one tap for a value that the advice had to assume. Renders nothing when none is missing. */
-export function PlotQuestion({ plot }: { plot: Plot }) {
+export function MissingFieldPrompt({ plot }: { plot: Plot }) {
   const { t } = useTranslation();
   if (plot.soilType === null) {
     const options = SOIL_TYPES.map((value) => ({
@@ -29,7 +29,7 @@ export function PlotQuestion({ plot }: { plot: Plot }) {
       picture: <Illustration name={`soil-${value}`} size={40} />,
     }));
     return (
-      <FieldQuestion
+      <FieldPrompt
         plot={plot}
         field="soilType"
         label={t('irrigation.soilQuestion')}
@@ -44,7 +44,7 @@ export function PlotQuestion({ plot }: { plot: Plot }) {
       icon: WETTED_AREA_ICONS[value],
     }));
     return (
-      <FieldQuestion
+      <FieldPrompt
         plot={plot}
         field="wettedAreaPct"
         label={t('irrigation.dripQuestion')}
@@ -55,19 +55,19 @@ export function PlotQuestion({ plot }: { plot: Plot }) {
   return null;
 }
 
-interface FieldQuestionProps<Field extends keyof Plot> {
+interface FieldPromptProps<Field extends keyof Plot> {
   plot: Plot;
   field: Field;
   label: string;
   options: ChoiceOption<Plot[Field]>[];
 }
 
-function FieldQuestion<Field extends keyof Plot>({
+function FieldPrompt<Field extends keyof Plot>({
   plot,
   field,
   label,
   options,
-}: FieldQuestionProps<Field>) {
+}: FieldPromptProps<Field>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();

@@ -5,12 +5,12 @@ import { useAppSelector } from '../../../hooks';
 import { getFailureCode } from '../../../services/httpClient';
 import { selectIsOffline } from '../../../store';
 
-interface RefreshFailureProps {
+interface RefreshFailureBannerProps {
   query: { error?: unknown; fulfilledTimeStamp?: number };
 }
 
 /** Says why the shown result of `query` is not live, and how old it is. */
-export function RefreshFailure({ query }: RefreshFailureProps) {
+export function RefreshFailureBanner({ query }: RefreshFailureBannerProps) {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
   if (!isOffline && !query.error) return null;

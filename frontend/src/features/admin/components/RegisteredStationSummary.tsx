@@ -8,7 +8,7 @@ import { stationAdminApi } from '../store/stationAdminApi';
 import { StationKeyPanel } from './StationKeyPanel';
 
 /** A station's status and farm, with the actions on its key and link. */
-export function StationSummary({ station }: { station: RegisteredStation }) {
+export function RegisteredStationSummary({ station }: { station: RegisteredStation }) {
   const { serial, status, farmName, lastSeen } = station;
   const { t } = useTranslation();
   const { formatAge } = useDateFormats();

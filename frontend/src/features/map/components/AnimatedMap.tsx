@@ -4,13 +4,13 @@ import { type Camera, getScale } from '../geometry/camera';
 import type { MapScene } from '../hooks/useMapScene';
 import { MapDrawing } from './MapDrawing';
 
-interface MovingMapProps {
+interface AnimatedMapProps {
   scene: MapScene;
   liveCamera: SharedValue<Camera>;
 }
 
 /** Shifts and scales the drawing of `scene` to follow `liveCamera` until the next scene is ready. */
-export function MovingMap({ scene, liveCamera }: MovingMapProps) {
+export function AnimatedMap({ scene, liveCamera }: AnimatedMapProps) {
   const drawnCamera = scene.camera;
   const animatedStyle = useAnimatedStyle(() => {
     const camera = liveCamera.get();

@@ -1,19 +1,13 @@
 import type { SensorField, StationStatus } from '@ritumitra/domain';
-import type { IconName } from '../../components/ui';
-import type { Tone } from '../../theme';
+import type { IconStyle } from '../../components/ui';
 
-interface Appearance {
-  icon: IconName;
-  tone: Tone;
-}
-
-export const STATUS_APPEARANCES: Record<StationStatus, Appearance> = {
+export const STATION_STATUS_STYLES: Record<StationStatus, IconStyle> = {
   online: { icon: 'check-circle', tone: 'primary' },
   stale: { icon: 'clock-alert', tone: 'caution' },
   offline: { icon: 'access-point-off', tone: 'danger' },
 };
 
-export const SENSOR_APPEARANCES: Record<SensorField, Appearance & { chartSymbol?: '%' | '°' }> = {
+export const SENSOR_STYLES: Record<SensorField, IconStyle & { chartSymbol?: '%' | '°' }> = {
   soilMoistureVwc: { icon: 'water', tone: 'water', chartSymbol: '%' },
   soilTempC: { icon: 'thermometer', tone: 'neutral', chartSymbol: '°' },
   airTempC: { icon: 'sun-thermometer', tone: 'neutral', chartSymbol: '°' },

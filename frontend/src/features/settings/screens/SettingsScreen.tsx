@@ -13,7 +13,7 @@ import { CareCallRow } from '../components/CareCallRow';
 import { LanguageRow } from '../components/LanguageRow';
 
 /** Settings: a stack screen for a farmer, and a tab for the other roles. */
-export function PreferencesScreen() {
+export function SettingsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useAppSelector(selectUser);

@@ -28,7 +28,7 @@ export function queueQuestion(input: QuestionInput, photos: LocalPhoto[]): AppTh
       throw new QuestionLimitError(`limit of ${MAX_OPEN_QUESTIONS} open questions reached`);
     }
 
-    // Copying comes first, so that a full phone does not send the question without its photos.
+    // Copying comes first, so that a storage failure cannot queue the question without its photos.
     const addedPhotos = await Promise.all(
       differenceBy(photos, selectQueuedPhotos(state, input.id), 'id').map(async ({ id, uri }) => ({
         id,
@@ -101,7 +101,7 @@ function queuePhoto(questionId: string, photo: LocalPhoto): AppThunk<Promise<voi
   });
 }
 
-/** The next write of a thread takes this as its parent, so that it cannot overtake a retry. */
+/** The next write of a thread takes this as its parent, so that retries preserve the order. */
 function findLastQueuedMessageId(state: RootState, questionId: string): string | null {
   const queuedMessages = selectThreadEntries(state, questionId).filter(
     ({ entity, refusalCode }) => entity === 'messages' && refusalCode === null,

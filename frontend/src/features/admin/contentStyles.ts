@@ -1,5 +1,5 @@
 import type { ContentKind, PublicationState } from '@ritumitra/domain';
-import type { IconName, IconStyle } from '../../../components/ui';
+import type { IconName, IconStyle } from '../../components/ui';
 
 export type TranslationState = PublicationState | 'missing';
 

@@ -1,6 +1,6 @@
 import { getSeasonYear } from '@ritumitra/domain';
 import { type AppThunk, getCorrectedTime, saveRecord, selectTables } from '../../../store';
-import type { PlotFormOutput } from '../plotFormSchema';
+import type { PlotFormOutput } from '../plotForm';
 
 /** Creates the plot `id`, or changes its `fields` and keeps the others. */
 export function savePlot(
@@ -11,7 +11,7 @@ export function savePlot(
   return (dispatch, getState) => {
     const storedPlot = selectTables(getState()).plots[id];
     const now = getCorrectedTime(getState()).toISOString();
-    const keepsYear =
+    const shouldKeepYear =
       storedPlot?.season === fields.season && storedPlot.sowingDate === fields.sowingDate;
 
     return dispatch(
@@ -25,7 +25,7 @@ export function savePlot(
         revision: 0,
         ...storedPlot,
         ...fields,
-        year: keepsYear ? storedPlot.year : getSeasonYear(fields.season, fields.sowingDate),
+        year: shouldKeepYear ? storedPlot.year : getSeasonYear(fields.season, fields.sowingDate),
       }),
     );
   };

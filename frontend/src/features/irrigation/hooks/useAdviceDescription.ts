@@ -23,12 +23,12 @@ const ADVICE_STYLES: Record<AdviceKind, IconStyle> = {
   not_sown: { icon: 'seed', tone: 'neutral' },
 };
 
-export function useAdviceWording({ kind, date, dose, plot, status }: PlotAdvice) {
+export function useAdviceDescription({ kind, date, dose, plot, status }: PlotAdvice) {
   const { t } = useTranslation();
   const { formatDayMonth } = useDateFormats();
   const today = useToday();
 
-  function getWordingKey() {
+  function getTranslationKey() {
     const isRainfed = plot.irrigation === 'rainfed';
     if (kind === 'water_now' && isRainfed) return 'rainfed_now';
     if (kind === 'next_watering' && isRainfed) return 'rainfed_next';
@@ -37,7 +37,7 @@ export function useAdviceWording({ kind, date, dose, plot, status }: PlotAdvice)
     return kind;
   }
 
-  const key = getWordingKey();
+  const key = getTranslationKey();
   const values = {
     // A title must not break inside its date.
     date: formatDayMonth(date).replace(' ', '\u00a0'),

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { colors, tones } from '../../../theme';
-import { PIN_SIZE } from '../mapStyle';
+import { PIN_SIZE } from '../mapStyles';
 
 /** A pin whose tip marks the centre of its parent. */
-export function CentrePin() {
+export function CenterPin() {
   return (
     <View aria-hidden style={styles.pin}>
       <Svg {...PIN_SIZE} viewBox="0 0 36 48">

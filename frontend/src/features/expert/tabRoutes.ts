@@ -1,5 +1,0 @@
-export type ExpertTabRoutes = {
-  Queue: undefined;
-  Assignments: undefined;
-  ExpertSettings: undefined;
-};
