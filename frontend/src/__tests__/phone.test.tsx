@@ -1,6 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
-import { AppState, DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { io } from 'socket.io-client';
 import { AppRoot } from '../app/AppRoot';
 import { navigationRef } from '../navigation/routes';
@@ -12,6 +12,7 @@ import {
   getCurrentRouteName,
   pressControl,
   renderApp,
+  returnFromBackground,
 } from './support';
 
 const TASK_TITLE_LABEL = 'What is to be done?';
@@ -19,11 +20,6 @@ const TASK_TITLE_LABEL = 'What is to be done?';
 const pressBackButton = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 const swipeBack = () => act(async () => navigationRef.dispatch(StackActions.pop()));
 const navigateBack = Platform.select({ android: pressBackButton, ios: swipeBack });
-
-const returnFromBackground = () =>
-  act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
-  );
 
 function renderTaskForm() {
   const farm = buildFarm();

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { io } from 'socket.io-client';
 import { AppRoot } from '../../app/AppRoot';
 import { navigationRef } from '../../navigation/routes';
@@ -52,6 +53,12 @@ export function getCurrentRouteName() {
 
 export function emitSocketEvent(eventName, payload) {
   return act(async () => io.mock.results.at(-1).value.emit(eventName, payload));
+}
+
+export function returnFromBackground() {
+  return act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
+  );
 }
 
 /** Of several controls named `name`, presses the one in the open dialog, which covers the others. */

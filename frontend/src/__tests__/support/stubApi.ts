@@ -1,4 +1,5 @@
 import { SYNCED_ENTITIES } from '@ritumitra/domain';
+import { waitFor } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import { SEED_CROPS } from '../../../../backend/seeds';
 
@@ -6,6 +7,8 @@ export const CROPS = SEED_CROPS.map(({ rules, ...crop }) => ({
   ...crop,
   nutritionRules: rules.filter((rule) => rule.type === 'nutrition'),
 }));
+
+export const buildPage = (items, nextCursor = null) => ({ items, nextCursor });
 
 /** Returns a route handler that fails as the API does. */
 export function refuseWith(status, code) {
@@ -30,7 +33,7 @@ export function installStubApi({ records, routes }) {
     isOffline: false,
     requests: [],
     routes: {
-      'GET /crops': { items: CROPS, nextCursor: null },
+      'GET /crops': buildPage(CROPS),
       'GET /sync': ({ params }) => ({
         ...emptyLists,
         ...(params.cursor === '' && records),
@@ -62,4 +65,20 @@ export function installStubApi({ records, routes }) {
     };
   };
   return api;
+}
+
+/** Adds `fields`, such as changed records, to the reply of each later pull. */
+export function extendSyncReply(api, fields) {
+  const getSyncReply = api.routes['GET /sync'];
+  api.routes['GET /sync'] = (request) => ({ ...getSyncReply(request), ...fields });
+}
+
+/** Returns the body of the latest request whose `'METHOD /path'` starts with `routePrefix`. */
+export function findRequestBody(api, routePrefix) {
+  return api.requests.findLast(({ route }) => route.startsWith(routePrefix))?.body;
+}
+
+/** Waits until the body that `findRequestBody` returns contains `expectedFields`. */
+export function expectRequestBody(api, routePrefix, expectedFields) {
+  return waitFor(() => expect(findRequestBody(api, routePrefix)).toMatchObject(expectedFields));
 }

@@ -2,8 +2,10 @@ import { HOUR_MS } from '@ritumitra/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { SEED_CROPS } from '../../../../../backend/seeds';
 import {
+  buildPage,
   buildUser,
   enterText,
+  findRequestBody,
   pressControl,
   refuseWith,
   renderApp,
@@ -27,23 +29,40 @@ const ARTICLE = {
   publishedAt: '2026-07-01T00:00:00.000Z',
 };
 
-const toPage = (...items) => ({ items, nextCursor: null });
-
 function renderAdminApp(route, routes = {}) {
   return renderApp({
     user: buildUser({ role: 'admin' }),
     route,
-    routes: { 'GET /admin/content': toPage(), 'GET /admin/crops/cotton': COTTON, ...routes },
+    routes: { 'GET /admin/content': buildPage([]), 'GET /admin/crops/cotton': COTTON, ...routes },
   });
 }
 
-const findRequestBody = (api, route) =>
-  api.requests.find((request) => request.route === route)?.body;
+/** Returns the `condition` of the rule that is sent. */
+async function submitNewInsect() {
+  const { api } = await renderAdminApp(STAGE_ROUTE);
+  await pressControl('Add alert');
+  await pressControl('New insect');
+  await enterText('Name: English', 'Red bug');
+  await enterText('What to look for: English', 'Stained lint.');
+  await enterText('Advice for the farmer: English', 'Check ten plants.');
+  await pressControl('Save');
+  return findRequestBody(api, 'POST /admin/rules').condition;
+}
+
+async function registerStation() {
+  const app = await renderAdminApp(['StationRegistration'], {
+    'POST /admin/stations': { serial: 'RM-1', stationKey: 'secret-key' },
+  });
+  await enterText('Serial number', 'rm-1');
+  await pressControl('Register station');
+  await screen.findByText('secret-key');
+  return app;
+}
 
 describe('content', () => {
   it('opens on a list that was stored an hour ago', async () => {
     const { services, restartApp } = await renderAdminApp(['ContentGroup', { groupId: 'traps' }], {
-      'GET /admin/content/groups/traps': toPage(ARTICLE),
+      'GET /admin/content/groups/traps': buildPage([ARTICLE]),
     });
     await waitFor(() => expect([...services.storage.values].join()).toContain(ARTICLE.body));
     const getRealTime = Date.now;
@@ -55,7 +74,7 @@ describe('content', () => {
   it('shows a withdrawn article as a draft', async () => {
     let storedArticle = ARTICLE;
     await renderAdminApp(['ContentGroup', { groupId: 'traps' }], {
-      'GET /admin/content/groups/traps': () => toPage(storedArticle),
+      'GET /admin/content/groups/traps': () => buildPage([storedArticle]),
       'PUT /admin/content/traps-en': ({ body }) => (storedArticle = { ...ARTICLE, ...body }),
     });
     await pressControl(/Published/);
@@ -64,7 +83,7 @@ describe('content', () => {
     expect(await screen.findByText('Draft')).toBeOnTheScreen();
   });
 
-  it('keeps the typed text when a save finds no network', async () => {
+  it('keeps the typed text after a network failure', async () => {
     await renderAdminApp(['ContentForm', { content: ARTICLE, groupItems: [ARTICLE] }]);
     await enterText('Text', 'Change the lure monthly.');
     await pressControl('Publish');
@@ -93,17 +112,12 @@ describe('thresholds', () => {
     expect(findRequestBody(api, 'POST /admin/rules')).toBeUndefined();
   });
 
-  it("derives a new insect's key and drops its blank translations", async () => {
-    const { api } = await renderAdminApp(STAGE_ROUTE);
-    await pressControl('Add alert');
-    await pressControl('New insect');
-    await enterText('Name: English', 'Red bug');
-    await enterText('What to look for: English', 'Stained lint.');
-    await enterText('Advice for the farmer: English', 'Check ten plants.');
-    await pressControl('Save');
+  it("derives a new insect's key from its English name", async () => {
+    expect((await submitNewInsect()).pestKey).toBe('red_bug');
+  });
 
-    const { pestKey, names } = findRequestBody(api, 'POST /admin/rules').condition;
-    expect({ pestKey, names }).toEqual({ pestKey: 'red_bug', names: { en: 'Red bug' } });
+  it("drops a new insect's blank translations", async () => {
+    expect((await submitNewInsect()).names).toEqual({ en: 'Red bug' });
   });
 });
 
@@ -131,17 +145,18 @@ describe('templates', () => {
 });
 
 describe('stations', () => {
-  it('shares a new key without storing it on the phone', async () => {
-    const { services } = await renderAdminApp(['StationRegistration'], {
-      'POST /admin/stations': { serial: 'RM-1', stationKey: 'secret-key' },
-    });
-    await enterText('Serial number', 'rm-1');
-    await pressControl('Register station');
+  it('shares a new key with its serial', async () => {
+    const { services } = await registerStation();
+
     await pressControl('Share key');
 
-    const storedEntries = await services.storage.multiGet(await services.storage.getAllKeys());
     expect(services.shareSheet.shareText).toHaveBeenCalledWith('Key of station RM-1: secret-key');
-    expect(JSON.stringify(storedEntries)).not.toContain('secret-key');
+  });
+
+  it('does not store a new key on the phone', async () => {
+    const { services } = await registerStation();
+
+    expect([...services.storage.values].join()).not.toContain('secret-key');
   });
 
   it('reports a missing forecast on the first screen', async () => {
@@ -151,8 +166,23 @@ describe('stations', () => {
 });
 
 describe('people', () => {
+  it('retries a page that failed to load', async () => {
+    const { api } = await renderAdminApp(['AdminTabs', { screen: 'UserList' }], {
+      'GET /admin/users': buildPage([buildUser()], 'next'),
+    });
+    await screen.findByText('Ramesh');
+    api.routes['GET /admin/users'] = refuseWith(503, 'service_unavailable');
+    await pressControl('Show more');
+    await screen.findAllByText(/The service is down/);
+    api.routes['GET /admin/users'] = buildPage([buildUser({ name: 'Lakshmi' })]);
+
+    await pressControl('Show more');
+
+    expect(await screen.findByText('Lakshmi')).toBeOnTheScreen();
+  });
+
   it('names the account that already has the typed number', async () => {
-    await renderAdminApp(['AppointmentForm'], { 'GET /admin/users': toPage(buildUser()) });
+    await renderAdminApp(['AppointmentForm'], { 'GET /admin/users': buildPage([buildUser()]) });
     await enterText(i18n.t('terms.phone'), '98765 43210');
     expect(await screen.findByText(/already has an account: Ramesh/)).toBeOnTheScreen();
   });

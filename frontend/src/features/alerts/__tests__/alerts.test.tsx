@@ -1,15 +1,16 @@
 import { buildTemplateTasks, getAlertActivityId, isSameDose } from '@ritumitra/domain';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
 import {
   buildFarm,
   buildPlot,
   CROPS,
+  expectRequestBody,
   getToday,
   pressControl,
   renderApp,
 } from '../../../__tests__/support';
-import { buildAlert, findRequestBody } from '../../irrigation/__tests__/dryPlot';
+import { buildAlert } from '../../irrigation/__tests__/dryPlot';
 
 const farm = buildFarm();
 const plots = [buildPlot(farm), buildPlot(farm)];
@@ -56,9 +57,7 @@ describe('an alert', () => {
     const { api } = await openAlert();
     await pressControl('Done');
     const route = `PUT /activities/${getAlertActivityId(irrigationAlert.id)}`;
-    await waitFor(() =>
-      expect(findRequestBody(api, route)).toMatchObject({ type: 'irrigation', inputQty: 206_397 }),
-    );
+    await expectRequestBody(api, route, { type: 'irrigation', inputQty: 206_397 });
   });
 
   it('completes the calendar task of the same fertiliser dose on Done', async () => {
@@ -73,9 +72,7 @@ describe('an alert', () => {
       records: { farms: [farm], plots, alerts: [alert], tasks: [task] },
     });
     await pressControl('Done');
-    await waitFor(() =>
-      expect(findRequestBody(api, `PUT /tasks/${task.id}`)).toMatchObject({ done: true }),
-    );
+    await expectRequestBody(api, `PUT /tasks/${task.id}`, { done: true });
   });
 
   it('is dismissed without a network', async () => {

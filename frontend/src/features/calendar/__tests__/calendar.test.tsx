@@ -2,6 +2,7 @@ import { addDays, buildSampleAlert, buildTemplateTasks } from '@ritumitra/domain
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   buildFarm,
+  buildPage,
   buildPlot,
   CROPS,
   enterText,
@@ -32,7 +33,7 @@ async function renderCalendar({ cropDay = 10, language = 'en', alerts = [] } = {
       tasks,
       alerts: alerts.map((alert) => ({ ...alert, farmId: farm.id, plotId: plot.id })),
     },
-    routes: { 'GET /crops/cotton/guidance': { items: GUIDANCE, nextCursor: null } },
+    routes: { 'GET /crops/cotton/guidance': buildPage(GUIDANCE) },
     route: ['FarmerTabs', { screen: 'Calendar' }],
   });
   const openTask = (guidanceId) =>

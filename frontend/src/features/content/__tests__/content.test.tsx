@@ -3,11 +3,15 @@ import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { useVideoPlayer } from 'expo-video';
 import { useState } from 'react';
-import { buildFarm, buildPlot, pressControl, renderApp } from '../../../__tests__/support';
+import {
+  buildFarm,
+  buildPage,
+  buildPlot,
+  pressControl,
+  renderApp,
+} from '../../../__tests__/support';
 import { TRANSLATIONS } from '../../../i18n';
 import { savePreferences } from '../../../store/persistence/deviceStorage';
-
-jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 
 const farm = buildFarm();
 
@@ -46,7 +50,6 @@ function renderAdvice(reply, language = 'en') {
   });
 }
 
-const buildPage = (items, nextCursor = null) => ({ items, nextCursor });
 const getLastQuery = (api) => api.requests.findLast(({ route }) => route === 'GET /content').params;
 
 /** Opens the player screen. Each new player takes the next of `statuses`. */

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import {
   buildActivity,
   buildFarm,
+  buildPage,
   buildPlot,
   buildUser,
   emitSocketEvent,
@@ -31,7 +32,7 @@ function buildThread(overrides = {}) {
 }
 
 function renderQueue(items) {
-  return renderApp({ user, routes: { 'GET /expert/queue': { items, nextCursor: null } } });
+  return renderApp({ user, routes: { 'GET /expert/queue': buildPage(items) } });
 }
 
 /** A test changes the server's state by changing the returned `thread`. */
@@ -57,7 +58,7 @@ describe('queue', () => {
   it('shows a new question when the socket announces it', async () => {
     const { api } = await renderQueue([]);
     await screen.findByText('No question is waiting');
-    api.routes['GET /expert/queue'] = { items: [buildThread()], nextCursor: null };
+    api.routes['GET /expert/queue'] = buildPage([buildThread()]);
     await emitSocketEvent('question:update');
     expect(await screen.findByText(QUESTION_TEXT)).toBeOnTheScreen();
   });
@@ -92,7 +93,7 @@ describe("expert's thread", () => {
     expect(screen.getByText('Another expert has taken this question.')).toBeOnTheScreen();
   });
 
-  it('keeps the typed reply and says that it needs the network', async () => {
+  it('keeps the typed reply after a network failure', async () => {
     await renderThread(CLAIMED_FIELDS);
     await submitReply();
     expect(await screen.findByText(/This needs the internet/)).toBeOnTheScreen();

@@ -7,6 +7,7 @@ import {
   buildPlot,
   buildUser,
   enterText,
+  expectRequestBody,
   getCurrentRouteName,
   pressControl,
   renderApp,
@@ -15,7 +16,6 @@ import { serveMapFiles } from '../../map/__tests__/mapAssets';
 import { GPS_TIMEOUT_MS, readDeviceLocation } from '../readDeviceLocation';
 
 jest.mock('../../../../assets/map', () => jest.requireActual('../../map/__tests__/mapAssets'));
-jest.mock('expo-location');
 
 const SINNAR_FIX = { coords: { latitude: 19.86, longitude: 74 } };
 
@@ -38,14 +38,6 @@ async function confirmPin() {
   await pressControl('My farm is here');
 }
 
-function expectSentFarm(api, fields) {
-  return waitFor(() =>
-    expect(api.requests.find(({ route }) => route.startsWith('PUT /farms/'))?.body).toMatchObject(
-      fields,
-    ),
-  );
-}
-
 beforeEach(() => {
   serveMapFiles();
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
@@ -58,7 +50,7 @@ describe('adding a farm', () => {
     const { api } = await fillNewFarm({ user: buildUser({ district: 'గుంటూరు' }) });
     await confirmPin();
     await pressControl('Save farm');
-    await expectSentFarm(api, { areaAcres: 2.5, lat: 16.3, lon: 80.457 });
+    await expectRequestBody(api, 'PUT /farms/', { areaAcres: 2.5, lat: 16.3, lon: 80.457 });
   });
 
   it('refuses a location that the farmer has not confirmed', async () => {
@@ -93,7 +85,7 @@ describe('adding a farm', () => {
     await confirmPin();
     await act(async () => resolvePosition(SINNAR_FIX));
     await pressControl('Save farm');
-    await expectSentFarm(api, { lat: 19.997, lon: 73.791 });
+    await expectRequestBody(api, 'PUT /farms/', { lat: 19.997, lon: 73.791 });
   });
 
   it('explains the farm limit in place of the form', async () => {
@@ -108,10 +100,13 @@ describe('a stored farm', () => {
     const { api } = await openStoredFarm(buildFarm({ rainExclusionDates: ['2026-07-05'] }));
     await enterText('Farm name', 'Hill farm');
     await pressControl('Save farm');
-    await expectSentFarm(api, { name: 'Hill farm', rainExclusionDates: ['2026-07-05'] });
+    await expectRequestBody(api, 'PUT /farms/', {
+      name: 'Hill farm',
+      rainExclusionDates: ['2026-07-05'],
+    });
   });
 
-  it('says what its deletion takes with it', async () => {
+  it('lists the records that are deleted with it', async () => {
     const [farm, otherFarm] = [buildFarm({ stationId: '1' }), buildFarm()];
     const plots = [buildPlot(farm), buildPlot(farm), buildPlot(otherFarm)];
     await openStoredFarm(farm, {
@@ -125,7 +120,7 @@ describe('a stored farm', () => {
     );
   });
 
-  it('is deleted without a question about unsaved changes', async () => {
+  it('is deleted without a prompt about unsaved changes', async () => {
     await openStoredFarm(buildFarm());
     await enterText('Farm name', 'Hill farm');
     await pressControl('Delete farm');

@@ -2,12 +2,14 @@ import { addDays, DAY_MS } from '@ritumitra/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   emitSocketEvent,
+  expectRequestBody,
+  extendSyncReply,
   getToday,
   pressControl,
   refuseWith,
   renderApp,
 } from '../../../__tests__/support';
-import { buildAlert, buildDryPlot, findRequestBody } from '../../irrigation/__tests__/dryPlot';
+import { buildAlert, buildDryPlot } from '../../irrigation/__tests__/dryPlot';
 
 function expectAdviceText(pattern) {
   return waitFor(() => expect(screen.getByTestId('advice-card')).toHaveTextContent(pattern));
@@ -45,8 +47,7 @@ describe('Home', () => {
     await expectAdviceText(/No water needed today/);
 
     const alert = buildAlert(plot, 'irrigation', { createdAt: new Date().toISOString() });
-    const getSyncPage = api.routes['GET /sync'];
-    api.routes['GET /sync'] = (request) => ({ ...getSyncPage(request), alerts: [alert] });
+    extendSyncReply(api, { alerts: [alert] });
     await emitSocketEvent('sync:available');
     await expectAdviceText(/Water today/);
   });
@@ -102,10 +103,8 @@ describe('Home', () => {
     const { api } = await renderApp(dryPlot);
     await pressControl('Yes, it is harvested');
     await pressControl('Mark as harvested');
-    await waitFor(() =>
-      expect(findRequestBody(api, `PUT /plots/${dryPlot.plot.id}`)).toMatchObject({
-        status: 'harvested',
-      }),
-    );
+    await expectRequestBody(api, `PUT /plots/${dryPlot.plot.id}`, {
+      status: 'harvested',
+    });
   });
 });

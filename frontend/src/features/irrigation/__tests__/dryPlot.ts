@@ -52,7 +52,3 @@ export function buildDryPlot({
     routes: { [`GET /farms/${farm.id}/irrigation-status`]: farmStatus },
   };
 }
-
-export function findRequestBody(api, route) {
-  return api.requests.findLast((request) => request.route === route)?.body;
-}

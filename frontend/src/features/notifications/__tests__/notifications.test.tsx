@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
-import { AppState } from 'react-native';
 import {
   buildFarm,
   buildPlot,
@@ -10,6 +9,7 @@ import {
   getCurrentRouteName,
   pressControl,
   renderApp,
+  returnFromBackground,
 } from '../../../__tests__/support';
 
 function buildPayload(overrides = {}) {
@@ -70,9 +70,7 @@ describe('delivery', () => {
     const sentPayloads = [];
     await renderWithServerLog(sentPayloads);
     sentPayloads.push(buildPayload());
-    await act(async () =>
-      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
-    );
+    await returnFromBackground();
     await waitFor(() => expect(listShownIds()).toEqual([sentPayloads[0].id]));
   });
 
@@ -110,15 +108,25 @@ describe('a tap', () => {
 });
 
 describe('permission', () => {
-  it('is requested only after the farmer accepts the prompt on Home', async () => {
+  it('is not requested at startup', async () => {
     Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
     await renderWithServerLog([]);
+
+    await screen.findByRole('button', { name: 'Turn on' });
+
     expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  it('is requested when the farmer accepts the prompt on Home', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+    await renderWithServerLog([]);
+
     await pressControl('Turn on');
+
     expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
   });
 
-  it('when denied, is explained in Settings', async () => {
+  it('is explained in Settings after a denial', async () => {
     Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
     await renderApp({ route: ['Settings'] });
     expect(await screen.findByText(/Alerts still appear in the app/)).toBeOnTheScreen();

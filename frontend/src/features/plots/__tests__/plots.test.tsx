@@ -6,6 +6,7 @@ import {
   buildPlot,
   createFakeServices,
   enterText,
+  expectRequestBody,
   getToday,
   pressControl,
   renderApp,
@@ -34,23 +35,19 @@ async function pickSowingDate(date) {
   await act(async () => DatePicker.mock.lastCall[0].onPick(date));
 }
 
-function expectSentPlot(api, fields) {
-  return waitFor(() =>
-    expect(api.requests.find(({ route }) => route.startsWith('PUT /plots/'))?.body).toMatchObject(
-      fields,
-    ),
-  );
-}
-
 describe('adding a plot', () => {
   it("defaults to today and to the farm's unplanted area", async () => {
     const { api } = await openNewPlotForm([buildPlot(farm, { areaAcres: 1.1 })]);
     await pressControl('Wheat', 'radio');
     await pressControl('Save plot');
-    await expectSentPlot(api, { cropId: 'wheat', sowingDate: getToday(), areaAcres: 2.9 });
+    await expectRequestBody(api, 'PUT /plots/', {
+      cropId: 'wheat',
+      sowingDate: getToday(),
+      areaAcres: 2.9,
+    });
   });
 
-  it('asks for the crop in translated words when none is chosen', async () => {
+  it('requires a crop, with a translated message', async () => {
     await openNewPlotForm();
     await pressControl('Save plot');
     expect(await screen.findByText('This is needed.')).toBeOnTheScreen();
@@ -60,7 +57,7 @@ describe('adding a plot', () => {
     const { api } = await openNewPlotForm([buildPlot(farm, { usesSoilMoistureSensor: true })]);
     await pressControl('Wheat', 'radio');
     await pressControl('Save plot');
-    await expectSentPlot(api, { usesSoilMoistureSensor: false });
+    await expectRequestBody(api, 'PUT /plots/', { usesSoilMoistureSensor: false });
   });
 
   it('puts a January sowing in the Rabi season of the year before', async () => {
@@ -68,7 +65,7 @@ describe('adding a plot', () => {
     await pressControl('Wheat', 'radio');
     await pickSowingDate('2026-01-05');
     await pressControl('Save plot');
-    await expectSentPlot(api, { season: 'rabi', year: 2025 });
+    await expectRequestBody(api, 'PUT /plots/', { season: 'rabi', year: 2025 });
   });
 
   it('keeps a chosen season when the date changes', async () => {
@@ -106,7 +103,11 @@ describe('a stored plot', () => {
     await pressControl('Edit plot');
     await enterText('Area', '2');
     await pressControl('Save plot');
-    await expectSentPlot(api, { ...plot, areaAcres: 2, updatedAt: expect.any(String) });
+    await expectRequestBody(api, 'PUT /plots/', {
+      ...plot,
+      areaAcres: 2,
+      updatedAt: expect.any(String),
+    });
   });
 
   it('shows the day of its crop', async () => {
@@ -124,7 +125,7 @@ describe('a stored plot', () => {
   it('can be reopened', async () => {
     const { api } = await openPlot(buildPlot(farm, { status: 'harvested' }));
     await pressControl('Reopen plot');
-    await expectSentPlot(api, { status: 'active' });
+    await expectRequestBody(api, 'PUT /plots/', { status: 'active' });
   });
 
   it('is deleted after a confirmation that counts its activities', async () => {

@@ -7,6 +7,7 @@ import {
   buildUser,
   emitSocketEvent,
   enterText,
+  extendSyncReply,
   openScreen,
   pressControl,
   refuseWith,
@@ -182,9 +183,7 @@ describe('question list', () => {
       records: { questions: [question] },
       route: ADVICE_ROUTE,
     });
-    const pullChanges = api.routes['GET /sync'];
-    api.routes['GET /sync'] = (request) => ({
-      ...pullChanges(request),
+    extendSyncReply(api, {
       questions: [{ ...question, state: 'answered', revision: 2 }],
       messages: [buildMessage(question)],
     });

@@ -5,6 +5,7 @@ import {
   buildPlot,
   emitSocketEvent,
   enterText,
+  extendSyncReply,
   pressControl,
   refuseWith,
   renderApp,
@@ -85,14 +86,6 @@ function renderStation({
   });
 }
 
-function setPulledStationId(api, stationId) {
-  const pullRecords = api.routes['GET /sync'];
-  api.routes['GET /sync'] = (request) => ({
-    ...pullRecords(request),
-    farms: [{ ...farm, stationId, revision: 2 }],
-  });
-}
-
 async function submitSerial(serial) {
   await enterText('Station serial number', serial);
   await pressControl('Link station');
@@ -107,7 +100,7 @@ describe('linking a station', () => {
 
   it('replaces the form with the station once it is linked', async () => {
     const { api } = await renderStation({ stationId: null });
-    setPulledStationId(api, '1');
+    extendSyncReply(api, { farms: [{ ...farm, revision: 2 }] });
     await submitSerial(SERIAL);
     expect(await screen.findByText('Last seen just now')).toBeOnTheScreen();
   });
@@ -119,7 +112,7 @@ describe('linking a station', () => {
     expect(await screen.findByText('Station already in use')).toBeOnTheScreen();
   });
 
-  it('explains a serial with impossible characters in translated words', async () => {
+  it('explains a serial with invalid characters in a translated message', async () => {
     await renderStation({ stationId: null });
     await submitSerial('RM#20418');
     expect(await screen.findByText(/No station has this number/)).toBeOnTheScreen();

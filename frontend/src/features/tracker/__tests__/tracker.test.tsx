@@ -6,6 +6,8 @@ import {
   buildPlot,
   emitSocketEvent,
   enterText,
+  expectRequestBody,
+  extendSyncReply,
   openScreen,
   pressControl,
   refuseWith,
@@ -68,11 +70,7 @@ describe('activity form', () => {
 
   it('dates an entry made at 00:10 IST on 1 January as 1 January', async () => {
     const { api } = await renderTracker();
-    const getSyncPage = api.routes['GET /sync'];
-    api.routes['GET /sync'] = (request) => ({
-      ...getSyncPage(request),
-      serverTime: '2026-12-31T18:40:00Z',
-    });
+    extendSyncReply(api, { serverTime: '2026-12-31T18:40:00Z' });
     await emitSocketEvent('sync:available');
     await openForm('weeding');
     expect((await submitForm(api)).date).toBe('2027-01-01');
@@ -109,18 +107,13 @@ describe('activity form', () => {
     await pressControl(/Harvesting/);
     await pressControl(i18n.t('activity.delete'));
     await pressControl('Delete');
-    const findRequest = () => api.requests.find(({ route }) => route === `PUT /plots/${plot.id}`);
-    await waitFor(() => expect(findRequest().body.status).toBe('active'));
+    await expectRequestBody(api, `PUT /plots/${plot.id}`, { status: 'active' });
   });
 
   it('moves an entry that was refused for its deleted plot to another plot', async () => {
     const { api } = await renderForm('weeding');
     const { id, plotId } = await submitForm(api);
-    const getSyncPage = api.routes['GET /sync'];
-    api.routes['GET /sync'] = (request) => ({
-      ...getSyncPage(request),
-      tombstones: [{ entity: 'plots', id: plotId, revision: 2 }],
-    });
+    extendSyncReply(api, { tombstones: [{ entity: 'plots', id: plotId, revision: 2 }] });
     api.routes[`PUT /activities/${id}`] = refuseWith(409, 'record_deleted');
     await emitSocketEvent('sync:available');
     await openScreen('PendingWrites');

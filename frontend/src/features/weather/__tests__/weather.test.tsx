@@ -51,13 +51,23 @@ beforeEach(() => jest.useFakeTimers({ now: NOW, advanceTimers: true }));
 afterEach(() => jest.useRealTimers());
 
 describe('the Weather tab', () => {
-  it('shows the current values, 7 daily cards and the source', async () => {
+  it('shows the current values', async () => {
     await renderWeather(buildWeather());
     expect(await screen.findByTestId('current-weather')).toHaveTextContent(
       /31°.*58%Humidity.*10%Rain chance.*0mmRain so far/,
     );
-    expect(screen.getAllByTestId('weather-day')).toHaveLength(7);
-    expect(screen.getByText('Weather data: Test source')).toBeOnTheScreen();
+  });
+
+  it('shows 7 daily cards', async () => {
+    await renderWeather(buildWeather());
+
+    expect(await screen.findAllByTestId('weather-day')).toHaveLength(7);
+  });
+
+  it('credits the source of the forecast', async () => {
+    await renderWeather(buildWeather());
+
+    expect(await screen.findByText('Weather data: Test source')).toBeOnTheScreen();
   });
 
   it('flags a windy day with its reason and its calm hours', async () => {
@@ -69,13 +79,19 @@ describe('the Weather tab', () => {
     expect(tuesday).toHaveTextContent(/Do not spray · Wind 22 km\/hExcept 6 am to 9 am/);
   });
 
-  it('shows an unknown rain chance as a dash, with no spray window', async () => {
+  it('shows an unknown rain chance as a dash', async () => {
     await renderWeather(
       buildWeather((_day, hour) => ({ precipMm: hour === 23 ? 20 : 0, precipProbPct: null })),
     );
     const [today] = await screen.findAllByTestId('weather-day');
     expect(today).toHaveTextContent(/20 mm.*–$/);
+  });
+
+  it('offers no spray window when the rain chance is unknown', async () => {
+    await renderWeather(buildWeather(() => ({ precipProbPct: null })));
+
     await pressControl(/Tue/);
+
     expect(await screen.findByText('No good time to spray')).toBeOnTheScreen();
   });
 
@@ -89,18 +105,28 @@ describe('the Weather tab', () => {
     expect(screen.getByText('6 am to 11 am, 3 pm to 6 pm')).toBeOnTheScreen();
   });
 
-  it("opened offline on Wednesday, starts at Wednesday with Monday's update time", async () => {
-    const { api, restartApp } = await renderWeather(buildWeather((day) => ({ tempC: 20 + day })));
-    await findCurrentWeather();
-    api.isOffline = true;
-    jest.setSystemTime(NOW.getTime() + 2 * DAY_MS);
-    await restartApp();
+  describe('opened offline two days later', () => {
+    beforeEach(async () => {
+      const { api, restartApp } = await renderWeather(buildWeather((day) => ({ tempC: 20 + day })));
+      await findCurrentWeather();
+      api.isOffline = true;
+      jest.setSystemTime(NOW.getTime() + 2 * DAY_MS);
+      await restartApp();
+    });
 
-    expect((await findCurrentWeather()).getByText('22°')).toBeOnTheScreen();
-    expect(screen.getAllByTestId('weather-day')).toHaveLength(5);
-    expect(await screen.findByText('No internet. Updated at 13 Jul, 10:10 am')).toBeOnTheScreen();
-    expect(screen.getByText(/over 12 hours old/)).toBeOnTheScreen();
-    expect(screen.getByText(/no forecast after 19 Jul/)).toBeOnTheScreen();
+    it('starts at the current day', async () => {
+      expect((await findCurrentWeather()).getByText('22°')).toBeOnTheScreen();
+      expect(screen.getAllByTestId('weather-day')).toHaveLength(5);
+    });
+
+    it('states the age of the forecast', async () => {
+      expect(await screen.findByText('No internet. Updated at 13 Jul, 10:10 am')).toBeOnTheScreen();
+      expect(screen.getByText(/over 12 hours old/)).toBeOnTheScreen();
+    });
+
+    it('states when the forecast ends', async () => {
+      expect(await screen.findByText(/no forecast after 19 Jul/)).toBeOnTheScreen();
+    });
   });
 
   it('says that the forecast is missing, and shows it once the server has one', async () => {
