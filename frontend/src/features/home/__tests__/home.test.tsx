@@ -1,5 +1,6 @@
 import { addDays, DAY_MS } from '@ritumitra/domain';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import {
   emitSocketEvent,
   expectRequestBody,
@@ -63,6 +64,22 @@ describe('Home', () => {
     const reading = { ts: new Date().toISOString(), soilMoistureVwc: 17 };
     await emitSocketEvent('station:reading', { farmId: farm.id, reading });
     await expectAdviceText(/Soil moisture now 17%/);
+  });
+
+  it('refetches the weather on a pull to refresh', async () => {
+    const { farm, records, routes } = buildDryPlot();
+    const weatherRoute = `GET /farms/${farm.id}/weather`;
+    const emptyForecast = { fetchedAt: new Date().toISOString(), hourly: [] };
+    const { api } = await renderApp({
+      records,
+      routes: { ...routes, [weatherRoute]: emptyForecast },
+    });
+    await screen.findByText('No forecast yet');
+    api.requests = [];
+
+    await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+    expect(api.requests).toContainEqual({ route: weatherRoute });
   });
 
   it('opens on the stored advice without a network', async () => {

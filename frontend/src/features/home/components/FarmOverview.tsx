@@ -17,13 +17,14 @@ export function FarmOverview({ farmId }: { farmId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { items, query, refreshAdvice } = useFarmAdvice(farmId);
+  const weatherResult = useFarmWeather(farmId);
   const unreadCount = useAppSelector((state) => selectUnreadAlerts(state).length);
 
   return (
-    <ScrollContent onRefresh={refreshAdvice}>
+    <ScrollContent onRefresh={() => Promise.all([refreshAdvice(), weatherResult.refresh()])}>
       <SyncStatusLine updatedAt={query.currentData?.calculatedAt} />
-      <WateringOverview farmId={farmId} />
-      <WeatherSummaryCard farmId={farmId} />
+      <WateringOverview items={items} query={query} />
+      <WeatherSummaryCard result={weatherResult} />
       <Row wrap>
         <MetricTile
           tone={unreadCount > 0 ? 'caution' : undefined}

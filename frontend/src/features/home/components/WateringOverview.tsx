@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, RowGroup } from '../../../components/ui';
+import type { QueryResult } from '../../../hooks';
 import { NoPlotView } from '../../farms';
-import { AdviceCard, AdviceRow, type PlotAdvice, useFarmAdvice } from '../../irrigation';
+import { AdviceCard, AdviceRow, type PlotAdvice } from '../../irrigation';
 import { HarvestPrompt } from './HarvestPrompt';
 
 const COLLAPSED_ROW_COUNT = 3;
 
 /** The most urgent plot's advice in full, and a row for each of the others. */
-export function WateringOverview({ farmId }: { farmId: string }) {
+export function WateringOverview({ items, query }: { items: PlotAdvice[]; query: QueryResult }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { items, query } = useFarmAdvice(farmId);
   const [isExpanded, setIsExpanded] = useState(false);
   const [mostUrgent, ...others] = items;
   if (!mostUrgent) return <NoPlotView />;

@@ -11,7 +11,6 @@ import {
   StatusBanner,
   ThemedText,
 } from '../../../components/ui';
-import { useNow } from '../../../hooks';
 import { useFarmWeather } from '../hooks/useFarmWeather';
 
 interface WeatherContentProps {
@@ -22,8 +21,7 @@ interface WeatherContentProps {
 /** The body of a weather screen: the forecast with its age, or the reason that there is none. */
 export function WeatherContent({ farmId, renderWeather }: WeatherContentProps) {
   const { t } = useTranslation();
-  const now = useNow();
-  const result = useFarmWeather(farmId, now);
+  const result = useFarmWeather(farmId);
 
   return (
     <ScrollContent onRefresh={result.refresh}>
@@ -46,10 +44,10 @@ export function WeatherContent({ farmId, renderWeather }: WeatherContentProps) {
       {result.status === 'ready' && (
         <>
           <SyncStatusLine updatedAt={result.weather.fetchedAt} />
-          {isForecastOutdated(result.weather.fetchedAt, now) && (
+          {isForecastOutdated(result.weather.fetchedAt, result.now) && (
             <StatusBanner icon="history" message={t('weather.outdated')} />
           )}
-          {renderWeather(result.weather, now)}
+          {renderWeather(result.weather, result.now)}
           <ThemedText size="caption" color="secondary" align="center">
             {t('weather.attribution', { source: result.weather.attribution })}
           </ThemedText>

@@ -14,7 +14,7 @@ import {
 } from '../../../components/ui';
 import { useNow } from '../../../hooks';
 import { spacing } from '../../../theme';
-import { useFarmWeather } from '../hooks/useFarmWeather';
+import type { FarmWeatherResult } from '../hooks/useFarmWeather';
 import { useWeatherFormats } from '../hooks/useWeatherFormats';
 import { SkySummary } from './SkySummary';
 import { SprayAdvisoryFlag } from './SprayAdvisoryFlag';
@@ -28,12 +28,11 @@ const NO_WEATHER_MESSAGE_KEYS = {
 } as const;
 
 /** Today's weather in one card, which opens the Weather tab. */
-export function WeatherSummaryCard({ farmId }: { farmId: string }) {
+export function WeatherSummaryCard({ result }: { result: FarmWeatherResult }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { describeRainChance } = useWeatherFormats();
   const now = useNow();
-  const result = useFarmWeather(farmId, now);
   const weather = result.status === 'ready' ? result.weather : undefined;
   const today = weather?.daily[0];
   const openWeather = () => navigation.navigate('FarmerTabs', { screen: 'Weather' });

@@ -2,14 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { buildFarmWeather, type FarmWeather } from '@ritumitra/domain';
 import { useMemo } from 'react';
-import { useAppSelector, useAutoRefetch, useRecord, useRuntime } from '../../../hooks';
+import { useAppSelector, useAutoRefetch, useNow, useRecord, useRuntime } from '../../../hooks';
 import { getFailureCode } from '../../../services/httpClient';
 import { weatherApi } from '../store/weatherApi';
 
 const MISSING_FORECAST_POLL_INTERVAL_MS = 15_000;
 
 type WeatherState =
-  | { status: 'ready'; weather: FarmWeather }
+  | { status: 'ready'; weather: FarmWeather; now: Date }
   | { status: 'failed'; error: unknown }
   | { status: 'unsynced' | 'loading' | 'missing' };
 
@@ -19,7 +19,8 @@ export type FarmWeatherResult = WeatherState & { refresh: () => Promise<unknown>
  * Returns the farm's cached forecast as of `now`, and keeps it renewed. The status is `unsynced`
  * until the server has the farm at its present location.
  */
-export function useFarmWeather(farmId: string, now: Date): FarmWeatherResult {
+export function useFarmWeather(farmId: string): FarmWeatherResult {
+  const now = useNow();
   const { requestSync } = useRuntime();
   const isFocused = useIsFocused();
   const farm = useRecord('farms', farmId);
@@ -41,7 +42,7 @@ export function useFarmWeather(farmId: string, now: Date): FarmWeatherResult {
 
   if (!isSynced) return { status: 'unsynced', refresh: requestSync };
   const refresh = query.refetch;
-  if (weather && weather.daily.length > 0) return { status: 'ready', weather, refresh };
+  if (weather && weather.daily.length > 0) return { status: 'ready', weather, now, refresh };
   if (isMissing) return { status: 'missing', refresh };
   if (error) return { status: 'failed', error, refresh };
   return { status: query.isFetching ? 'loading' : 'missing', refresh };
