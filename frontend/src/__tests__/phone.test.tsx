@@ -1,6 +1,6 @@
 import { StackActions } from '@react-navigation/native';
-import { act, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { act, isHiddenFromAccessibility, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 import { io } from 'socket.io-client';
 import { AppRoot } from '../app/AppRoot';
 import { navigationRef } from '../navigation/routes';
@@ -72,6 +72,47 @@ if (Platform.OS === 'android') {
       await pressBackButton();
       expect(cancelButton).not.toBeOnTheScreen();
       expect(getCurrentRouteName()).toBe('Settings');
+    });
+  });
+}
+
+describe('a screen reader', () => {
+  it.each([
+    ['dialog', 'Sign out'],
+    ['sheet', 'Language'],
+  ])('cannot reach the controls behind an open %s', async (_overlay, controlName) => {
+    await renderApp({ route: ['Settings'] });
+    const backButton = await screen.findByRole('button', { name: 'Back' });
+
+    await pressControl(controlName);
+
+    expect(isHiddenFromAccessibility(backButton)).toBe(true);
+  });
+
+  it('reaches the controls again once the dialog is closed', async () => {
+    await renderApp({ route: ['Settings'] });
+    await pressControl('Sign out');
+
+    await pressControl('Cancel');
+
+    expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+  });
+});
+
+if (Platform.OS === 'ios') {
+  describe('VoiceOver', () => {
+    it.each([
+      ['an error banner', 'Correct the items marked in red.'],
+      ["a field's error", 'This is needed.'],
+    ])('announces %s', async (_source, expectedMessage) => {
+      await renderTaskForm();
+
+      await pressControl('Save task');
+
+      expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+        expectedMessage,
+        { queue: true },
+      );
     });
   });
 }

@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { type MD3Theme, PaperProvider, useTheme } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
-import { ToastProvider } from '../components/ui';
+import { OverlayHost, ToastProvider } from '../components/ui';
 import { RuntimeContext } from '../hooks';
 import { RootNavigator } from '../navigation/RootNavigator';
 import type { DeviceServices } from '../services/deviceServices';
@@ -32,7 +32,9 @@ export function AppRoot({ services, overlay }: { services: DeviceServices; overl
               <ToastProvider>
                 <StatusBar style="light" />
                 <RenderErrorBoundary>
-                  <RootNavigator />
+                  <OverlayHost>
+                    <RootNavigator />
+                  </OverlayHost>
                 </RenderErrorBoundary>
                 {overlay}
               </ToastProvider>

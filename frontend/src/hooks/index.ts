@@ -1,4 +1,5 @@
 export * from './useAction';
+export * from './useAnnouncement';
 export * from './useAutoRefetch';
 export * from './useDayFormat';
 export * from './useFallbackPolling';

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { io } from 'socket.io-client';
 import { AppRoot } from '../../app/AppRoot';
@@ -61,13 +61,8 @@ export function returnFromBackground() {
   );
 }
 
-/** Of several controls named `name`, presses the one in the open dialog, which covers the others. */
 export async function pressControl(name, role = 'button') {
-  const controls = await screen.findAllByRole(role, { name });
-  const control =
-    controls.length === 1
-      ? controls[0]
-      : within(screen.getByTestId('modal')).getByRole(role, { name });
+  const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
 }
 

@@ -1,6 +1,7 @@
 import { type ReactNode, useContext, useEffect, useRef } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks';
 import { colors, cornerRadius, spacing } from '../../theme';
 import { Icon, type IconName, Row, ThemedText } from '../ui';
 import { ScrollToFieldContext } from './FormContent';
@@ -30,6 +31,7 @@ export function LabeledField({
 }: FieldLabelProps & { errorMessage?: string; children: ReactNode }) {
   const fieldRef = useRef<View>(null);
   const scrollToField = useContext(ScrollToFieldContext);
+  useAnnouncement(errorMessage);
   useEffect(() => {
     if (errorMessage && fieldRef.current) scrollToField?.(fieldRef.current);
   }, [errorMessage, scrollToField]);

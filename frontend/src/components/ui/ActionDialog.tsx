@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Modal } from 'react-native-paper';
 import { colors, cornerRadius, spacing, type Tone } from '../../theme';
 import { ActionButton } from './ActionButton';
+import { OverlayPortal } from './Overlay';
 import { ThemedText } from './ThemedText';
 
 interface ActionDialogProps {
@@ -32,11 +33,8 @@ export function ActionDialog({
 }: ActionDialogProps) {
   const { t } = useTranslation();
 
-  // The portal is outside the screen's keyboard-avoiding view.
-  useEffect(() => Keyboard.dismiss(), []);
-
   return (
-    <Portal>
+    <OverlayPortal>
       <Modal
         visible
         onDismiss={onCancel}
@@ -67,7 +65,7 @@ export function ActionDialog({
           />
         </ScrollView>
       </Modal>
-    </Portal>
+    </OverlayPortal>
   );
 }
 

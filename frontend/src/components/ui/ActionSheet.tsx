@@ -5,19 +5,12 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import { Portal } from 'react-native-paper';
+import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../theme';
 import { IconAction } from './IconAction';
 import { Row } from './Layout';
+import { OverlayPortal } from './Overlay';
 import { ThemedText } from './ThemedText';
 
 const MAX_HEIGHT_RATIO = 0.8;
@@ -35,9 +28,6 @@ export function ActionSheet({ title, children, onClose }: ActionSheetProps) {
   const { height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
 
-  // The portal is outside the screen's keyboard-avoiding view.
-  useEffect(() => Keyboard.dismiss(), []);
-
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -49,7 +39,7 @@ export function ActionSheet({ title, children, onClose }: ActionSheetProps) {
 
   // The library's own handle and background carry English accessibility labels.
   return (
-    <Portal>
+    <OverlayPortal>
       <BottomSheet
         accessible={false}
         accessibilityRole="none"
@@ -79,7 +69,7 @@ export function ActionSheet({ title, children, onClose }: ActionSheetProps) {
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-    </Portal>
+    </OverlayPortal>
   );
 }
 

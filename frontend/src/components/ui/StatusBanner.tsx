@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../hooks';
 import type { Tone } from '../../theme';
 import { ActionButton, type ButtonAction } from './ActionButton';
 import { Icon, type IconName } from './Icon';
@@ -18,6 +19,8 @@ export function StatusBanner({
   icon = 'alert-circle',
   action,
 }: StatusBannerProps) {
+  useAnnouncement(tone === 'danger' ? message : undefined);
+
   return (
     <Panel tone={tone}>
       <Row role="alert" aria-live="polite">

@@ -15,6 +15,7 @@ export * from './ListRow';
 export * from './MetricTile';
 export * from './OptionCard';
 export * from './OptionGrid';
+export * from './Overlay';
 export * from './PagedList';
 export * from './Panel';
 export * from './PictureTile';
