@@ -6,6 +6,7 @@ import {
 } from '@ritumitra/dev-server';
 import type { TestApi } from '../support/servers';
 import { createFarm, createUser, createUserWithProfile } from '../support/testData';
+import { createEdgeCaseFarmer } from './edgeCaseFarmer';
 
 export const ACCOUNT_NAMES = [
   'visitor',
@@ -13,6 +14,7 @@ export const ACCOUNT_NAMES = [
   'no-farm',
   'no-plot',
   'farmer',
+  'edge-case',
   'expert',
   'admin',
 ] as const;
@@ -35,6 +37,7 @@ export async function createAccounts(api: TestApi) {
     'no-farm': await createUserWithProfile(api, 'farmer'),
     'no-plot': farmerWithoutPlot,
     farmer: await createApiClient(api, DEMO_ACCOUNTS.farmer),
+    'edge-case': await createEdgeCaseFarmer(api),
     expert: await createApiClient(api, DEMO_ACCOUNTS.expert),
     admin: await createApiClient(api, DEMO_ACCOUNTS.admin),
   };

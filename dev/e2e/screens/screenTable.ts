@@ -1,5 +1,6 @@
 import type { AccountName } from './accounts';
 import {
+  confirmDialog,
   disableNetwork,
   failRequests,
   restartWithout,
@@ -16,14 +17,16 @@ const FARM = [...FARM_LIST, 'Wadi farm'];
 const PLOT = [...FARM_LIST, 'Cotton'];
 const FORECAST_FARM = ['Farm:', 'Well field'];
 const ACTIVITY_FORM = ['Tracker', 'Add work'];
-const UNSENT_ACTIVITY = [disableNetwork, ...ACTIVITY_FORM, 'Weeding', 'Save entry'];
+const SAVED_ACTIVITY = [...ACTIVITY_FORM, 'Weeding', 'Save entry'];
+const UNSENT_ACTIVITY = [disableNetwork, ...SAVED_ACTIVITY];
+const REFUSED_ACTIVITY = [failRequests('/activities/', 'record_deleted'), ...SAVED_ACTIVITY];
 const CLAIMED_QUESTION = ['My questions', /brown spots/];
 const CROP = ['Crops', 'Cotton'];
 const STAGE = [...CROP, 'Flowering'];
 
 /**
  * For each account, the steps from the start of the app to each screen. The screens share one
- * database, so no step may save a form on the server.
+ * database, so no step may change what another screen shows.
  */
 export const SCREEN_TABLE: Record<AccountName, Record<string, Step[]>> = {
   visitor: {
@@ -102,6 +105,8 @@ export const SCREEN_TABLE: Record<AccountName, Record<string, Step[]>> = {
     'activity-form-errors': [...ACTIVITY_FORM, typeText('Cost (₹)', '1,5'), submitForm],
     'activity-delete': ['Tracker', 'Weeding', 'Delete entry'],
     'pending-writes': [...UNSENT_ACTIVITY, /1 change is waiting/],
+    'tracker-refused': REFUSED_ACTIVITY,
+    'pending-writes-refused': [...REFUSED_ACTIVITY, /1 change was not accepted/],
     questions: ['Advice'],
     'question-form': ['Advice', 'Ask a question'],
     'question-thread': ['Advice', /turning red/],
@@ -125,6 +130,12 @@ export const SCREEN_TABLE: Record<AccountName, Record<string, Step[]>> = {
     'settings-delete-account': ['Settings', 'Delete my account'],
     profile: ['Settings', 'Ramesh'],
     credits: ['Settings', 'About this app'],
+  },
+  'edge-case': {
+    'alert-weather': ['Alerts', /Strong wind/],
+    'station-stale': ['Station'],
+    'question-photos': ['Advice', /eating these leaves/],
+    'photo-viewer': ['Advice', /eating these leaves/, 'Photo 1'],
   },
   expert: {
     queue: [],
@@ -158,6 +169,7 @@ export const SCREEN_TABLE: Record<AccountName, Record<string, Step[]>> = {
     'disease-rule-errors': [...STAGE, 'Add alert', 'New disease', submitForm],
     stations: ['Stations'],
     station: ['Stations', 'RM-20418'],
+    'station-key': ['Stations', 'RM-30001', 'Replace key', confirmDialog],
     'station-form-errors': ['Stations', 'Register station', submitForm],
     people: ['People'],
     'appointment-form-offline': ['People', 'Appoint', disableNetwork],

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { type ErrorCode, HTTP_STATUS_BY_ERROR_CODE } from '@ritumitra/domain';
 import { fillField, getScreen } from '../support/appActions';
 
 /** An action, or the start of the English name of the control to press. */
@@ -25,19 +26,23 @@ export function submitForm(page: Page): Promise<void> {
   return getScreen(page).getByRole('button').last().click();
 }
 
+export function confirmDialog(page: Page): Promise<void> {
+  return page.getByRole('dialog').getByRole('button').first().click();
+}
+
 export function disableNetwork(page: Page): Promise<void> {
   return page.context().setOffline(true);
 }
 
-/** Answers each later API request whose URL contains `path` with status 503. */
-export function failRequests(path = '/'): Step {
+/** Answers each later API request whose URL contains `path` with the error `code`. */
+export function failRequests(path = '/', code: ErrorCode = 'service_unavailable'): Step {
   return (page) =>
     page.route(
       (url) => url.origin !== new URL(page.url()).origin && url.pathname.includes(path),
       (route) =>
         route.fulfill({
-          status: 503,
-          json: { code: 'service_unavailable', message: 'Stubbed failure' },
+          status: HTTP_STATUS_BY_ERROR_CODE[code],
+          json: { code, message: 'Stubbed failure' },
         }),
     );
 }

@@ -26,8 +26,11 @@ export async function createUserWithProfile(api: TestApi, role: Role): Promise<A
   return client;
 }
 
-export function createFarm(farmer: ApiClient): Promise<Farm> {
-  const farm = { name: 'River farm', lat: 19.87, lon: 74.02, areaAcres: 3 };
+export function createFarm(
+  farmer: ApiClient,
+  location = { lat: 19.87, lon: 74.02 },
+): Promise<Farm> {
+  const farm = { name: 'River farm', areaAcres: 3, ...location };
   return farmer.request('PUT', `/farms/${randomUUID()}`, farm);
 }
 
