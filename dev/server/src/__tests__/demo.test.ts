@@ -37,8 +37,10 @@ describe('the demo', () => {
   });
 
   it('lets the browser preview read a 401', async () => {
-    const { statusCode, headers } = await api.server.inject('/me');
-    expect([statusCode, headers['access-control-allow-origin']]).toEqual([401, '*']);
+    expect(await api.server.inject('/me')).toMatchObject({
+      statusCode: 401,
+      headers: { 'access-control-allow-origin': '*' },
+    });
   });
 
   it('serves its videos', async () => {
@@ -52,6 +54,14 @@ describe('the demo', () => {
     expect(await listItems(`/alerts?plotId=${cottonPlot.id}&type=irrigation`)).toMatchObject([
       { quantity: 206_397 },
     ]);
+  });
+
+  it("has a soil moisture value for every day of the plot's chart", async () => {
+    await simulator.startScenario('dry');
+
+    const statuses = await listItems(`/farms/${cottonPlot.farmId}/irrigation-status`);
+    const { outlook } = statuses.find(({ plotId }) => plotId === cottonPlot.id);
+    expect(outlook.map(({ vwcPct }) => vwcPct)).not.toContain(null);
   });
 
   it('raises a disease alert in the wet-leaves scenario', async () => {

@@ -4,6 +4,7 @@ import round from 'lodash/round.js';
 
 export const FIELD_CAPACITY_PCT = 35;
 const WILTING_POINT_PCT = 9;
+const PRE_IRRIGATION_VWC_PCT = 21;
 const ROOT_DEPTH_MM = 300;
 
 /** VWC points lost in an hour per degree above 18 °C: about 1.5 points on a warm day. */
@@ -29,6 +30,12 @@ export function advanceSoilMoisture(
     WILTING_POINT_PCT,
     FIELD_CAPACITY_PCT,
   );
+}
+
+/** Returns the soil moisture `durationMs` earlier. Field capacity is the result of an irrigation. */
+export function rewindSoilMoisture(vwcPct: number, weather: Weather, durationMs: number): number {
+  if (vwcPct >= FIELD_CAPACITY_PCT) return PRE_IRRIGATION_VWC_PCT;
+  return advanceSoilMoisture(vwcPct, weather, -durationMs);
 }
 
 /** Returns what the seven sensors read after `durationMs` of `weather`. */

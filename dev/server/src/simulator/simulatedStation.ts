@@ -1,8 +1,10 @@
 import type { Database } from '@ritumitra/backend';
 import {
+  DAY_MS,
   HOUR_MS,
   type HourlyWeather,
   MINUTE_MS,
+  OUTLOOK_PAST_DAYS,
   type SensorReading,
   type StationCredentials,
 } from '@ritumitra/domain';
@@ -13,10 +15,11 @@ import {
   buildSensorValues,
   FIELD_CAPACITY_PCT,
   findWeather,
+  rewindSoilMoisture,
 } from './sensorModel';
 import { countLoggedIrrigations, deleteReadings } from './stationQueries';
 
-const HISTORY_MS = 7 * 24 * HOUR_MS;
+const HISTORY_MS = OUTLOOK_PAST_DAYS * DAY_MS;
 const HISTORY_INTERVAL_MS = 20 * MINUTE_MS;
 const WET_LEAF_PERIOD_MS = 8 * HOUR_MS;
 
@@ -45,7 +48,7 @@ export class SimulatedStation {
 
   constructor(private readonly options: StationOptions) {}
 
-  /** Replaces the station's readings with a week that ends in the scenario's state. */
+  /** Replaces the station's readings with two weeks that end in the scenario's state. */
   async startScenario(name: ScenarioName): Promise<void> {
     const { database, serial, getHourlyWeather } = this.options;
     this.scenario = SCENARIOS[name];
@@ -55,14 +58,11 @@ export class SimulatedStation {
 
     const hourly = await getHourlyWeather();
     const readings: SensorReading[] = [];
+    const startMs = this.lastReadingMs - HISTORY_MS;
     let vwcPct = this.vwcPct;
-    for (const timeMs of range(
-      this.lastReadingMs,
-      this.lastReadingMs - HISTORY_MS,
-      -HISTORY_INTERVAL_MS,
-    )) {
+    for (const timeMs of range(this.lastReadingMs, startMs, -HISTORY_INTERVAL_MS)) {
       readings.push(this.buildReading(hourly, timeMs, vwcPct, HISTORY_INTERVAL_MS));
-      vwcPct = advanceSoilMoisture(vwcPct, findWeather(hourly, timeMs), -HISTORY_INTERVAL_MS);
+      vwcPct = rewindSoilMoisture(vwcPct, findWeather(hourly, timeMs), HISTORY_INTERVAL_MS);
     }
     await deleteReadings(database, serial);
     await this.postReadings(readings.reverse());
