@@ -1,15 +1,8 @@
-import countBy from 'lodash/countBy.js';
-import times from 'lodash/times.js';
 import { describe, expect, it } from 'vitest';
-import { createTestServer } from './support';
+import { countStatuses, createTestServer } from './support';
 import { createStationFarm, SERIAL } from './support/stationFarm';
 
 const WITH_LIMITS = { rateLimitAllowlist: [] };
-
-/** Sends `requestCount` requests at once and returns the number of replies with each status. */
-async function countStatuses(requestCount, sendRequest) {
-  return countBy(await Promise.all(times(requestCount, sendRequest)), 'status');
-}
 
 describe('a signed-in user', () => {
   it('is refused beyond 1,200 requests a minute', async () => {

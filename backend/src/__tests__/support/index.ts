@@ -1,3 +1,4 @@
+export * from './concurrentRequests';
 export * from './records';
 export * from './sockets';
 export * from './stubHttpServer';

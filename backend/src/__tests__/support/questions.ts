@@ -53,11 +53,3 @@ export async function listPhotoFiles(api) {
   const paths = await readdir(api.photoDirectory, { recursive: true });
   return paths.filter((path) => path.endsWith('.jpg'));
 }
-
-/** Sends `requestCount` requests at once and returns their statuses in ascending order. */
-export async function getConcurrentStatuses(requestCount, sendRequest) {
-  const responses = await Promise.all(
-    Array.from({ length: requestCount }, (_, index) => sendRequest(index)),
-  );
-  return responses.map(({ status }) => status).sort();
-}

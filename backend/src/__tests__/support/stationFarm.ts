@@ -1,5 +1,5 @@
-import { HOUR_MS } from '@ritumitra/domain';
-import { SCHEDULED_JOBS } from '../../features';
+import { FixedForecastFeed, ManualClock } from '@ritumitra/dev-server';
+import { HOUR_MS, toIndiaHour } from '@ritumitra/domain';
 import { createFarm, createPlot, listItems } from './records';
 import { createTestServer, START_TIME } from './testServer';
 
@@ -12,31 +12,15 @@ export function getTimeAt(hourOffset) {
 
 /** Returns a feed of warm, calm days whose rain is `getRainMm(hours after START_TIME)`. */
 function createForecastFeed(getRainMm) {
-  const hourOffsets = Array.from({ length: 22 * 24 }, (_, index) => index - 14 * 24 + 0.5);
-  const series = {
-    hourly_units: {
-      temperature_2m: '°C',
-      relative_humidity_2m: '%',
-      precipitation: 'mm',
-      wind_speed_10m: 'km/h',
-    },
-    hourly: {
-      time: hourOffsets.map((hourOffset) => Date.parse(getTimeAt(hourOffset)) / 1000),
-      temperature_2m: hourOffsets.map((_, index) => (index % 24 < 8 ? 33 : 23)),
-      relative_humidity_2m: hourOffsets.map(() => 55),
-      precipitation: hourOffsets.map((hourOffset) => getRainMm(hourOffset)),
-      wind_speed_10m: hourOffsets.map(() => 9),
-    },
-  };
-  return {
-    fetchForecasts: async (locations) =>
-      locations.map(({ lat, lon }) => ({
-        latitude: lat,
-        longitude: lon,
-        elevation: 500,
-        ...series,
-      })),
-  };
+  const clock = new ManualClock(START_TIME);
+  const feed = new FixedForecastFeed(clock);
+  feed.getOverrides = ({ dayOffset, hour }) => ({
+    tempC: hour >= 10 && hour < 18 ? 33 : 23,
+    rhPct: 55,
+    precipMm: getRainMm(dayOffset * 24 + hour + 0.5 - toIndiaHour(clock.now())),
+    windKmh: 9,
+  });
+  return feed;
 }
 
 /** Builds a test server with a farmer, one acre of cotton sown 10 days ago and a linked station. */
@@ -81,11 +65,6 @@ export async function createStationFarm({
     postReadings,
     listAlerts: (type = 'irrigation') => listItems(farmer, `/alerts?type=${type}`),
     listPushes: () => api.pushSender.sends.map(({ payload }) => payload),
-    runJob: (name) =>
-      SCHEDULED_JOBS.find((job) => job.name === name).run(
-        api.context,
-        new AbortController().signal,
-      ),
   };
 }
 

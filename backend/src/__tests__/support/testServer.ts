@@ -15,6 +15,7 @@ import {
   createLogger,
   createSession,
   createSocketPushSender,
+  SCHEDULED_JOBS,
 } from '../..';
 import { openCleanDatabase, restoreSeedCatalog } from './testDatabase';
 
@@ -91,6 +92,11 @@ export async function createTestServer({ editsCatalog = false, ...optionOverride
     };
   }
 
+  function runJob(name) {
+    const job = SCHEDULED_JOBS.find((candidate) => candidate.name === name);
+    return job.run(context, new AbortController().signal);
+  }
+
   return {
     ...context,
     context,
@@ -99,6 +105,7 @@ export async function createTestServer({ editsCatalog = false, ...optionOverride
     photoDirectory,
     createClient,
     createUser,
+    runJob,
     anonymous: createClient(),
   };
 }

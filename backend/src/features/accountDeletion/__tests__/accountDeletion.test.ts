@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   connectSocket,
+  countStatuses,
   createActivity,
   createPlot,
   waitForEvent,
@@ -8,7 +9,6 @@ import {
 import {
   answerQuestion,
   createQuestionServer,
-  getConcurrentStatuses,
   getThread,
   listPhotoFiles,
   postAction,
@@ -109,8 +109,9 @@ describe('DELETE /me by an admin', () => {
 
   it('keeps one of two admins who delete at the same time', async () => {
     const admins = [await api.createUser('admin'), await api.createUser('admin')];
-    expect(await getConcurrentStatuses(2, (index) => admins[index].delete('/me'))).toEqual([
-      204, 409,
-    ]);
+    expect(await countStatuses(2, (index) => admins[index].delete('/me'))).toEqual({
+      204: 1,
+      409: 1,
+    });
   });
 });

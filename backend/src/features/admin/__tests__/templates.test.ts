@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createFarm, createPlot, createTestServer, listItems } from '../../../__tests__/support';
-import { applyCalendarUpdates, PLOTS_PER_BATCH } from '../calendarUpdates';
+import { PLOTS_PER_BATCH } from '../calendarUpdates';
 
 /** Due on 25 July on the test plot, ten days from now. */
 const TEMPLATE = {
@@ -103,7 +103,7 @@ describe('a published template', () => {
     await publishTemplate();
     expect(await countTasks()).toBe(PLOTS_PER_BATCH);
 
-    await applyCalendarUpdates(api.context, new AbortController().signal);
+    await api.runJob('update-calendars');
     expect(await countTasks()).toBe(PLOTS_PER_BATCH + 1);
   });
 

@@ -1,7 +1,6 @@
 import { DAY_MS } from '@ritumitra/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { connectSocket, createTestServer, waitForEvent } from '../../../__tests__/support';
-import { pruneSessions } from '../sessions';
 
 let api;
 let farmer;
@@ -42,7 +41,7 @@ describe('sessions', () => {
   it('prunes only expired sessions', async () => {
     api.clock.advanceTime(91 * DAY_MS);
     const activeFarmer = await api.createUser();
-    await pruneSessions(api.context);
+    await api.runJob('prune-sessions');
     expect(await selectSessions()).toMatchObject([{ userId: activeFarmer.user.id }]);
   });
 });

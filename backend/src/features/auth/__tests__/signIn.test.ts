@@ -1,8 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@ritumitra/domain';
 import times from 'lodash/times.js';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { createTestServer } from '../../../__tests__/support';
-import { pruneSignInCodes } from '../signInCodes';
+import { countStatuses, createTestServer } from '../../../__tests__/support';
 
 const PHONE = '+919876543210';
 
@@ -32,10 +31,7 @@ describe('POST /auth/request-code', () => {
   });
 
   it('sends five of eight concurrent requests', async () => {
-    const responses = await Promise.all(times(8, () => requestCode()));
-    expect(responses.map(({ status }) => status).sort()).toEqual([
-      204, 204, 204, 204, 204, 429, 429, 429,
-    ]);
+    expect(await countStatuses(8, () => requestCode())).toEqual({ 204: 5, 429: 3 });
   });
 
   it('accepts requests again after an hour', async () => {
@@ -98,8 +94,7 @@ describe('POST /auth/verify', () => {
   });
 
   it('accepts a code once under concurrent use', async () => {
-    const responses = await Promise.all(times(3, () => verifyCode()));
-    expect(responses.map(({ status }) => status).sort()).toEqual([200, 400, 400]);
+    expect(await countStatuses(3, () => verifyCode())).toEqual({ 200: 1, 400: 2 });
   });
 
   it('rejects a code after 10 minutes', async () => {
@@ -132,7 +127,7 @@ describe('pruneSignInCodes', () => {
     api.clock.advanceTime(2 * HOUR_MS);
     vi.spyOn(api.smsSender, 'send').mockImplementation(async (message) => {
       api.smsSender.messages.push(message);
-      await pruneSignInCodes(api.context);
+      await api.runJob('prune-sign-in-codes');
     });
     await requestCode();
     expect((await verifyCode()).status).toBe(200);
@@ -144,7 +139,7 @@ describe('pruneSignInCodes', () => {
   ])('after %d minutes leaves %d rows', async (elapsedMinutes, expectedRowCount) => {
     await requestCode();
     api.clock.advanceTime(elapsedMinutes * MINUTE_MS);
-    await pruneSignInCodes(api.context);
+    await api.runJob('prune-sign-in-codes');
     expect(await api.database.selectFrom('signInCodes').selectAll().execute()).toHaveLength(
       expectedRowCount,
     );

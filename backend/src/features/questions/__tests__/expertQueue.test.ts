@@ -1,12 +1,10 @@
 import { HOUR_MS } from '@ritumitra/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { listItems } from '../../../__tests__/support';
+import { countStatuses, listItems } from '../../../__tests__/support';
 import { appointUser } from '../../profile';
-import { releaseExpiredClaims } from '../assignments';
 import {
   answerQuestion,
   createQuestionServer,
-  getConcurrentStatuses,
   getThread,
   postAction,
   postQuestion,
@@ -80,15 +78,15 @@ describe('GET /expert/questions', () => {
 describe('a claim', () => {
   async function runExpiryAfter(durationMs) {
     api.clock.advanceTime(durationMs);
-    await releaseExpiredClaims(api.context);
+    await api.runJob('release-expired-claims');
     return (await getThread(farmer, question)).state;
   }
 
   it('has one winner among concurrent experts', async () => {
     const experts = [expert, await api.createUser('expert'), await api.createUser('expert')];
     expect(
-      await getConcurrentStatuses(3, (index) => postAction(experts[index], question, 'claim')),
-    ).toEqual([200, 409, 409]);
+      await countStatuses(3, (index) => postAction(experts[index], question, 'claim')),
+    ).toEqual({ 200: 1, 409: 2 });
   });
 
   it('returns to the queue when released', async () => {

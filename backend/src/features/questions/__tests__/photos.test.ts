@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { countStatuses } from '../../../__tests__/support';
 import {
   createImage,
   createQuestionServer,
-  getConcurrentStatuses,
   getThread,
   listPhotoFiles,
   postAction,
@@ -37,16 +37,14 @@ describe('POST /questions/:id/photos', () => {
 
   it('keeps one readable file when an id is sent concurrently', async () => {
     const id = randomUUID();
-    await getConcurrentStatuses(4, () => postPhoto(farmer, question, { id }));
+    await countStatuses(4, () => postPhoto(farmer, question, { id }));
     const { photos } = await getThread(farmer, question);
     expect(await listPhotoFiles(api)).toHaveLength(1);
     expect((await farmer.get(photos[0])).status).toBe(200);
   });
 
   it('keeps three files of five concurrent photos', async () => {
-    expect(await getConcurrentStatuses(5, () => postPhoto(farmer, question))).toEqual([
-      200, 200, 200, 409, 409,
-    ]);
+    expect(await countStatuses(5, () => postPhoto(farmer, question))).toEqual({ 200: 3, 409: 2 });
     expect(await listPhotoFiles(api)).toHaveLength(3);
   });
 

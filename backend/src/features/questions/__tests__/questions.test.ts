@@ -1,9 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createPlot, listItems } from '../../../__tests__/support';
+import { countStatuses, createPlot, listItems } from '../../../__tests__/support';
 import {
   answerQuestion,
   createQuestionServer,
-  getConcurrentStatuses,
   getThread,
   postAction,
   postQuestion,
@@ -66,12 +65,10 @@ describe('POST /questions', () => {
 });
 
 describe('limit of open questions', () => {
-  const fillLimit = () => getConcurrentStatuses(4, () => postQuestion(farmer));
+  const fillLimit = () => countStatuses(4, () => postQuestion(farmer));
 
   it('holds under concurrent requests', async () => {
-    expect(await getConcurrentStatuses(7, () => postQuestion(farmer))).toEqual([
-      200, 200, 200, 200, 409, 409, 409,
-    ]);
+    expect(await countStatuses(7, () => postQuestion(farmer))).toEqual({ 200: 4, 409: 3 });
   });
 
   it('counts a claimed question', async () => {
