@@ -1,4 +1,4 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { PhotoStore } from '../common/ports/photoStore';
 
@@ -10,6 +10,11 @@ export function createDirectoryPhotoStore(rootDirectory: string): PhotoStore {
       await writeFile(path, bytes, { flush: true });
     },
     read: (key) => readFile(join(rootDirectory, key)),
+    async listFileNames(directory) {
+      const path = join(rootDirectory, directory);
+      await mkdir(path, { recursive: true });
+      return readdir(path);
+    },
     delete: (key) => rm(join(rootDirectory, key), { force: true }),
     deleteDirectory: (directory) =>
       rm(join(rootDirectory, directory), { force: true, recursive: true }),

@@ -6,3 +6,12 @@ export async function deleteUser(transaction: Database, { id, phone }: User): Pr
   await transaction.deleteFrom('signInCodes').where('phone', '=', phone).execute();
   await transaction.deleteFrom('users').where('id', '=', id).execute();
 }
+
+export async function hasUser(database: Database, id: string): Promise<boolean> {
+  const row = await database
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row !== undefined;
+}

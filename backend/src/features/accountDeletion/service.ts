@@ -3,15 +3,16 @@ import type { ServerContext } from '../../common/context';
 import { runUserWrite, type UserWrite } from '../../common/database';
 import { assertNotLastAdmin } from '../profile';
 import {
-  deleteUserPhotos,
   detachExpert,
   emitQuestionChange,
   findActiveQuestions,
   type QuestionChange,
 } from '../questions';
+import { deleteMarkedPhotos, markPhotosForDeletion } from './photoDeletion';
 import { deleteUser } from './repository';
 
 export async function deleteUserAccount(context: ServerContext, user: User): Promise<void> {
+  await markPhotosForDeletion(context, user.id);
   const questionChanges = await runUserWrite(context.database, user.id, async (write) => {
     await assertNotLastAdmin(write);
     // A user of any role may have been an expert before.
@@ -22,7 +23,7 @@ export async function deleteUserAccount(context: ServerContext, user: User): Pro
   });
   context.sockets.disconnectUser(user.id);
   for (const change of questionChanges) emitQuestionChange(context, change);
-  await deleteUserPhotos(context, user.id);
+  await deleteMarkedPhotos(context, user.id);
 }
 
 /** Experts receive the user's deleted questions as closed, which removes them from their lists. */

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import {
   connectSocket,
   countStatuses,
@@ -16,6 +16,7 @@ import {
   postQuestion,
   postText,
 } from '../../../__tests__/support/questions';
+import { appointUser } from '../../profile';
 
 let api, farmer, expert, question;
 
@@ -67,6 +68,38 @@ describe('DELETE /me by a farmer', () => {
   it('ends their session', async () => {
     await farmer.delete('/me');
     expect((await farmer.get('/me')).status).toBe(401);
+  });
+});
+
+describe('the prune-photos job', () => {
+  beforeEach(async () => {
+    await postPhoto(farmer, question);
+  });
+
+  it('deletes the photos that an interrupted account deletion left', async () => {
+    vi.spyOn(api.photoStore, 'deleteDirectory').mockRejectedValueOnce(new Error('I/O error'));
+    await farmer.delete('/me');
+
+    await api.runJob('prune-photos');
+
+    expect(await listPhotoFiles(api)).toEqual([]);
+  });
+
+  it('keeps the photos of a user whose deletion was refused', async () => {
+    await appointUser(api.context, { phone: farmer.user.phone, role: 'admin' });
+    await farmer.delete('/me');
+
+    await api.runJob('prune-photos');
+
+    expect(await listPhotoFiles(api)).toHaveLength(1);
+  });
+
+  it('keeps the photos when the server runs on an empty database', async () => {
+    await api.database.deleteFrom('users').execute();
+
+    await api.runJob('prune-photos');
+
+    expect(await listPhotoFiles(api)).toHaveLength(1);
   });
 });
 
