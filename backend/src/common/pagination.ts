@@ -1,5 +1,12 @@
 import type { Page, PageQuery } from '@ritumitra/domain';
 import { type SelectQueryBuilder, sql } from 'kysely';
+import { buildPage, formatKeysetCursor, parseKeysetCursor } from './keysetCursor';
+
+interface TimeOrder<TableName, TimeColumn> {
+  tableName: TableName;
+  timeColumn: TimeColumn;
+  direction: 'asc' | 'desc';
+}
 
 /** Returns one page of `query` in ascending order of `idColumn`, whose value is the cursor. */
 export async function fetchPageById<
@@ -18,7 +25,40 @@ export async function fetchPageById<
     .orderBy(sql.ref(idColumn))
     .limit(limit + 1)
     .execute();
-  const pageRows = rows.slice(0, limit);
-  const lastRow = rows.length > limit ? pageRows.at(-1) : undefined;
-  return { items: pageRows.map(toItem), nextCursor: lastRow?.id ?? null };
+  return buildPage(rows, limit, toItem, (row) => row.id);
+}
+
+/** Returns one page of `query` in order of `timeColumn` and then of `id`. */
+export async function fetchPageByTime<
+  Schema,
+  TableName extends keyof Schema,
+  RowType extends { id: string },
+  Item,
+>(
+  query: SelectQueryBuilder<Schema, TableName, RowType>,
+  {
+    tableName,
+    timeColumn,
+    direction,
+  }: NoInfer<TimeOrder<TableName & string, keyof RowType & string>>,
+  { cursor, limit }: PageQuery,
+  toItem: (row: RowType) => Item,
+): Promise<Page<Item>> {
+  const timeRef = sql.ref(`${tableName}.${timeColumn}`);
+  const idRef = sql.ref(`${tableName}.id`);
+  let pageQuery = query.orderBy(timeRef, direction).orderBy(idRef, direction);
+
+  const after = parseKeysetCursor(cursor);
+  if (after) {
+    const time = new Date(after.position);
+    const operator = direction === 'asc' ? '>' : '<';
+    pageQuery = pageQuery
+      .where(timeRef, `${operator}=`, time)
+      .where((eb) => eb(timeRef, operator, time).or(idRef, operator, after.id));
+  }
+
+  const rows = await pageQuery.limit(limit + 1).execute();
+  return buildPage(rows, limit, toItem, (row) =>
+    formatKeysetCursor(Number(row[timeColumn]), row.id),
+  );
 }

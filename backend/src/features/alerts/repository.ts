@@ -8,7 +8,7 @@ import {
   type Page,
 } from '@ritumitra/domain';
 import type { Database, Row, UserWrite } from '../../common/database';
-import { buildPage, formatKeysetCursor, parseKeysetCursor } from '../../common/keysetCursor';
+import { fetchPageByTime } from '../../common/pagination';
 
 function selectAlerts(database: Database, userId: string) {
   return database
@@ -56,28 +56,19 @@ export async function findWeatherAlertGroup(
 }
 
 /** Lists the newest first. */
-export async function listAlerts(
+export function listAlerts(
   database: Database,
   userId: string,
-  { plotId, type, cursor, limit }: AlertQuery,
+  { plotId, type, ...page }: AlertQuery,
 ): Promise<Page<Alert>> {
   let query = selectAlerts(database, userId);
   if (plotId) query = query.where('plotId', '=', plotId);
   if (type) query = query.where('type', '=', type);
-  const after = parseKeysetCursor(cursor);
-  if (after) {
-    const createdAt = new Date(after.position);
-    query = query
-      .where('alerts.createdAt', '<=', createdAt)
-      .where((eb) => eb('alerts.createdAt', '<', createdAt).or('alerts.id', '<', after.id));
-  }
-  const rows = await query
-    .orderBy('alerts.createdAt', 'desc')
-    .orderBy('alerts.id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return buildPage(rows, limit, toAlert, (row) =>
-    formatKeysetCursor(row.createdAt.getTime(), row.id),
+  return fetchPageByTime(
+    query,
+    { tableName: 'alerts', timeColumn: 'createdAt', direction: 'desc' },
+    page,
+    toAlert,
   );
 }
 

@@ -1,6 +1,6 @@
 import type { Content, ContentQuery, Language, Page } from '@ritumitra/domain';
-import { type Database, type Row } from '../../common/database';
-import { buildPage, formatKeysetCursor, parseKeysetCursor } from '../../common/keysetCursor';
+import type { Database, Row } from '../../common/database';
+import { fetchPageByTime } from '../../common/pagination';
 
 type ContentFilter = Pick<ContentQuery, 'kind' | 'cropId'>;
 
@@ -21,13 +21,13 @@ export function filterContent(database: Database, { kind, cropId: cropIds = [] }
 }
 
 /** Returns each published item in `lang`, or else in English, newest first. */
-export async function listPublishedContent(
+export function listPublishedContent(
   database: Database,
   { lang, cursor, limit, ...filter }: ContentQuery & { lang: Language },
   now: Date,
 ): Promise<Page<Content>> {
   const published = filterContent(database, filter).where('publishedAt', '<=', now).selectAll();
-  let query = database
+  const query = database
     .selectFrom(published.as('item'))
     .leftJoin(published.as('translation'), (join) =>
       join
@@ -38,20 +38,11 @@ export async function listPublishedContent(
     .where('item.lang', 'in', [lang, 'en'])
     .where((eb) => eb('item.lang', '=', lang).or('translation.id', 'is', null));
 
-  const lastItem = parseKeysetCursor(cursor);
-  if (lastItem) {
-    const publishedAt = new Date(lastItem.position);
-    query = query
-      .where('item.publishedAt', '<=', publishedAt)
-      .where((eb) => eb('item.publishedAt', '<', publishedAt).or('item.id', '<', lastItem.id));
-  }
-  const rows = await query
-    .orderBy('item.publishedAt', 'desc')
-    .orderBy('item.id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return buildPage(rows, limit, toContent, (row) =>
-    formatKeysetCursor(Number(row.publishedAt), row.id),
+  return fetchPageByTime(
+    query,
+    { tableName: 'item', timeColumn: 'publishedAt', direction: 'desc' },
+    { cursor, limit },
+    toContent,
   );
 }
 

@@ -2,12 +2,11 @@ import type {
   AssignmentQuery,
   ExpertQuestion,
   Page,
-  PageQuery,
   PlotContext,
   QueueQuery,
 } from '@ritumitra/domain';
 import type { Database, Row } from '../../common/database';
-import { buildPage, formatKeysetCursor, parseKeysetCursor } from '../../common/keysetCursor';
+import { fetchPageByTime } from '../../common/pagination';
 import { toQuestion } from './questionRepository';
 
 const COLUMNS_BY_GROUP = {
@@ -50,7 +49,12 @@ export function listQueue(
   let query = selectExpertQuestions(database).where('state', '=', 'open');
   if (language) query = query.where('questions.language', '=', language);
   if (cropId) query = query.where('cropId', '=', cropId);
-  return fetchPageByTime(query, 'createdAt', 'asc', page);
+  return fetchPageByTime(
+    query,
+    { tableName: 'questions', timeColumn: 'createdAt', direction: 'asc' },
+    page,
+    toExpertQuestion,
+  );
 }
 
 /** Lists the questions of `expertId`, the most recently changed first. */
@@ -61,30 +65,11 @@ export function listAssignments(
 ): Promise<Page<ExpertQuestion>> {
   let query = selectExpertQuestions(database).where('expertId', '=', expertId);
   if (group) query = query.where((eb) => eb.and(COLUMNS_BY_GROUP[group]));
-  return fetchPageByTime(query, 'updatedAt', 'desc', page);
-}
-
-async function fetchPageByTime(
-  query: ReturnType<typeof selectExpertQuestions>,
-  timeField: 'createdAt' | 'updatedAt',
-  direction: 'asc' | 'desc',
-  { cursor, limit }: PageQuery,
-): Promise<Page<ExpertQuestion>> {
-  const timeColumn = `questions.${timeField}` as const;
-  let pageQuery = query
-    .orderBy(timeColumn, direction)
-    .orderBy('questions.id', direction)
-    .limit(limit + 1);
-  const after = parseKeysetCursor(cursor);
-  if (after) {
-    const time = new Date(after.position);
-    const operator = direction === 'asc' ? '>' : '<';
-    pageQuery = pageQuery
-      .where(timeColumn, `${operator}=`, time)
-      .where((eb) => eb(timeColumn, operator, time).or('questions.id', operator, after.id));
-  }
-  return buildPage(await pageQuery.execute(), limit, toExpertQuestion, (row) =>
-    formatKeysetCursor(row[timeField].getTime(), row.id),
+  return fetchPageByTime(
+    query,
+    { tableName: 'questions', timeColumn: 'updatedAt', direction: 'desc' },
+    page,
+    toExpertQuestion,
   );
 }
 
