@@ -1,5 +1,4 @@
-import round from 'lodash/round.js';
-import sumBy from 'lodash/sumBy.js';
+import { sumProductKg } from '../nutrition';
 import type { ActivityInput } from '../schemas/activity';
 import type { Alert } from '../schemas/alert';
 import type { IsoDate } from '../schemas/common';
@@ -23,10 +22,13 @@ export function buildAlertActivity(
     case 'soil_sensor':
     case 'water_balance':
       return { ...activity, type: 'irrigation', inputQty: inputs.dose.litres, inputUnit: 'L' };
-    case 'nutrition': {
-      const inputQty = round(sumBy(inputs.dose.products, 'kg'), 1);
-      return { ...activity, type: 'fertilising', inputQty, inputUnit: 'kg' };
-    }
+    case 'nutrition':
+      return {
+        ...activity,
+        type: 'fertilising',
+        inputQty: sumProductKg(inputs.dose),
+        inputUnit: 'kg',
+      };
     default:
       return null;
   }

@@ -1,4 +1,4 @@
-import { v5 as uuidV5 } from 'uuid';
+import { v5 as uuidv5 } from 'uuid';
 import type { Alert, AlertType } from '../schemas/alert';
 import type { IsoDate } from '../schemas/common';
 import type { AlertCandidate } from './types';
@@ -8,12 +8,12 @@ const ALERT_NAMESPACE = '0d1b6f0e-5c3a-4c8e-9a57-3f1e7b2d9c41';
 const ALERT_ACTIVITY_NAMESPACE = '7be2a4d3-91f6-4b0a-8d2c-64c5e8a1f307';
 
 export function getAlertId(plotId: string, type: AlertType, date: IsoDate): string {
-  return uuidV5(`${plotId}:${type}:${date}`, ALERT_NAMESPACE);
+  return uuidv5(`${plotId}:${type}:${date}`, ALERT_NAMESPACE);
 }
 
 /** Returns the id of the activity that Done logs. The app and the server derive the same one. */
 export function getAlertActivityId(alertId: string): string {
-  return uuidV5(alertId, ALERT_ACTIVITY_NAMESPACE);
+  return uuidv5(alertId, ALERT_ACTIVITY_NAMESPACE);
 }
 
 /**
@@ -27,5 +27,5 @@ export function getAlertNotificationId(
 ): string {
   const causeKeys = causes.map(({ key }) => key).sort();
   const parts = [type === 'weather' ? farmId : plotId, type, today, severity, ...causeKeys];
-  return uuidV5(parts.join(':'), ALERT_NAMESPACE);
+  return uuidv5(parts.join(':'), ALERT_NAMESPACE);
 }

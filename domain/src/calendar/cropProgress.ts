@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp.js';
-import { findStage, getCropEndDay } from '../crops';
+import { findStage, getCropEndDay, getStageDayCount } from '../crops';
 import { countDaysBetween } from '../dates';
 import type { IsoDate } from '../schemas/common';
 import type { Crop, CropStage } from '../schemas/crop';
@@ -35,8 +35,8 @@ export function getCropProgress(
 }
 
 /** Returns the fraction of `stage` that has elapsed when `cropDay` starts, from 0 to 1. */
-export function getElapsedStageFraction({ startDay, endDay }: CropStage, cropDay: number): number {
-  return clamp((cropDay - startDay) / (endDay - startDay + 1), 0, 1);
+export function getElapsedStageFraction(stage: CropStage, cropDay: number): number {
+  return clamp((cropDay - stage.startDay) / getStageDayCount(stage), 0, 1);
 }
 
 function getActivePhase(cropDay: number, endDay: number): CropPhase {

@@ -1,15 +1,12 @@
 import isEqual from 'lodash/isEqual.js';
 import { v5 as uuidv5 } from 'uuid';
-import { findStage } from '../crops';
-import { addDays, countDaysBetween } from '../dates';
+import { findNearestStage } from '../crops';
+import { addDays } from '../dates';
 import { localizeText } from '../localization';
-import type { IsoDate, Language } from '../schemas/common';
+import { GENERATED_UPDATED_AT, type IsoDate, type Language } from '../schemas/common';
 import type { Crop, PublishedCrop } from '../schemas/crop';
 import type { Plot } from '../schemas/plot';
 import type { CalendarTask } from '../schemas/task';
-
-/** A generated task is older than any edit, so it never wins against one made offline. */
-const GENERATED_TASK_UPDATED_AT = new Date(0).toISOString();
 
 type CalendarBasis = Pick<Plot, 'cropId' | 'sowingDate'>;
 
@@ -33,7 +30,7 @@ export function buildTemplateTasks(
         guidanceId: template.guidanceId,
         done: false,
         isSuperseded: false,
-        updatedAt: GENERATED_TASK_UPDATED_AT,
+        updatedAt: GENERATED_UPDATED_AT,
         revision: 0,
       })),
   );
@@ -74,5 +71,5 @@ export function getTaskStageKey(
   sowingDate: IsoDate,
   dueDate: IsoDate,
 ): string {
-  return findStage(crop, Math.max(0, countDaysBetween(sowingDate, dueDate)))?.key ?? '';
+  return findNearestStage(crop, sowingDate, dueDate)?.key ?? '';
 }

@@ -1,8 +1,7 @@
-import { countDaysBetween } from '../dates';
 import type { IsoDate } from '../schemas/common';
 import type { Crop } from '../schemas/crop';
 import type { CalendarTask } from '../schemas/task';
-import { findStage } from './stages';
+import { findNearestStage } from './stages';
 
 interface PublishedEdit {
   crop: Pick<Crop, 'stages'>;
@@ -29,9 +28,9 @@ export function selectPublishedChanges(edit: PublishedEdit): CalendarTask[] {
   const reassignedTasks = visibleTasks
     .filter((task) => !crop.stages.some(({ key }) => key === task.stageKey))
     .filter((task) => !upcomingChanges.some(({ id }) => id === task.id))
-    .map((task) => {
-      const cropDay = Math.max(0, countDaysBetween(sowingDate, task.dueDate));
-      return { ...task, stageKey: findStage(crop, cropDay)?.key ?? task.stageKey };
-    });
+    .map((task) => ({
+      ...task,
+      stageKey: findNearestStage(crop, sowingDate, task.dueDate)?.key ?? task.stageKey,
+    }));
   return [...upcomingChanges, ...reassignedTasks];
 }

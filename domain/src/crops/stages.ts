@@ -1,3 +1,5 @@
+import { countDaysBetween } from '../dates';
+import type { IsoDate } from '../schemas/common';
 import type { Crop, CropStage } from '../schemas/crop';
 
 /**
@@ -6,6 +8,15 @@ import type { Crop, CropStage } from '../schemas/crop';
  */
 export function findStage(crop: Pick<Crop, 'stages'>, cropDay: number): CropStage | null {
   return crop.stages.filter((stage) => stage.startDay <= cropDay).at(-1) ?? null;
+}
+
+/** Returns the stage on `date`, or the first stage when `date` is before `sowingDate`. */
+export function findNearestStage(
+  crop: Pick<Crop, 'stages'>,
+  sowingDate: IsoDate,
+  date: IsoDate,
+): CropStage | null {
+  return findStage(crop, Math.max(0, countDaysBetween(sowingDate, date)));
 }
 
 /** Returns the last day of the crop's calendar, counted from sowing. */

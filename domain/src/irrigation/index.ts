@@ -12,4 +12,4 @@ export {
   calculateNetFlowLpm,
   calculatePumpMinutes,
 } from './pump';
-export { WEATHER_HISTORY_DAYS, findLastWatering, getBalanceStartDate } from './waterBalance';
+export { findLastWatering, getBalanceStartDate } from './waterBalance';

@@ -12,12 +12,10 @@ import type { IrrigationConditions } from './conditions';
 import { calculateBalanceDose, calculateSensorDose, getIrrigationLitres } from './doses';
 import { buildOutlook, type DailyProbeMeans } from './outlook';
 import { findIrrigationPause } from './parameters';
+import { PROBE_CHECK_DAYS } from './probeCheck';
 import { getUsedFraction } from './rootZone';
 import { toVwcPct } from './soils';
 import { findLastWatering, projectWaterBalance, type BalanceDay } from './waterBalance';
-
-/** Days after a logged irrigation from which a dry probe asks for water again. */
-const PROBE_CHECK_DAYS = 2;
 
 type Recommendation = Pick<IrrigationStatus, 'status' | 'cause'> &
   Partial<Pick<IrrigationStatus, 'nextWateringDate' | 'dose'>>;

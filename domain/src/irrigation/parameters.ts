@@ -1,4 +1,4 @@
-import { findStage, getCropEndDay } from '../crops';
+import { findNearestStage, getCropEndDay } from '../crops';
 import { countDaysBetween } from '../dates';
 import type { IsoDate } from '../schemas/common';
 import {
@@ -39,7 +39,7 @@ export function getIrrigationParameters(
   crop: AdvisedCrop,
   date: IsoDate,
 ): IrrigationParameters {
-  const stage = findStage(crop, Math.max(0, countDaysBetween(plot.sowingDate, date)));
+  const stage = findNearestStage(crop, plot.sowingDate, date);
   const rule =
     crop.rules.find(
       (candidate): candidate is IrrigationRule =>

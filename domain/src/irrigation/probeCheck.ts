@@ -5,8 +5,11 @@ import type { LoggedIrrigation } from './conditions';
 import { isPlausibleVwc } from './probe';
 import type { BalanceInputs } from './waterBalance';
 
+/** Days after a logged irrigation from which a dry probe asks for water again. */
+export const PROBE_CHECK_DAYS = 2;
+
 const MIN_RISE_PCT = 2;
-/** A lighter soil is full at about the default refill point, so just passing it proves nothing. */
+/** Applies without a `soilType`: a light soil's field capacity is near the default refill point. */
 const UNKNOWN_SOIL_MARGIN_PCT = 2;
 
 /** Returns the latest irrigation of today or yesterday. */
@@ -14,8 +17,8 @@ export function findRecentIrrigation(
   irrigations: LoggedIrrigation[],
   today: IsoDate,
 ): LoggedIrrigation | undefined {
-  const recentIrrigations = irrigations.filter(({ date }) =>
-    [0, 1].includes(countDaysBetween(date, today)),
+  const recentIrrigations = irrigations.filter(
+    ({ date }) => date <= today && countDaysBetween(date, today) < PROBE_CHECK_DAYS,
   );
   return maxBy(recentIrrigations, 'date');
 }

@@ -4,14 +4,13 @@ import sumBy from 'lodash/sumBy.js';
 import { addDays, countDaysBetween } from '../dates';
 import type { LastWatering } from '../schemas/calculationInputs';
 import type { IsoDate } from '../schemas/common';
+import { WEATHER_HISTORY_DAYS } from '../weather';
 import type { AdvisedPlot, IrrigationConditions } from './conditions';
 import { getCropGrowth } from './cropGrowth';
 import { getIrrigationLitres, toDepthMm } from './doses';
 import type { IrrigationParameters } from './parameters';
 import { advanceRootZone, type BalanceStep, type RootZone } from './rootZone';
 
-/** The days of daily summaries that the forecast store keeps, and so the longest replay. */
-export const WEATHER_HISTORY_DAYS = 400;
 export const PROJECTION_DAYS = 7;
 
 export type BalanceDay = RootZone & { date: IsoDate };

@@ -1,5 +1,6 @@
 import mapValues from 'lodash/mapValues.js';
 import round from 'lodash/round.js';
+import sumBy from 'lodash/sumBy.js';
 import { evaluateFormula, type FormulaVariables } from '../formulas';
 import {
   FERTILISER_PRODUCTS,
@@ -43,6 +44,11 @@ export function calculateNutrientDose(
     nutrientsKg: mapValues(nutrientsKg, (kg) => round(kg, 1)),
     products: convertToProducts(nutrientsKg),
   };
+}
+
+/** Returns the weight of all products of `dose`, which is the quantity that an activity logs. */
+export function sumProductKg(dose: NutrientDose): number {
+  return round(sumBy(dose.products, 'kg'), 1);
 }
 
 /** DAP supplies the phosphorus, and urea only the nitrogen that the DAP leaves. */

@@ -28,6 +28,9 @@ export type IsoDate = z.infer<typeof isoDateSchema>;
 export const timestampSchema = z.iso.datetime({ offset: true });
 export type Timestamp = z.infer<typeof timestampSchema>;
 
+/** The `updatedAt` of a generated record: the epoch, so that it loses to any edit by the user. */
+export const GENERATED_UPDATED_AT: Timestamp = new Date(0).toISOString();
+
 const TIMESTAMP_PATTERN =
   /^(\d{4})-?(\d\d)-?(\d\d)[T ](\d\d):?(\d\d)(?::?(\d\d(?:\.\d+)?))?(?:Z|([+-]\d\d)(?::?(\d\d))?)$/i;
 

@@ -1,6 +1,5 @@
-import round from 'lodash/round.js';
-import sumBy from 'lodash/sumBy.js';
 import { getTaskStatus, type TaskDetails } from '../calendar';
+import { sumProductKg } from '../nutrition';
 import type { Activity, ActivityType, InputUnit } from '../schemas/activity';
 import type { IsoDate } from '../schemas/common';
 import type { Plot } from '../schemas/plot';
@@ -26,7 +25,7 @@ export function getTaskActivityDefaults(
 ): Pick<Activity, 'plotId' | 'date' | 'type' | 'notes' | 'inputQty' | 'inputUnit'> {
   // An inactive task is logged after the fact, such as the sowing of a plot added mid-season.
   const isBackdated = task.dueDate < today && getTaskStatus(task, plot, today) === 'inactive';
-  const doseKg = round(sumBy(dose?.products, 'kg'), 1);
+  const doseKg = dose ? sumProductKg(dose) : 0;
   return {
     plotId: plot.id,
     date: isBackdated ? task.dueDate : today,

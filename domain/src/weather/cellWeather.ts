@@ -15,8 +15,10 @@ import {
 import type { LocationForecast } from './parseForecast';
 
 const HOURLY_HISTORY_DAYS = 1;
-const SUMMARY_HISTORY_DAYS = 400;
 const MAX_FORECAST_DAYS = 16;
+
+/** The days of summaries that a cell keeps, and so the longest replay of the water balance. */
+export const WEATHER_HISTORY_DAYS = 400;
 
 export interface StoredDay extends DailySummary {
   /** The number of hourly values that the summary was computed from. */
@@ -43,7 +45,7 @@ export function mergeCellWeather(
   }));
 
   const endDate = getEndDate(now);
-  const firstSummaryDate = addDays(today, -SUMMARY_HISTORY_DAYS);
+  const firstSummaryDate = addDays(today, -WEATHER_HISTORY_DAYS);
   return {
     hourly: selectHours(
       hourly,

@@ -3,6 +3,7 @@ import {
   type Alert,
   type AlertState,
   buildAlertActivity,
+  GENERATED_UPDATED_AT,
   toIndiaDate,
 } from '@ritumitra/domain';
 import type { ServerContext } from '../../common/context';
@@ -17,16 +18,13 @@ import {
   updateAlertStates,
 } from './repository';
 
-/** The app queues the same activity with the real date and cost; at the epoch, this one loses to it. */
-const GENERATED_UPDATED_AT = new Date(0).toISOString();
-
 export async function getAlert(database: Database, userId: string, id: string): Promise<Alert> {
   const [alert] = await findAlerts(database, userId, [id]);
   if (!alert) throw createNotFoundError('alerts', id);
   return alert;
 }
 
-/** Advances the alert to `state`, or returns it unchanged when it is already as far. */
+/** Advances the alert to `state`, or returns it unchanged when its state is the same or later. */
 export async function changeAlertState(
   context: ServerContext,
   userId: string,
@@ -70,14 +68,14 @@ async function advanceAlertGroup(
 /** Logs the alert's dose unless that activity exists or was deleted. Returns whether it did. */
 async function logActivity(write: UserWrite, alert: Alert, now: Date): Promise<boolean> {
   const activity = buildAlertActivity(alert, toIndiaDate(now));
-  if (activity === null || (await getIdStatus(write, 'activities', activity.id)) !== 'unused')
-    return false;
+  if (activity === null) return false;
+  if ((await getIdStatus(write, 'activities', activity.id)) !== 'unused') return false;
+
   // A resolved alert and the one that replaced it ask for the same dose.
-  if (
-    alert.resolvedAt !== null &&
-    (await hasActivitySince(write.transaction, alert, activity.type))
-  )
-    return false;
+  const isResolved = alert.resolvedAt !== null;
+  if (isResolved && (await hasActivitySince(write.transaction, alert, activity.type))) return false;
+
+  // The app queues the same activity with the real date and cost, which then replaces this one.
   await insertActivity(write, {
     ...activity,
     updatedAt: GENERATED_UPDATED_AT,
