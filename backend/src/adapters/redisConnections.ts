@@ -6,7 +6,7 @@ import type { RedisConnections } from '../common/socketHub';
 const REPLY_TIMEOUT_MS = 1000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
-/** Requests wait for these commands, so they fail at once while Redis is down or silent. */
+/** Requests wait for these commands, so they fail at once while Redis is down or unresponsive. */
 const COMMAND_OPTIONS: RedisOptions = {
   lazyConnect: true,
   enableOfflineQueue: false,
@@ -15,7 +15,7 @@ const COMMAND_OPTIONS: RedisOptions = {
   socketTimeout: REPLY_TIMEOUT_MS,
 };
 
-/** A subscription waits for Redis however long it takes. */
+/** A subscription is retried without limit. */
 const SUBSCRIBER_OPTIONS: RedisOptions = { maxRetriesPerRequest: null };
 
 /** socket.io's adapter drops its commands' promises, and an unhandled rejection ends the process. */

@@ -7,5 +7,6 @@ export * from './fakes/recordingPushSender';
 export * from './fakes/recordingSmsSender';
 export * from './memoryDatabase';
 export * from './mysqlServer';
+export * from './processes';
 export * from './productionServer';
 export * from './simulator';

@@ -24,12 +24,12 @@ const CROP_RULES = {
   nutrition: applyNutritionRule,
 };
 
-export type RuleInput = Pick<RuleContext, 'conditions' | 'history' | 'today' | 'now'> & {
+type RuleEvaluation = Pick<RuleContext, 'conditions' | 'history' | 'today' | 'now'> & {
   type: AlertType;
 };
 
 /** Returns what the rules of one type ask for on one plot. */
-export function applyRules({ type, conditions, history, today, now }: RuleInput): RuleResult {
+export function applyRules({ type, conditions, history, today, now }: RuleEvaluation): RuleResult {
   const { plot, crop } = conditions;
   if (plot.status === 'harvested') return NO_ALERT;
   if (type === 'weather') return applyWeatherRule(conditions.forecast, today);

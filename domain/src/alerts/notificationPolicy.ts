@@ -77,7 +77,7 @@ export function shouldDeliverAlert(
   );
 }
 
-/** The water balance advances and a probe check expires at midnight, with no change in the field. */
+/** False for a change that only the date causes: a water balance step or an expired probe check. */
 function isMeasuredChange({ dataSource }: AlertCandidate, history: TrackedAlert[]): boolean {
   return (
     dataSource === 'sensor' &&
@@ -92,10 +92,10 @@ function hasRainDelayEnded(candidate: AlertCandidate, history: TrackedAlert[]): 
   );
 }
 
-/** A cause continues through a short lapse, unless the farmer acted on it and so ended it. */
+/** `candidate` continues an unresolved `alert`, or one of the last day that Done did not end. */
 function isContinuedBy(alert: TrackedAlert, candidate: AlertCandidate, today: IsoDate): boolean {
   const ageDays = countDaysBetween(alert.date, today);
-  // Inspecting the crop does not end a spell of wet nights.
+  // Done on a pest alert is an inspection, which does not end its cause.
   const wasEnded = alert.state === 'done' && candidate.calculationInputs.kind !== 'pest';
   const isRecent = !alert.isResolved || (ageDays <= 1 && !wasEnded);
   return isRecent && candidate.causes.every(({ key }) => hasCause(alert, key));

@@ -1,5 +1,5 @@
 import uniqBy from 'lodash/uniqBy.js';
-import type { RuleBody } from '../schemas/admin';
+import type { RuleInput } from '../schemas/admin';
 import {
   type CatalogCrop,
   type CropStage,
@@ -18,7 +18,7 @@ export function validateCrop(crop: CatalogCrop): string[] {
 }
 
 /** A stage holds one rule per subject: irrigation, nutrition, and each disease or insect. */
-export function getRuleSubject(rule: RuleBody): string {
+export function getRuleSubject(rule: RuleInput): string {
   return rule.type === 'pest' ? `pest ${rule.condition.pestKey}` : rule.type;
 }
 

@@ -21,7 +21,7 @@ type DiseaseEvidence = Exclude<PestThreat['evidence'], { source: 'calendar' }>;
 
 /**
  * Returns the evidence that the last 24 hours meet `condition`, or null when they do not.
- * `readings` are ascending; `forecastHours` stand in when they are not fresh.
+ * `readings` are ascending; `forecastHours` are the fallback when they are not fresh.
  */
 export function findInfectionRisk(
   condition: DiseaseCondition,

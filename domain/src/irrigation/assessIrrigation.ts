@@ -14,11 +14,11 @@ export type SoilMoisture = { usedFraction: number; isDry: boolean } & (
   { dataSource: 'sensor'; probe: ProbeValue } | { dataSource: 'forecast'; zone: RootZone }
 );
 
-type Finding =
+type IrrigationDecision =
   | { decision: 'not_sown' | 'dry_off' | 'no_data'; moisture: null }
   | { decision: 'water_now' | 'wait_for_rain' | 'check_probe' | 'moist'; moisture: SoilMoisture };
 
-export type IrrigationAssessment = BalanceInputs & { hasProbeFault: boolean } & Finding;
+export type IrrigationAssessment = BalanceInputs & { hasProbeFault: boolean } & IrrigationDecision;
 
 /** Decides whether the plot needs water. Both its alert and its status are built from this. */
 export function assessIrrigation(
@@ -46,7 +46,7 @@ export function isRainExpected({ conditions, parameters }: BalanceInputs): boole
   return (conditions.forecast?.rainNext48hMm ?? 0) >= parameters.rule.condition.rainThresholdMm;
 }
 
-function decideIrrigation(inputs: BalanceInputs, probe: ProbeValue | null): Finding {
+function decideIrrigation(inputs: BalanceInputs, probe: ProbeValue | null): IrrigationDecision {
   const { plot, crop } = inputs.conditions;
   const pause = findIrrigationPause(plot, crop, inputs.today);
   if (pause) return { decision: pause, moisture: null };

@@ -23,12 +23,16 @@ export function getCropGrowth(
   return {
     kc:
       curveDay <= lateStartDay
-        ? interpolate(kcInitial, kcMid, developmentProgress)
-        : interpolate(kcMid, kcEnd, (curveDay - lateStartDay) / lateDays),
-    rootDepthM: interpolate(INITIAL_ROOT_DEPTH_M, crop.waterUse.maxRootDepthM, developmentProgress),
+        ? interpolateValue(kcInitial, kcMid, developmentProgress)
+        : interpolateValue(kcMid, kcEnd, (curveDay - lateStartDay) / lateDays),
+    rootDepthM: interpolateValue(
+      INITIAL_ROOT_DEPTH_M,
+      crop.waterUse.maxRootDepthM,
+      developmentProgress,
+    ),
   };
 }
 
-function interpolate(start: number, end: number, progress: number): number {
+function interpolateValue(start: number, end: number, progress: number): number {
   return start + (end - start) * clamp(progress, 0, 1);
 }

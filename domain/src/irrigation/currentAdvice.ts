@@ -6,7 +6,7 @@ import type { IrrigationStatus } from '../schemas/irrigationStatus';
 import type { AdvisedPlot, LoggedIrrigation } from './conditions';
 import { findLastWatering, PROJECTION_DAYS } from './waterBalance';
 
-/** From the most urgent. */
+/** In descending order of urgency. */
 const ADVICE_KINDS = [
   'water_now',
   /** An outdated status found or expected dry soil on `date`. */

@@ -35,6 +35,7 @@ export function advanceRootZone(zone: RootZone, step: BalanceStep): RootZone {
     stressCoefficient * step.kc * step.et0Mm + (startMm < 0 ? PERCOLATION_MM_PER_DAY : 0);
   const rainMm = step.rainMm < MIN_EFFECTIVE_RAIN_PER_ET0 * step.et0Mm ? 0 : step.rainMm;
   const endMm = startMm + lossMm - rainMm - step.irrigationMm;
+  // `0 - x`, unlike `-x`, never gives -0.
   return { depletionMm: clamp(endMm, 0 - step.pondingMm, totalAvailableMm), totalAvailableMm };
 }
 

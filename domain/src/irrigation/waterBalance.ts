@@ -133,7 +133,7 @@ function getRainMm({ conditions, today }: BalanceInputs, date: IsoDate): number 
   return date === addDays(today, 1) ? dayRainMm + pendingTodayMm : dayRainMm;
 }
 
-/** Returns the mean of the known days from the balance's start, which stands in for the others. */
+/** Returns the mean of the known days from the balance's start: the fallback for the others. */
 function calculateMeanEt0({ conditions, today }: BalanceInputs): number | null {
   const startDate = getBalanceStartDate(conditions.plot, today);
   const knownValues: number[] = [];

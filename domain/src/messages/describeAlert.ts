@@ -17,7 +17,7 @@ export interface AlertDescription extends Required<AlertWording> {
   action: string;
 }
 
-/** Words the alert from the inputs that it stores, so it needs no network and no catalogue. */
+/** Formats the alert's text from `calculationInputs` alone, so it needs no network and no catalogue. */
 export function describeAlert(
   { calculationInputs: inputs }: Pick<Alert, 'calculationInputs'>,
   language: Language,

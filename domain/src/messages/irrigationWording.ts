@@ -103,7 +103,7 @@ function listWateringActions(
       }),
     );
   }
-  // A stage's tip assumes that water is at hand.
+  // `actionText` assumes an irrigated plot.
   if (actionText !== null && irrigation !== 'rainfed')
     actions.push(localizeText(actionText, language));
   return actions;

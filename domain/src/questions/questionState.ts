@@ -85,7 +85,7 @@ export function unassignQuestion(question: Question): Question {
     : { ...question, expertId: null };
 }
 
-/** A follow-up goes to the thread's expert, or to the queue when that expert has left. */
+/** A follow-up goes to the thread's expert, or to the queue when `expertId` is null. */
 function addFollowUp(question: Question): Question {
   return question.expertId === null
     ? { ...question, ...OPEN_QUESTION_FIELDS }

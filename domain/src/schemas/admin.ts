@@ -81,12 +81,12 @@ export const templateInputSchema = taskTemplateSchema.partial({ id: true });
 export type TemplateInput = z.infer<typeof templateInputSchema>;
 
 /** The body of `POST /admin/rules`. */
-export const ruleBodySchema = z.discriminatedUnion('type', [
+export const ruleInputSchema = z.discriminatedUnion('type', [
   irrigationRuleSchema.partial({ id: true }),
   pestRuleSchema.partial({ id: true }),
   nutritionRuleSchema.partial({ id: true }),
 ]);
-export type RuleBody = z.infer<typeof ruleBodySchema>;
+export type RuleInput = z.infer<typeof ruleInputSchema>;
 
 /** The body of `PATCH /admin/crops/:id`. */
 export const cropPatchSchema = cropSchema.omit({ id: true }).partial();

@@ -33,7 +33,7 @@ export const alertSchema = z.object({
   severity: alertSeveritySchema,
   dataSource: alertDataSourceSchema,
   calculationInputs: calculationInputsSchema,
-  /** Worded from `calculationInputs` in the user's language at the time of the request. */
+  /** Formatted from `calculationInputs` in the user's language at the time of the request. */
   reason: z.string(),
   action: z.string(),
   /** Whole litres (`L`) for irrigation; kilograms (`kg`) of N, P2O5 and K2O for nutrition. */

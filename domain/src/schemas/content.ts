@@ -29,7 +29,7 @@ export const contentSchema = z.object({
 });
 export type Content = z.infer<typeof contentSchema>;
 
-/** An item of `GET /content`. `isFallback` marks English standing in for the requested language. */
+/** An item of `GET /content`. `isFallback` marks English returned for another requested language. */
 export const publishedContentSchema = contentSchema.extend({ isFallback: z.boolean() });
 export type PublishedContent = z.infer<typeof publishedContentSchema>;
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { irrigationDoseSchema, lastWateringSchema } from './calculationInputs';
 import { createPageSchema, isoDateSchema, timestampSchema, uuidSchema } from './common';
 
-/** From the most urgent. `none_needed` covers the next 7 days. */
+/** In descending order of urgency. `none_needed` covers the next 7 days. */
 export const IRRIGATION_STATUSES = [
   'water_now',
   'wait_for_rain',

@@ -14,7 +14,7 @@ export interface SocketEventPayloads {
   'question:update': Question;
   'message:new': QuestionMessage;
   'notification:new': PushPayload;
-  /** The server changed some of the user's alerts; the app pulls `GET /sync`. */
+  /** The server changed some of the user's alerts or tasks; the app pulls `GET /sync`. */
   'sync:available': { revision: number };
 }
 

@@ -32,7 +32,7 @@ export function digestForecast(hourly: HourlyWeather[], now: Date): ForecastDige
   };
 }
 
-/** A forecast that is about to end cannot vouch for two dry days, so a small sum is unknown. */
+/** Returns null for a small sum of too few `hours`, since the missing hours may have rain. */
 function sumUpcomingRain(hours: HourlyWeather[]): number | null {
   const rainMm = sumRain(hours);
   const isShort = listKnownValues(hours, 'precipMm').length < MIN_DRY_FORECAST_HOURS;

@@ -18,7 +18,7 @@ const REQUEST_TIMEOUT_MS = 150_000;
 export interface HttpOptions {
   logger: FastifyBaseLogger;
   redis?: RedisConnections;
-  /** Whose `X-Forwarded-For` to believe: the connecting proxy if true, or the listed addresses. */
+  /** Whose `X-Forwarded-For` to trust: the connecting proxy if true, or the listed addresses. */
   trustProxy?: boolean | string[];
   /** Client addresses that no request rate limit applies to. */
   rateLimitAllowlist?: string[];
@@ -37,7 +37,7 @@ export async function createHttpServer({
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendError,
-    // Fastify's `true` would also believe the entries that the client wrote.
+    // Fastify's `true` would also trust the entries that the client wrote.
     trustProxy: trustProxy === true ? (_address, hopIndex) => hopIndex === 0 : trustProxy,
   }).withTypeProvider<ZodTypeProvider>();
 

@@ -1,7 +1,7 @@
 import helmet from 'helmet';
 import type { ApiServer } from './apiServer';
 
-// Farmers pay for every byte, so the headers that concern only web pages are left out.
+// Headers that apply only to web pages are disabled, to save mobile data.
 const setSecurityHeaders = helmet({
   contentSecurityPolicy: {
     useDefaults: false,

@@ -20,7 +20,7 @@ import {
 /** Bounds the time for which the owners' own writes wait. */
 export const PLOTS_PER_BATCH = 50;
 
-/** Carries every edited calendar to its remaining plots. */
+/** Applies every edited calendar to its remaining plots. */
 export async function applyCalendarUpdates(
   context: ServerContext,
   signal: AbortSignal,

@@ -1,7 +1,7 @@
 import {
   type CatalogCrop,
   createPageSchema,
-  ruleBodySchema,
+  ruleInputSchema,
   ruleSchema,
   slugParamsSchema,
   slugSchema,
@@ -57,7 +57,7 @@ export function registerDefinitionRoutes(server: ApiServer, context: ServerConte
 
   server.post(
     '/admin/rules',
-    { config, schema: { body: ruleBodySchema, response: { 200: ruleSchema } } },
+    { config, schema: { body: ruleInputSchema, response: { 200: ruleSchema } } },
     ({ body }) => saveRule(context, body),
   );
 

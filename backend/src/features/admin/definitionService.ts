@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   getRuleSubject,
   type Rule,
-  type RuleBody,
+  type RuleInput,
   type TaskTemplate,
   type TemplateInput,
   validateRule,
@@ -40,20 +40,20 @@ export async function deleteTemplate(context: ServerContext, id: string): Promis
   }));
 }
 
-function findRuleOfSameSubject(rules: Rule[], rule: RuleBody): Rule | undefined {
+function findRuleOfSameSubject(rules: Rule[], rule: RuleInput): Rule | undefined {
   return rules.find(
     (other) => other.stageKey === rule.stageKey && getRuleSubject(other) === getRuleSubject(rule),
   );
 }
 
 /** A rule without an `id` replaces its stage's rule on the same subject, if there is one. */
-async function chooseRuleId({ database }: ServerContext, body: RuleBody): Promise<string> {
-  const { rules } = await getCrop(database, body.cropId);
-  return findRuleOfSameSubject(rules, body)?.id ?? randomUUID();
+async function chooseRuleId({ database }: ServerContext, input: RuleInput): Promise<string> {
+  const { rules } = await getCrop(database, input.cropId);
+  return findRuleOfSameSubject(rules, input)?.id ?? randomUUID();
 }
 
-export async function saveRule(context: ServerContext, body: RuleBody): Promise<Rule> {
-  const rule = { ...body, id: body.id ?? (await chooseRuleId(context, body)) };
+export async function saveRule(context: ServerContext, input: RuleInput): Promise<Rule> {
+  const rule = { ...input, id: input.id ?? (await chooseRuleId(context, input)) };
   const [problem] = validateRule(rule);
   if (problem) {
     const code = problem.field === 'quantityFormula' ? 'invalid_formula' : 'validation_failed';

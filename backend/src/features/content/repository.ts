@@ -76,7 +76,7 @@ export async function findCropContent(database: Database, cropId: string): Promi
   return rows.filter((row) => row.cropIds.includes(cropId)).map(toContent);
 }
 
-function toColumns({ cropIds, publishedAt, ...fields }: Content) {
+function toContentRow({ cropIds, publishedAt, ...fields }: Content) {
   return {
     ...fields,
     cropIds: JSON.stringify(cropIds),
@@ -91,14 +91,14 @@ export async function insertContent(
 ): Promise<void> {
   await database
     .insertInto('contentItems')
-    .values({ ...toColumns(content), createdAtMs: now.getTime() })
+    .values({ ...toContentRow(content), createdAtMs: now.getTime() })
     .execute();
 }
 
 export async function updateContent(database: Database, content: Content): Promise<void> {
   await database
     .updateTable('contentItems')
-    .set(toColumns(content))
+    .set(toContentRow(content))
     .where('id', '=', content.id)
     .execute();
 }

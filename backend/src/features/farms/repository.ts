@@ -1,5 +1,5 @@
 import type { Farm, Page, PageQuery } from '@ritumitra/domain';
-import type { Database, Row } from '../../common/database';
+import type { Database, Row, UserWrite } from '../../common/database';
 import { fetchPageById } from '../../common/pagination';
 
 function selectFarms(database: Database, userId: string) {
@@ -53,10 +53,10 @@ export async function countFarms(database: Database, userId: string): Promise<nu
   return farmCount;
 }
 
-export async function insertFarm(transaction: Database, farm: Farm): Promise<void> {
+export async function insertFarm({ transaction }: UserWrite, farm: Farm): Promise<void> {
   await transaction.insertInto('farms').values(toFarmRow(farm)).execute();
 }
 
-export async function updateFarm(transaction: Database, farm: Farm): Promise<void> {
+export async function updateFarm({ transaction }: UserWrite, farm: Farm): Promise<void> {
   await transaction.updateTable('farms').set(toFarmRow(farm)).where('id', '=', farm.id).execute();
 }

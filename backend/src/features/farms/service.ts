@@ -13,7 +13,8 @@ export const farmService = createRecordService<FarmInput, Farm>({
     return (await findFarms(database, user.id, [id]))[0];
   },
 
-  async save({ transaction, userId, revision }, { input, previous }) {
+  async save(write, { input, previous }) {
+    const { transaction, userId, revision } = write;
     if (!previous && (await countFarms(transaction, userId)) >= MAX_FARMS_PER_USER) {
       throw new ApiError(
         'farm_limit_reached',
@@ -21,8 +22,8 @@ export const farmService = createRecordService<FarmInput, Farm>({
       );
     }
     const farm = { ...input, userId, revision, stationId: previous?.stationId ?? null };
-    if (previous) await updateFarm(transaction, farm);
-    else await insertFarm(transaction, farm);
+    if (previous) await updateFarm(write, farm);
+    else await insertFarm(write, farm);
     return farm;
   },
 

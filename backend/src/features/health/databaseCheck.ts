@@ -6,9 +6,9 @@ const CHECK_TIMEOUT_MS = 2000;
 
 /** Resolves to false when `database` fails a query or does not answer within 2 seconds. */
 export function isDatabaseReachable(database: Database): Promise<boolean> {
-  const isAnswered = sql`select 1`.execute(database).then(
+  const querySucceeded = sql`select 1`.execute(database).then(
     () => true,
     () => false,
   );
-  return Promise.race([isAnswered, setTimeout(CHECK_TIMEOUT_MS, false, { ref: false })]);
+  return Promise.race([querySucceeded, setTimeout(CHECK_TIMEOUT_MS, false, { ref: false })]);
 }

@@ -17,8 +17,8 @@ import {
 type Recipient = Pick<User, 'language' | 'alertToggles'>;
 
 /**
- * Words each row from the present state of its target. Omits a row whose alert asks for nothing any
- * more, and all but the last of the rows that announce the same alert.
+ * Formats each row's text from the current state of its target. Omits a row whose alert is inactive
+ * or muted, and all but the last of the rows with the same alert.
  */
 export async function composeNotifications<Row extends NotificationRow & Recipient>(
   database: Database,

@@ -18,7 +18,7 @@ import { toPushPayload } from './service';
 
 const DELIVERY_BATCH_SIZE = 100;
 
-/** Sends the users' due notifications. Never rejects: the delivery job sends what is left. */
+/** Sends the users' due notifications. Never rejects: the delivery job retries a failure. */
 export async function deliverNotifications(
   context: ServerContext,
   userIds: string[],
@@ -52,7 +52,7 @@ async function deliverBatch(
   userIds: string[],
 ): Promise<void> {
   const sentRows = await runTransaction(database, (transaction) =>
-    markDueAsSent(transaction, userIds, clock.now()),
+    markDueNotificationsSent(transaction, userIds, clock.now()),
   );
   for (const row of sentRows) {
     await pushSender.send(row.userId, toPushPayload(row)).catch((error: unknown) => {
@@ -61,7 +61,7 @@ async function deliverBatch(
   }
 }
 
-async function markDueAsSent(
+async function markDueNotificationsSent(
   transaction: Database,
   userIds: string[],
   now: Date,

@@ -20,7 +20,7 @@ export async function insertNotifications(
     .execute();
 }
 
-export async function deleteUnsentByTarget(
+export async function deleteUnsentNotifications(
   transaction: Database,
   userIds: string[],
   targetIds: string[],
@@ -130,6 +130,9 @@ export function findSentNotifications(
 }
 export type SentNotification = Awaited<ReturnType<typeof findSentNotifications>>[number];
 
-export async function deleteSentBefore(database: Database, cutoff: Date): Promise<void> {
+export async function deleteNotificationsSentBefore(
+  database: Database,
+  cutoff: Date,
+): Promise<void> {
   await database.deleteFrom('notifications').where('sentAt', '<', cutoff).execute();
 }

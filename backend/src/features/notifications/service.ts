@@ -10,8 +10,8 @@ import type { Database } from '../../common/database';
 import { formatKeysetCursor, parseKeysetCursor } from '../../common/keysetCursor';
 import { composeNotifications } from './composeNotifications';
 import {
-  deleteSentBefore,
-  deleteUnsentByTarget,
+  deleteNotificationsSentBefore,
+  deleteUnsentNotifications,
   findSentNotifications,
   insertNotifications,
   type SentNotification,
@@ -40,7 +40,7 @@ export async function queueAlertNotifications(
   notifications: AlertNotification[],
 ): Promise<void> {
   if (notifications.length === 0) return;
-  await deleteUnsentByTarget(
+  await deleteUnsentNotifications(
     transaction,
     notifications.map(({ userId }) => userId),
     notifications.map(({ alertId }) => alertId),
@@ -96,7 +96,7 @@ export async function listNotifications(
 }
 
 export function pruneNotifications({ database, clock }: ServerContext): Promise<void> {
-  return deleteSentBefore(database, new Date(clock.now().getTime() - RETENTION_MS));
+  return deleteNotificationsSentBefore(database, new Date(clock.now().getTime() - RETENTION_MS));
 }
 
 export function toPushPayload({

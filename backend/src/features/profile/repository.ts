@@ -61,7 +61,7 @@ export async function updateUser(
   return getUser(transaction, userId);
 }
 
-/** The locks make two admins who leave at the same time see each other's change. */
+/** The locks serialise concurrent demotions and deletions of admins. */
 export async function lockAdminIds(transaction: Database): Promise<string[]> {
   const rows = await transaction
     .selectFrom('users')

@@ -8,13 +8,13 @@ import {
 } from '../../common/database';
 import { clearExpertReferences, findAdvisedFarmerIds } from './expertRepository';
 import { emitQuestionChange, type QuestionChange } from './questionChanges';
-import { findActiveAssignments, findClaimedUntil, updateQuestion } from './questionRepository';
+import { findActiveAssignments, findExpiredClaims, updateQuestion } from './questionRepository';
 
 type QuestionFinder = (transaction: Database) => Promise<Question[]>;
 
 export function releaseExpiredClaims(context: ServerContext): Promise<void> {
   const cutoff = new Date(context.clock.now().getTime() - CLAIM_TIMEOUT_MS);
-  return releaseQuestions(context, (transaction) => findClaimedUntil(transaction, cutoff));
+  return releaseQuestions(context, (transaction) => findExpiredClaims(transaction, cutoff));
 }
 
 /** Call after the commit that takes the expert role from `expertId`. */

@@ -34,10 +34,8 @@ export async function addPhoto(
     return await attachPhoto(context, user, questionId, { id, key });
   } finally {
     // A commit can succeed although its call failed, so the stored row decides.
-    const isAttached = (await findPhotoFiles(database, questionId)).some(
-      (file) => file.key === key,
-    );
-    if (!isAttached) await photoStore.delete(key);
+    const attachedFiles = await findPhotoFiles(database, questionId);
+    if (!attachedFiles.some((file) => file.key === key)) await photoStore.delete(key);
   }
 }
 

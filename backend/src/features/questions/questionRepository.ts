@@ -17,7 +17,7 @@ export function toQuestion({ photoFiles, ...columns }: Row<'questions'>): Questi
   };
 }
 
-function toQuestionColumns({ photos, claimedAt, createdAt, updatedAt, ...columns }: Question) {
+function toQuestionRow({ photos, claimedAt, createdAt, updatedAt, ...columns }: Question) {
   return {
     ...columns,
     claimedAt: claimedAt === null ? null : new Date(claimedAt),
@@ -53,7 +53,7 @@ export function listQuestions(
   return fetchPageById(query, 'questions.id', page, toQuestion);
 }
 
-export async function findClaimedUntil(database: Database, cutoff: Date): Promise<Question[]> {
+export async function findExpiredClaims(database: Database, cutoff: Date): Promise<Question[]> {
   const rows = await selectQuestions(database).where('claimedAt', '<=', cutoff).execute();
   return rows.map(toQuestion);
 }
@@ -93,7 +93,7 @@ export async function countUnansweredQuestions(
 export async function insertQuestion(transaction: Database, question: Question): Promise<void> {
   await transaction
     .insertInto('questions')
-    .values({ ...toQuestionColumns(question), photoFiles: '[]' })
+    .values({ ...toQuestionRow(question), photoFiles: '[]' })
     .execute();
 }
 
@@ -101,7 +101,7 @@ export async function insertQuestion(transaction: Database, question: Question):
 export async function updateQuestion(transaction: Database, question: Question): Promise<void> {
   await transaction
     .updateTable('questions')
-    .set(toQuestionColumns(question))
+    .set(toQuestionRow(question))
     .where('id', '=', question.id)
     .execute();
 }

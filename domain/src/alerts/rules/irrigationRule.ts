@@ -20,12 +20,12 @@ import {
   type RuleResult,
 } from '../types';
 
-const DRY_SOIL = 'dry_soil';
+const DRY_SOIL_CAUSE = 'dry_soil';
 const CRITICAL_USED_FRACTION = 0.75;
 /** Points above the refill point at which moisture resolves a sensor alert. */
 const RESOLVE_MARGIN_PCT = 2;
 
-const KEEP_ALERT: RuleResult = { candidate: null, ongoingCauseKeys: [DRY_SOIL] };
+const KEEP_ALERT: RuleResult = { candidate: null, ongoingCauseKeys: [DRY_SOIL_CAUSE] };
 
 export function applyIrrigationRule(context: RuleContext): RuleResult {
   const assessment = assessIrrigation(context.conditions, context.today, context.now);
@@ -69,7 +69,7 @@ function shouldKeepSensorAlert(context: RuleContext, assessment: IrrigationAsses
   );
 }
 
-/** A reading from before today's irrigation says nothing about the probe. */
+/** A `probe` value from before today's irrigation is no evidence of a fault. */
 function wasLoggedAfterReading({ conditions, today }: RuleContext, probe: ProbeValue): boolean {
   return conditions.irrigations.some(
     ({ date, loggedAt }) =>
@@ -120,7 +120,7 @@ function buildWateringCandidate(
     calculationInputs: inputs,
     quantity: inputs.dose.litres,
     unit: 'L',
-    causes: [{ key: DRY_SOIL }],
+    causes: [{ key: DRY_SOIL_CAUSE }],
     fingerprint: [
       buildFingerprint(assessment),
       inputs.rainNext48hMm === null,

@@ -19,10 +19,10 @@ import {
 } from '../types';
 
 const FORECAST_REPEAT_DAYS = 5;
-/** From the strongest evidence. */
-const SOURCES = ['sensor', 'forecast', 'calendar'];
+/** In descending order of priority. */
+const EVIDENCE_SOURCES = ['sensor', 'forecast', 'calendar'];
 
-interface Finding {
+interface PestFinding {
   key: string;
   rule: PestRule;
   evidence: PestThreat['evidence'];
@@ -34,14 +34,14 @@ export function applyPestRules(context: RuleContext): RuleResult {
   const dueFindings = findings.filter((finding) => isDue(context, finding));
   if (dueFindings.length === 0) return { candidate: null, ongoingCauseKeys };
 
-  // What today's alert already names stays in it, so that a second disease joins the first.
+  // The causes of today's alert are kept, so that a second disease is added to the first.
   const namedCauses = context.history.find(({ date }) => date === context.today)?.causes ?? [];
   const namedFindings = listFindings(
     context,
     (rule) => namedCauses.find(({ key }) => key === getCauseKey(rule))?.evidence ?? null,
   );
   const rankedFindings = sortBy([...namedFindings, ...dueFindings], ({ evidence }) =>
-    SOURCES.indexOf(evidence.source),
+    EVIDENCE_SOURCES.indexOf(evidence.source),
   );
   return { candidate: buildCandidate(context, uniqBy(rankedFindings, 'key')), ongoingCauseKeys };
 }
@@ -58,22 +58,18 @@ export function coversReadings(
   if (alert.isResolved || alert.dataSource !== 'sensor') return false;
   const stage = findStage(crop, countDaysBetween(plot.sowingDate, alert.date));
   return crop.rules.every((rule) => {
-    if (
-      rule.stageKey !== stage?.key ||
-      rule.type !== 'pest' ||
-      rule.condition.trigger !== 'leaf_wetness'
-    )
-      return true;
+    if (rule.type !== 'pest' || rule.stageKey !== stage?.key) return true;
+    if (rule.condition.trigger !== 'leaf_wetness') return true;
     const { minTempC, maxTempC } = rule.condition;
-    return (
-      readings.every(
-        ({ airTempC }) => airTempC !== null && (airTempC < minTempC || airTempC > maxTempC),
-      ) ||
-      alert.causes.some(
-        ({ key, evidence }) => key === getCauseKey(rule) && evidence?.source === 'sensor',
-      )
+    const isOutOfRange = readings.every(
+      ({ airTempC }) => airTempC !== null && (airTempC < minTempC || airTempC > maxTempC),
     );
+    return isOutOfRange || hasSensorCause(alert, getCauseKey(rule));
   });
+}
+
+function hasSensorCause({ causes }: TrackedAlert, causeKey: string): boolean {
+  return causes.some(({ key, evidence }) => key === causeKey && evidence?.source === 'sensor');
 }
 
 /** A disease is one cause across stages; an insect is a new cause in each stage that it attacks. */
@@ -84,9 +80,9 @@ function getCauseKey({ cropId, stageKey, condition }: PestRule): string {
 
 function listFindings(
   { conditions, snapshot }: RuleContext,
-  getEvidence: (rule: PestRule) => Finding['evidence'] | null,
-): Finding[] {
-  const findings: Finding[] = [];
+  getEvidence: (rule: PestRule) => PestFinding['evidence'] | null,
+): PestFinding[] {
+  const findings: PestFinding[] = [];
   for (const rule of conditions.crop.rules) {
     if (rule.type !== 'pest' || rule.stageKey !== snapshot.stageKey) continue;
     const evidence = getEvidence(rule);
@@ -98,7 +94,7 @@ function listFindings(
 function findEvidence(
   { conditions, isStageStart, now }: RuleContext,
   { condition }: PestRule,
-): Finding['evidence'] | null {
+): PestFinding['evidence'] | null {
   if (condition.trigger === 'stage_start') return isStageStart ? { source: 'calendar' } : null;
   return findInfectionRisk(
     condition,
@@ -108,7 +104,7 @@ function findEvidence(
   );
 }
 
-function isDue(context: RuleContext, { key, rule, evidence }: Finding): boolean {
+function isDue(context: RuleContext, { key, rule, evidence }: PestFinding): boolean {
   const { history, today, now } = context;
   const earlierAlerts = history.filter((alert) => alert.date < today && hasCause(alert, key));
   const previousAlert = maxBy(earlierAlerts, 'date');
@@ -134,7 +130,7 @@ function hasWetRunToday({ conditions, today }: RuleContext, { condition }: PestR
   );
 }
 
-function buildCandidate({ snapshot, today }: RuleContext, findings: Finding[]): AlertCandidate {
+function buildCandidate({ snapshot, today }: RuleContext, findings: PestFinding[]): AlertCandidate {
   const dataSource = findings[0]?.evidence.source ?? 'calendar';
   const threats = findings.map(({ rule: { condition, actionText }, evidence }) => ({
     pestKey: condition.pestKey,
