@@ -25,7 +25,7 @@ async function recordEventNames(client, action) {
 const changeRole = ({ user }, role) => api.admin.post('/admin/users', { phone: user.phone, role });
 
 describe('the socket', () => {
-  it.each(['stranger', 'station'])('refuses a %s', async (callerName) => {
+  it.each(['anonymous', 'station'])('refuses the caller %s', async (callerName) => {
     await expect(connectSocket(api.server, api[callerName].token)).rejects.toThrow(
       'unauthenticated',
     );

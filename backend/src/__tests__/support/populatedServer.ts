@@ -23,7 +23,7 @@ export async function createPopulatedServer(serverOptions = {}) {
   await api.anonymous.post('/auth/request-code', { phone });
 
   const callers = {
-    stranger: api.anonymous,
+    anonymous: api.anonymous,
     station: api.createClient(stationKey),
     owner,
     otherFarmer,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { getTimeAt, SERIAL } from './stationFarm';
 
-const WITHOUT_SESSION = { stranger: 401, station: 401 };
+const WITHOUT_SESSION = { anonymous: 401, station: 401 };
 
-export const CALLER_NAMES = ['owner', 'otherFarmer', 'expert', 'admin', 'station', 'stranger'];
+export const CALLER_NAMES = ['owner', 'otherFarmer', 'expert', 'admin', 'station', 'anonymous'];
 
 /** For each audience, the status that each caller outside it gets. */
 export const REFUSALS_BY_AUDIENCE = {
@@ -14,7 +14,7 @@ export const REFUSALS_BY_AUDIENCE = {
   farmers: { ...WITHOUT_SESSION, expert: 403, admin: 403 },
   experts: { ...WITHOUT_SESSION, owner: 403, otherFarmer: 403, admin: 403 },
   admins: { ...WITHOUT_SESSION, owner: 403, otherFarmer: 403, expert: 403 },
-  station: { stranger: 401, owner: 401, otherFarmer: 401, expert: 401, admin: 401 },
+  station: { anonymous: 401, owner: 401, otherFarmer: 401, expert: 401, admin: 401 },
 };
 
 /**

@@ -57,7 +57,7 @@ describe('countUnreadAlerts', () => {
 
 describe('buildAlertActivity', () => {
   it('logs the litres of an irrigation alert under an id derived from it', () => {
-    const alert = createAlertStore('irrigation').evaluate({ vwcPct: 18 });
+    const alert = createAlertStore('irrigation').runRules({ vwcPct: 18 });
     expect(buildAlertActivity(alert, TODAY)).toMatchObject({
       id: getAlertActivityId(alert.id),
       type: 'irrigation',
@@ -67,7 +67,7 @@ describe('buildAlertActivity', () => {
   });
 
   it('logs the kilograms of product of a nutrition alert', () => {
-    const alert = createAlertStore('nutrition').evaluate({ rules: [NUTRITION_RULE], cropDay: 0 });
+    const alert = createAlertStore('nutrition').runRules({ rules: [NUTRITION_RULE], cropDay: 0 });
     expect(buildAlertActivity(alert, TODAY)).toMatchObject({
       type: 'fertilising',
       inputQty: 56.7,

@@ -8,7 +8,7 @@ export function createAlertStore(type, defaultOptions = {}) {
   const alerts = [];
   const deliveryTimes = [];
 
-  function evaluate({ now = NOW, ...options } = {}) {
+  function runRules({ now = NOW, ...options } = {}) {
     const today = toIndiaDate(now);
     const conditions = buildConditions({ ...defaultOptions, now, ...options });
     const result = applyRules({ type, conditions, history: alerts, today, now });
@@ -33,5 +33,5 @@ export function createAlertStore(type, defaultOptions = {}) {
     );
   }
 
-  return { alerts, deliveryTimes, evaluate };
+  return { alerts, deliveryTimes, runRules };
 }

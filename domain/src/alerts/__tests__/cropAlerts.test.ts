@@ -22,28 +22,28 @@ const listPestKeys = (alert) => alert.calculationInputs.threats.map(({ pestKey }
 
 describe('pest alerts', () => {
   it("adds a second disease to the day's alert", () => {
-    const { alerts, evaluate } = createAlertStore('pest', { rules: [BLIGHT, RUST] });
-    evaluate({ canopyReadings: buildCanopyReadings(7, { airTempC: 18 }) });
-    evaluate({ canopyReadings: buildCanopyReadings(7, { airTempC: 22 }) });
+    const { alerts, runRules } = createAlertStore('pest', { rules: [BLIGHT, RUST] });
+    runRules({ canopyReadings: buildCanopyReadings(7, { airTempC: 18 }) });
+    runRules({ canopyReadings: buildCanopyReadings(7, { airTempC: 22 }) });
     expect(alerts.map(listPestKeys)).toEqual([['blight', 'rust']]);
   });
 
   it('replaces forecast evidence with sensor evidence', () => {
-    const { alerts, evaluate } = createAlertStore('pest', {
+    const { alerts, runRules } = createAlertStore('pest', {
       rules: [RUST],
       forecast: HUMID_FORECAST,
     });
-    evaluate();
-    evaluate({ canopyReadings: buildCanopyReadings(7) });
+    runRules();
+    runRules({ canopyReadings: buildCanopyReadings(7) });
     expect(alerts).toMatchObject([{ dataSource: 'sensor' }]);
   });
 
   it('repeats a forecast-based disease every 5 days', () => {
-    const { alerts, evaluate } = createAlertStore('pest', {
+    const { alerts, runRules } = createAlertStore('pest', {
       rules: [RUST],
       forecast: HUMID_FORECAST,
     });
-    for (const dayCount of [0, 1, 4, 5, 6]) evaluate({ now: addDaysToNow(dayCount) });
+    for (const dayCount of [0, 1, 4, 5, 6]) runRules({ now: addDaysToNow(dayCount) });
     expect(alerts).toMatchObject([
       { date: TODAY, isResolved: true },
       { date: '2026-07-20', isResolved: false },
@@ -51,11 +51,11 @@ describe('pest alerts', () => {
   });
 
   it('does not spend a forecast-based repeat on a risk that ends before morning', () => {
-    const { evaluate } = createAlertStore('pest', { rules: [RUST], forecast: HUMID_FORECAST });
-    evaluate();
-    evaluate({ now: new Date('2026-07-20T00:15+05:30') });
-    evaluate({ now: new Date('2026-07-20T05:15+05:30'), forecast: {} });
-    expect(evaluate({ now: addDaysToNow(6) })).toMatchObject({
+    const { runRules } = createAlertStore('pest', { rules: [RUST], forecast: HUMID_FORECAST });
+    runRules();
+    runRules({ now: new Date('2026-07-20T00:15+05:30') });
+    runRules({ now: new Date('2026-07-20T05:15+05:30'), forecast: {} });
+    expect(runRules({ now: addDaysToNow(6) })).toMatchObject({
       date: '2026-07-21',
       isResolved: false,
     });
@@ -65,11 +65,11 @@ describe('pest alerts', () => {
     ['15T10:00', 1],
     ['16T02:00', 2],
   ])('after Done, a wet run that ended at %s makes %i alerts', (endTime, expectedCount) => {
-    const { alerts, evaluate } = createAlertStore('pest', { rules: [RUST] });
-    evaluate({ canopyReadings: buildCanopyReadings(7) }).state = 'done';
+    const { alerts, runRules } = createAlertStore('pest', { rules: [RUST] });
+    runRules({ canopyReadings: buildCanopyReadings(7) }).state = 'done';
     const now = new Date('2026-07-16T02:30+05:30');
     const wetReadings = buildCanopyReadings(7, {}, new Date(`2026-07-${endTime}+05:30`));
-    evaluate({
+    runRules({
       now,
       canopyReadings: [...wetReadings, ...buildCanopyReadings(0, { leafWetness: 0 }, now)],
     });
@@ -77,23 +77,23 @@ describe('pest alerts', () => {
   });
 
   it('does not notify the second wet night in a row after Done', () => {
-    const { alerts, deliveryTimes, evaluate } = createAlertStore('pest', { rules: [RUST] });
-    evaluate({ canopyReadings: buildCanopyReadings(7) }).state = 'done';
-    evaluate({ now: addDaysToNow(0.9) });
-    evaluate({ now: addDaysToNow(1), canopyReadings: buildCanopyReadings(7, {}, addDaysToNow(1)) });
+    const { alerts, deliveryTimes, runRules } = createAlertStore('pest', { rules: [RUST] });
+    runRules({ canopyReadings: buildCanopyReadings(7) }).state = 'done';
+    runRules({ now: addDaysToNow(0.9) });
+    runRules({ now: addDaysToNow(1), canopyReadings: buildCanopyReadings(7, {}, addDaysToNow(1)) });
     expect([alerts.length, deliveryTimes.length]).toEqual([2, 1]);
   });
 
   it('raises one info alert for an insect at the start of its stage', () => {
-    const { alerts, evaluate } = createAlertStore('pest', { rules: [THRIPS], cropDay: 0 });
-    for (const dayCount of [0, 1, 6]) evaluate({ now: addDaysToNow(dayCount) });
+    const { alerts, runRules } = createAlertStore('pest', { rules: [THRIPS], cropDay: 0 });
+    for (const dayCount of [0, 1, 6]) runRules({ now: addDaysToNow(dayCount) });
     expect(alerts).toMatchObject([{ severity: 'info', dataSource: 'calendar', isResolved: false }]);
   });
 
   it('keeps an insect alert active beside a later disease alert', () => {
-    const { alerts, evaluate } = createAlertStore('pest', { rules: [THRIPS, RUST], cropDay: 0 });
-    evaluate();
-    evaluate({ now: addDaysToNow(1), forecast: HUMID_FORECAST });
+    const { alerts, runRules } = createAlertStore('pest', { rules: [THRIPS, RUST], cropDay: 0 });
+    runRules();
+    runRules({ now: addDaysToNow(1), forecast: HUMID_FORECAST });
     expect(alerts.filter(({ isResolved }) => !isResolved).map(listPestKeys)).toEqual([
       ['thrips'],
       ['rust'],
@@ -102,7 +102,7 @@ describe('pest alerts', () => {
 
   it('ignores the rules of another stage', () => {
     expect(
-      createAlertStore('pest').evaluate({ rules: [RUST], cropDay: 50, forecast: HUMID_FORECAST }),
+      createAlertStore('pest').runRules({ rules: [RUST], cropDay: 50, forecast: HUMID_FORECAST }),
     ).toBeUndefined();
   });
 });
@@ -116,30 +116,30 @@ describe('nutrition alerts', () => {
     [7, 1],
     [8, 0],
   ])('on day %i of the stage raises %i', (cropDay, expectedCount) => {
-    const { alerts, evaluate } = createStore();
-    evaluate({ cropDay });
+    const { alerts, runRules } = createStore();
+    runRules({ cropDay });
     expect(alerts).toHaveLength(expectedCount);
   });
 
   it('fires and notifies once per stage', () => {
-    const { alerts, deliveryTimes, evaluate } = createStore();
+    const { alerts, deliveryTimes, runRules } = createStore();
     for (const dayCount of [0, 1, 5])
-      evaluate({ now: addDaysToNow(dayCount), plot: { areaAcres: 1 + dayCount } });
+      runRules({ now: addDaysToNow(dayCount), plot: { areaAcres: 1 + dayCount } });
     expect([alerts.length, deliveryTimes.length]).toEqual([1, 1]);
   });
 
   it('says to wait only until the heavy rain has passed', () => {
-    const { evaluate } = createStore();
+    const { runRules } = createStore();
     expect(
-      evaluate({ forecast: { hazards: [HEAVY_RAIN] } }).calculationInputs.isHeavyRainAhead,
+      runRules({ forecast: { hazards: [HEAVY_RAIN] } }).calculationInputs.isHeavyRainAhead,
     ).toBe(true);
-    expect(evaluate({ now: addDaysToNow(3) }).calculationInputs.isHeavyRainAhead).toBe(false);
+    expect(runRules({ now: addDaysToNow(3) }).calculationInputs.isHeavyRainAhead).toBe(false);
   });
 
   it('notifies once when the wait for heavy rain ends', () => {
-    const { deliveryTimes, evaluate } = createStore();
-    evaluate({ forecast: { hazards: [HEAVY_RAIN] } });
-    for (const dayCount of [2, 3]) evaluate({ now: addDaysToNow(dayCount) });
+    const { deliveryTimes, runRules } = createStore();
+    runRules({ forecast: { hazards: [HEAVY_RAIN] } });
+    for (const dayCount of [2, 3]) runRules({ now: addDaysToNow(dayCount) });
     expect(deliveryTimes).toEqual([NOW, addDaysToNow(2)]);
   });
 
@@ -147,24 +147,24 @@ describe('nutrition alerts', () => {
     [7, 1],
     [20, 2],
   ])('with the sowing date moved %i days later raises %i in all', (dayCount, expectedCount) => {
-    const { alerts, evaluate } = createStore();
-    evaluate().state = 'dismissed';
-    evaluate({ cropDay: -dayCount, now: addDaysToNow(dayCount) });
+    const { alerts, runRules } = createStore();
+    runRules().state = 'dismissed';
+    runRules({ cropDay: -dayCount, now: addDaysToNow(dayCount) });
     expect(alerts).toHaveLength(expectedCount);
   });
 
   it('resolves when the stage ends', () => {
-    const { evaluate } = createStore();
-    evaluate();
-    expect(evaluate({ now: addDaysToNow(50) }).isResolved).toBe(true);
+    const { runRules } = createStore();
+    runRules();
+    expect(runRules({ now: addDaysToNow(50) }).isResolved).toBe(true);
   });
 });
 
 describe('weather alerts', () => {
   it('notifies a new kind of hazard while another continues', () => {
-    const { deliveryTimes, evaluate } = createAlertStore('weather');
-    evaluate({ forecast: { hazards: [HEAVY_RAIN] } });
-    evaluate({
+    const { deliveryTimes, runRules } = createAlertStore('weather');
+    runRules({ forecast: { hazards: [HEAVY_RAIN] } });
+    runRules({
       now: addDaysToNow(1),
       forecast: { hazards: [HEAVY_RAIN, { ...HEAVY_RAIN, kind: 'wind' }] },
     });

@@ -3,9 +3,9 @@ import { deferPastQuietHours } from '..';
 import { NOW, buildIrrigation } from '../../irrigation/__tests__/fixtures';
 import { addDaysToNow, createAlertStore } from './alertStore';
 
-let alerts, deliveryTimes, evaluate;
+let alerts, deliveryTimes, runRules;
 beforeEach(() => {
-  ({ alerts, deliveryTimes, evaluate } = createAlertStore('irrigation'));
+  ({ alerts, deliveryTimes, runRules } = createAlertStore('irrigation'));
 });
 
 describe('irrigation alerts', () => {
@@ -13,8 +13,8 @@ describe('irrigation alerts', () => {
     ['2026-07-15T18:29Z', '2026-07-15T18:31Z', 2],
     ['2026-07-15T23:59Z', '2026-07-16T00:01Z', 1],
   ])('counts runs at %s and %s as %i days', (firstTime, secondTime, expectedCount) => {
-    evaluate({ vwcPct: 18, now: new Date(firstTime) });
-    evaluate({ vwcPct: 18, now: new Date(secondTime) });
+    runRules({ vwcPct: 18, now: new Date(firstTime) });
+    runRules({ vwcPct: 18, now: new Date(secondTime) });
     expect(alerts).toHaveLength(expectedCount);
   });
 
@@ -22,12 +22,12 @@ describe('irrigation alerts', () => {
     [15.6, 'warn'],
     [15.5, 'critical'],
   ])('rates %d%% as %s', (vwcPct, expected) => {
-    expect(evaluate({ vwcPct }).severity).toBe(expected);
+    expect(runRules({ vwcPct }).severity).toBe(expected);
   });
 
   it('rates a forecast-based alert critical only from its second day', () => {
-    evaluate({ cropDay: 25 });
-    evaluate({ cropDay: 25, now: addDaysToNow(1) });
+    runRules({ cropDay: 25 });
+    runRules({ cropDay: 25, now: addDaysToNow(1) });
     expect(alerts.map(({ severity }) => severity)).toEqual(['warn', 'critical']);
   });
 
@@ -35,37 +35,37 @@ describe('irrigation alerts', () => {
     [17.2, 18],
     [17.1, 17.1],
   ])('after a further reading of %d%% shows %d%%', (vwcPct, expected) => {
-    evaluate({ vwcPct: 18 });
-    expect(evaluate({ vwcPct }).calculationInputs.vwcPct).toBe(expected);
+    runRules({ vwcPct: 18 });
+    expect(runRules({ vwcPct }).calculationInputs.vwcPct).toBe(expected);
   });
 
   it('recomputes when a plot setting changes, whatever the quantity does', () => {
-    evaluate({ vwcPct: 18, plot: { irrigation: 'drip' } });
+    runRules({ vwcPct: 18, plot: { irrigation: 'drip' } });
     expect(
-      evaluate({ vwcPct: 18, plot: { irrigation: 'drip', wettedAreaPct: 100 } }).calculationInputs
+      runRules({ vwcPct: 18, plot: { irrigation: 'drip', wettedAreaPct: 100 } }).calculationInputs
         .wettedAreaPct,
     ).toBe(100);
   });
 
   it('replaces a forecast-based result with a sensor result in place', () => {
-    evaluate();
-    evaluate({ vwcPct: 18 });
+    runRules();
+    runRules({ vwcPct: 18 });
     expect(alerts).toMatchObject([{ dataSource: 'sensor', quantity: 206_397 }]);
   });
 
   it('resolves a sensor alert when the station is silent and the balance needs no water', () => {
-    evaluate({ vwcPct: 18, cropDay: 1 });
-    expect(evaluate({ vwcPct: 18, cropDay: 1, probeAgeHours: 3 }).isResolved).toBe(true);
+    runRules({ vwcPct: 18, cropDay: 1 });
+    expect(runRules({ vwcPct: 18, cropDay: 1, probeAgeHours: 3 }).isResolved).toBe(true);
   });
 
   it('resolves just above the refill point once rain is forecast', () => {
-    evaluate({ vwcPct: 21.9 });
-    expect(evaluate({ vwcPct: 22.5, forecast: { rainNext48hMm: 80 } }).isResolved).toBe(true);
+    runRules({ vwcPct: 21.9 });
+    expect(runRules({ vwcPct: 22.5, forecast: { rainNext48hMm: 80 } }).isResolved).toBe(true);
   });
 
   it('gains the rain figure when a forecast arrives', () => {
-    evaluate({ vwcPct: 18, forecast: null });
-    expect(evaluate({ vwcPct: 18 }).calculationInputs.rainNext48hMm).toBe(0);
+    runRules({ vwcPct: 18, forecast: null });
+    expect(runRules({ vwcPct: 18 }).calculationInputs.rainNext48hMm).toBe(0);
   });
 
   it.each([
@@ -80,7 +80,7 @@ describe('irrigation alerts', () => {
         vwcPct,
         timeMs: addDaysToNow(-1).getTime() + index,
       }));
-      const alert = evaluate({
+      const alert = runRules({
         vwcPct: 18,
         plot: { soilType },
         irrigations: [buildIrrigation(-1)],
@@ -94,13 +94,13 @@ describe('irrigation alerts', () => {
     [23.9, false],
     [24, true],
   ])('at %d%% is resolved: %s', (vwcPct, expected) => {
-    evaluate({ vwcPct: 18 });
-    expect(evaluate({ vwcPct }).isResolved).toBe(expected);
+    runRules({ vwcPct: 18 });
+    expect(runRules({ vwcPct }).isResolved).toBe(expected);
   });
 
   it('keeps the value and time that it was raised with when resolved', () => {
-    evaluate({ vwcPct: 18 });
-    expect(evaluate({ vwcPct: 30, now: addDaysToNow(0.1) }).calculationInputs).toMatchObject({
+    runRules({ vwcPct: 18 });
+    expect(runRules({ vwcPct: 30, now: addDaysToNow(0.1) }).calculationInputs).toMatchObject({
       vwcPct: 18,
       readingTs: NOW.toISOString(),
     });
@@ -111,8 +111,8 @@ describe('irrigation alerts', () => {
     ['the plot is harvested', { plot: { status: 'harvested' } }],
     ["the next day's alert replaces it", { now: addDaysToNow(1) }],
   ])('resolves when %s', (_name, options) => {
-    evaluate({ vwcPct: 18 });
-    evaluate({ vwcPct: 18, ...options });
+    runRules({ vwcPct: 18 });
+    runRules({ vwcPct: 18, ...options });
     expect(alerts[0].isResolved).toBe(true);
   });
 
@@ -121,13 +121,13 @@ describe('irrigation alerts', () => {
     ['dismissed', true],
     ['done', true],
   ])('when the cause returns, a %s alert stays resolved: %s', (state, expected) => {
-    evaluate({ vwcPct: 18 }).state = state;
-    evaluate({ vwcPct: 30 });
-    expect(evaluate({ vwcPct: 18 }).isResolved).toBe(expected);
+    runRules({ vwcPct: 18 }).state = state;
+    runRules({ vwcPct: 30 });
+    expect(runRules({ vwcPct: 18 }).isResolved).toBe(expected);
   });
 
   it('asks to check a dry probe after watering, without a notification', () => {
-    const alert = evaluate({ vwcPct: 12, irrigations: [buildIrrigation(-1)] });
+    const alert = runRules({ vwcPct: 12, irrigations: [buildIrrigation(-1)] });
     expect(alert).toMatchObject({ quantity: null, calculationInputs: { kind: 'probe_check' } });
     expect(deliveryTimes).toEqual([]);
   });
@@ -137,38 +137,38 @@ describe('notification policy', () => {
   const NIGHT = new Date('2026-07-15T22:00+05:30');
 
   it('notifies a continuing cause every third day', () => {
-    for (const dayCount of [0, 1, 2, 3, 4]) evaluate({ vwcPct: 18, now: addDaysToNow(dayCount) });
+    for (const dayCount of [0, 1, 2, 3, 4]) runRules({ vwcPct: 18, now: addDaysToNow(dayCount) });
     expect(deliveryTimes).toEqual([NOW, addDaysToNow(3)]);
   });
 
   it('notifies again when soil that was watered dries by the next day', () => {
-    evaluate({ vwcPct: 18 }).state = 'done';
-    evaluate({ vwcPct: 30 });
-    evaluate({ vwcPct: 18, now: addDaysToNow(1) });
+    runRules({ vwcPct: 18 }).state = 'done';
+    runRules({ vwcPct: 30 });
+    runRules({ vwcPct: 18, now: addDaysToNow(1) });
     expect(deliveryTimes).toHaveLength(2);
   });
 
   it('notifies a rise to critical at night', () => {
-    evaluate({ vwcPct: 18 });
-    evaluate({ vwcPct: 12, now: NIGHT });
+    runRules({ vwcPct: 18 });
+    runRules({ vwcPct: 12, now: NIGHT });
     expect(deliveryTimes).toEqual([NOW, NIGHT]);
   });
 
   it('holds a forecast-based rise to critical until morning', () => {
-    evaluate({ cropDay: 25 });
-    evaluate({ cropDay: 25, now: new Date('2026-07-16T00:15+05:30') });
+    runRules({ cropDay: 25 });
+    runRules({ cropDay: 25, now: new Date('2026-07-16T00:15+05:30') });
     expect(deliveryTimes).toEqual([NOW, new Date('2026-07-16T06:00+05:30')]);
   });
 
   it('holds the critical alert that follows a probe check until morning', () => {
     const options = { vwcPct: 12, irrigations: [buildIrrigation(-1)] };
-    evaluate(options);
-    evaluate({ ...options, now: new Date('2026-07-16T00:15+05:30') });
+    runRules(options);
+    runRules({ ...options, now: new Date('2026-07-16T00:15+05:30') });
     expect(deliveryTimes).toEqual([new Date('2026-07-16T06:00+05:30')]);
   });
 
   it('holds a warning at night until morning', () => {
-    evaluate({ vwcPct: 18, now: NIGHT });
+    runRules({ vwcPct: 18, now: NIGHT });
     expect(deliveryTimes).toEqual([new Date('2026-07-16T06:00+05:30')]);
   });
 

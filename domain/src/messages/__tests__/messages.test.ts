@@ -19,7 +19,7 @@ import {
 import { CATALOGS } from '../catalogs';
 import { formatMinutes } from '../formatMessage';
 
-const raiseAlert = (type, options) => createAlertStore(type).evaluate(options);
+const raiseAlert = (type, options) => createAlertStore(type).runRules(options);
 const describeIrrigation = (options, language = 'en') =>
   describeAlert(raiseAlert('irrigation', options), language);
 const listEquations = (options) =>

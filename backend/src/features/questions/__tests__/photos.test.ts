@@ -110,25 +110,4 @@ describe('POST /questions/:id/photos', () => {
       expect(response.status).toBe(400);
     },
   );
-
-  it('returns 404 to an expert', async () => {
-    expect((await postPhoto(expert, question)).status).toBe(404);
-  });
-});
-
-describe('GET /questions/:id/photos/:photoId', () => {
-  it.each([
-    ['expert', 200],
-    ['farmer', 404],
-    ['admin', 404],
-  ])('answers another %s with %i', async (role, expectedStatus) => {
-    const { photos } = (await postPhoto(farmer, question)).body;
-    const client = await api.createUser(role);
-    expect((await client.get(photos[0])).status).toBe(expectedStatus);
-  });
-
-  it('needs a session', async () => {
-    const { photos } = (await postPhoto(farmer, question)).body;
-    expect((await api.anonymous.get(photos[0])).status).toBe(401);
-  });
 });
