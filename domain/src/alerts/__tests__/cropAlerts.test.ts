@@ -50,7 +50,7 @@ describe('pest alerts', () => {
     ]);
   });
 
-  it('does not spend a forecast-based repeat on a risk that ends before morning', () => {
+  it('raises no forecast-based repeat for a risk that ends within quiet hours', () => {
     const { runRules } = createAlertStore('pest', { rules: [RUST], forecast: HUMID_FORECAST });
     runRules();
     runRules({ now: new Date('2026-07-20T00:15+05:30') });
@@ -81,7 +81,8 @@ describe('pest alerts', () => {
     runRules({ canopyReadings: buildCanopyReadings(7) }).state = 'done';
     runRules({ now: addDaysToNow(0.9) });
     runRules({ now: addDaysToNow(1), canopyReadings: buildCanopyReadings(7, {}, addDaysToNow(1)) });
-    expect([alerts.length, deliveryTimes.length]).toEqual([2, 1]);
+    expect(alerts).toHaveLength(2);
+    expect(deliveryTimes).toEqual([NOW]);
   });
 
   it('raises one info alert for an insect at the start of its stage', () => {
@@ -121,11 +122,12 @@ describe('nutrition alerts', () => {
     expect(alerts).toHaveLength(expectedCount);
   });
 
-  it('fires and notifies once per stage', () => {
+  it("does not repeat the stage's alert when its dose changes", () => {
     const { alerts, deliveryTimes, runRules } = createStore();
     for (const dayCount of [0, 1, 5])
       runRules({ now: addDaysToNow(dayCount), plot: { areaAcres: 1 + dayCount } });
-    expect([alerts.length, deliveryTimes.length]).toEqual([1, 1]);
+    expect(alerts).toHaveLength(1);
+    expect(deliveryTimes).toEqual([NOW]);
   });
 
   it('says to wait only until the heavy rain has passed', () => {

@@ -154,20 +154,20 @@ describe('notification policy', () => {
     expect(deliveryTimes).toEqual([NOW, NIGHT]);
   });
 
-  it('holds a forecast-based rise to critical until morning', () => {
+  it('defers a forecast-based rise to critical until morning', () => {
     runRules({ cropDay: 25 });
     runRules({ cropDay: 25, now: new Date('2026-07-16T00:15+05:30') });
     expect(deliveryTimes).toEqual([NOW, new Date('2026-07-16T06:00+05:30')]);
   });
 
-  it('holds the critical alert that follows a probe check until morning', () => {
+  it('defers the critical alert that follows a probe check until morning', () => {
     const options = { vwcPct: 12, irrigations: [buildIrrigation(-1)] };
     runRules(options);
     runRules({ ...options, now: new Date('2026-07-16T00:15+05:30') });
     expect(deliveryTimes).toEqual([new Date('2026-07-16T06:00+05:30')]);
   });
 
-  it('holds a warning at night until morning', () => {
+  it('defers a warning at night until morning', () => {
     runRules({ vwcPct: 18, now: NIGHT });
     expect(deliveryTimes).toEqual([new Date('2026-07-16T06:00+05:30')]);
   });

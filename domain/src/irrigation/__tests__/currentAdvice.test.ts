@@ -45,7 +45,7 @@ describe("advice from today's status", () => {
     expect(resolveAdvice({ server: { vwcPct: 18 }, alertDose }).dose).toBe(alertDose);
   });
 
-  it('gives way to a watering that the server has not seen', () => {
+  it('is overridden by a watering that the server has not seen', () => {
     expect(resolveAdvice({ irrigations: [buildIrrigation(-1)] })).toMatchObject({
       kind: 'watered',
       date: addDays(TODAY, -1),
@@ -83,7 +83,7 @@ describe("advice from an earlier day's status", () => {
     expect(resolveAdvice({ server: { vwcPct: 35 }, daysLater }).kind).toBe(expectedKind);
   });
 
-  it("gives way to today's alert", () => {
+  it("is overridden by today's alert", () => {
     const alertDose = { litres: 80_000, depthMm: 19.8, pumpMinutes: null };
     expect(resolveAdvice({ server: { vwcPct: 35 }, daysLater: 2, alertDose }).kind).toBe(
       'water_now',

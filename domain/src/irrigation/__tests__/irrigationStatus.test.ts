@@ -183,7 +183,8 @@ describe('pump', () => {
 describe('outlook', () => {
   it('runs from 14 days ago to 7 days ahead', () => {
     const { outlook } = getStatus();
-    expect([outlook[0].date, outlook.at(-1).date]).toEqual(['2026-07-01', '2026-07-22']);
+    expect(outlook[0].date).toBe('2026-07-01');
+    expect(outlook.at(-1).date).toBe('2026-07-22');
   });
 
   it("holds each day's probe mean, rain and irrigation", () => {

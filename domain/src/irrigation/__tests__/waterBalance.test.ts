@@ -149,7 +149,8 @@ describe('water balance', () => {
     fc.assert(
       fc.property(histories, (options) => {
         const { depletionMm, totalAvailableMm } = getZone(options);
-        expect(depletionMm >= 0 && depletionMm <= totalAvailableMm).toBe(true);
+        expect(depletionMm).toBeGreaterThanOrEqual(0);
+        expect(depletionMm).toBeLessThanOrEqual(totalAvailableMm);
       }),
       { seed: 1 },
     );

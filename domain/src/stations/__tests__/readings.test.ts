@@ -5,11 +5,12 @@ const NOW = new Date('2026-07-15T10:20+05:30');
 const cleanReading = (input) => cleanReadings([input], NOW).readings[0];
 
 describe('cleanReadings', () => {
-  it('defaults ts to now and keeps a null VWC null', () => {
-    expect(cleanReading({ soilMoistureVwc: null })).toMatchObject({
-      ts: NOW.toISOString(),
-      soilMoistureVwc: null,
-    });
+  it('defaults ts to now', () => {
+    expect(cleanReading({}).ts).toBe(NOW.toISOString());
+  });
+
+  it('keeps a null VWC null', () => {
+    expect(cleanReading({ soilMoistureVwc: null }).soilMoistureVwc).toBeNull();
   });
 
   it('discards an impossible value and keeps the others', () => {

@@ -22,7 +22,8 @@ const listWindowHours = (getOverrides) =>
 describe('buildFarmWeather', () => {
   it('lists 7 days from today', () => {
     const { daily } = buildWeather(buildHours(240));
-    expect([daily.length, daily[0].date]).toEqual([7, TODAY]);
+    expect(daily).toHaveLength(7);
+    expect(daily[0].date).toBe(TODAY);
   });
 
   it('takes the current values from the nearest hour', () => {

@@ -65,14 +65,20 @@ describe('crops', () => {
     expect(await listItems(farmer, '/content?kind=article')).toEqual([]);
   });
 
-  it('keeps edits and deletions over a restart', async () => {
+  it('keeps an edit over a restart', async () => {
     await admin.patch('/admin/crops/cotton', { names: { en: 'Bt cotton' } });
-    await admin.delete('/admin/crops/onion');
+
     await prepareDatabase(api.database, api.clock.now());
 
-    const names = (await listItems(farmer, '/crops')).map((crop) => crop.names.en);
-    expect(names).toContain('Bt cotton');
-    expect(names).not.toContain('Onion');
+    expect((await getCrop('cotton')).names.en).toBe('Bt cotton');
+  });
+
+  it('keeps a deletion over a restart', async () => {
+    await admin.delete('/admin/crops/onion');
+
+    await prepareDatabase(api.database, api.clock.now());
+
+    expect((await admin.get('/admin/crops/onion')).status).toBe(404);
   });
 
   it('keeps both of two concurrent edits', async () => {

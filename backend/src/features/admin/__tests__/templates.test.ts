@@ -37,13 +37,8 @@ async function findTask() {
 }
 
 async function countTasks() {
-  return (
-    await api.database
-      .selectFrom('tasks')
-      .select('id')
-      .where('templateId', '=', TEMPLATE.id)
-      .execute()
-  ).length;
+  const query = api.database.selectFrom('tasks').select('id').where('templateId', '=', TEMPLATE.id);
+  return (await query.execute()).length;
 }
 
 describe('a published template', () => {
@@ -76,7 +71,7 @@ describe('a published template', () => {
     expect((await findTask()).dueDate).toBe('2026-07-30');
   });
 
-  it('leaves a completed task alone', async () => {
+  it('does not move a completed task', async () => {
     await publishTemplate();
     const task = await findTask();
     await farmer.put(`/tasks/${task.id}`, { ...task, done: true });
@@ -84,7 +79,7 @@ describe('a published template', () => {
     expect(await findTask()).toMatchObject({ dueDate: '2026-07-25', done: true });
   });
 
-  it('leaves an overdue task alone', async () => {
+  it('does not move an overdue task', async () => {
     await publishTemplate();
     await farmer.put(`/plots/${plot.id}`, { ...plot, sowingDate: '2026-06-22' });
     await publishTemplate({ stageDayOffset: 29 });

@@ -44,10 +44,8 @@ describe('sessions', () => {
     await api.runJob('prune-sessions');
     expect(await selectSessions()).toMatchObject([{ userId: activeFarmer.user.id }]);
   });
-});
 
-describe('sockets', () => {
-  it('disconnects on sign-out', async () => {
+  it('disconnects its socket on sign-out', async () => {
     const disconnection = waitForEvent(await connectSocket(api.server, farmer.token), 'disconnect');
     await farmer.post('/auth/sign-out');
     expect(await disconnection).toBe('io server disconnect');

@@ -52,7 +52,8 @@ describe('alert notifications', () => {
     const { postReadings, farmer, listAlerts, listPushes } = await createStationFarm();
     await farmer.patch('/me', { alertToggles: { irrigation: false } });
     await postReadings(DRY_READING);
-    expect([(await listAlerts()).length, listPushes().length]).toEqual([1, 0]);
+    expect(await listAlerts()).toHaveLength(1);
+    expect(listPushes()).toEqual([]);
   });
 
   it('announce weather once per farm', async () => {
@@ -62,7 +63,8 @@ describe('alert notifications', () => {
     await createPlot(farmer, { farmId: farm.id, lastIrrigationDate: '2026-07-15' });
     clock.advanceTime(DAY_MS);
     await runJob('evaluate-farms');
-    expect([(await listAlerts('weather')).length, listPushes().length]).toEqual([2, 1]);
+    expect(await listAlerts('weather')).toHaveLength(2);
+    expect(listPushes()).toHaveLength(1);
   });
 
   it('repeat a continuing cause every third day', async () => {
@@ -76,10 +78,20 @@ describe('alert notifications', () => {
 });
 
 describe('quiet hours', () => {
-  it('hold a warning until 06:00, and concurrent jobs then send it once', async () => {
+  it('defer a warning until 06:00', async () => {
+    const { listPushes, runJob, runMorningDelivery } = await createNightAlert();
+
+    await runJob('deliver-notifications');
+    await runMorningDelivery();
+
+    expect(listPushes()).toMatchObject([{ sentAt: new Date(MORNING).toISOString() }]);
+  });
+
+  it('send a deferred warning once when delivery jobs run concurrently', async () => {
     const { listPushes, runMorningDelivery } = await createNightAlert();
-    expect(listPushes()).toEqual([]);
+
     await Promise.all([runMorningDelivery(), runMorningDelivery()]);
+
     expect(listPushes()).toHaveLength(1);
   });
 
@@ -140,13 +152,27 @@ describe('quiet hours', () => {
 });
 
 describe('GET /notifications', () => {
-  it('returns after its cursor only what was delivered since', async () => {
+  it('returns a notification that was queued before the cursor and delivered after it', async () => {
     const { farmer, listPushes, runMorningDelivery } = await createNightAlert();
-    const nightPoll = (await farmer.get('/notifications')).body;
+    const { cursor } = (await farmer.get('/notifications')).body;
+
     await runMorningDelivery();
-    const morningPoll = (await farmer.get(`/notifications?cursor=${nightPoll.cursor}`)).body;
-    const laterItems = await listItems(farmer, `/notifications?cursor=${morningPoll.cursor}`);
-    expect([nightPoll.items, morningPoll.items, laterItems]).toEqual([[], [listPushes()[0]], []]);
+
+    expect(await listItems(farmer, `/notifications?cursor=${cursor}`)).toEqual([listPushes()[0]]);
+  });
+
+  it('omits a notification that is not due yet', async () => {
+    const { farmer } = await createNightAlert();
+
+    expect(await listItems(farmer, '/notifications')).toEqual([]);
+  });
+
+  it('omits a notification that was delivered before the cursor', async () => {
+    const { farmer, postReadings } = await createStationFarm();
+    await postReadings(DRY_READING);
+    const { cursor } = (await farmer.get('/notifications')).body;
+
+    expect(await listItems(farmer, `/notifications?cursor=${cursor}`)).toEqual([]);
   });
 
   it('pages through notifications delivered together', async () => {

@@ -3,7 +3,7 @@ import { createFarm } from '../../../__tests__/support';
 import { createStationFarm } from '../../../__tests__/support/stationFarm';
 
 describe('moving a plot to another farm', () => {
-  it("forgets what the first farm's probe read", async () => {
+  it('clears lastFieldCapacityDate', async () => {
     const { farmer, plot, postReadings } = await createStationFarm();
     await postReadings({ soilMoistureVwc: 34 });
     const { id: farmId } = await createFarm(farmer);

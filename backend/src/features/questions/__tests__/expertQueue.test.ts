@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@ritumitra/domain';
+import { ASSIGNMENT_GROUPS, HOUR_MS } from '@ritumitra/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { countStatuses, listItems } from '../../../__tests__/support';
 import { appointUser } from '../../profile';
@@ -46,14 +46,31 @@ describe('GET /expert/queue', () => {
 });
 
 describe('GET /expert/questions', () => {
-  it('moves a thread between groups as it progresses', async () => {
+  async function listMatchingGroups() {
+    const idLists = await Promise.all(
+      ASSIGNMENT_GROUPS.map((group) => listIds(`/expert/questions?group=${group}`)),
+    );
+    return ASSIGNMENT_GROUPS.filter((_group, index) => idLists[index].includes(question.id));
+  }
+
+  it('lists a thread under answered after a reply', async () => {
     await answerQuestion(expert, question);
-    expect(await listIds('/expert/questions?group=answered')).toEqual([question.id]);
+
+    expect(await listMatchingGroups()).toEqual(['answered']);
+  });
+
+  it('lists a thread under needs_reply after a follow-up', async () => {
+    await answerQuestion(expert, question);
     await postText(farmer, question);
-    expect(await listIds('/expert/questions?group=needs_reply')).toEqual([question.id]);
+
+    expect(await listMatchingGroups()).toEqual(['needs_reply']);
+  });
+
+  it('lists a thread under closed although it had no reply', async () => {
+    await postAction(expert, question, 'claim');
     await postAction(expert, question, 'close');
-    expect(await listIds('/expert/questions?group=needs_reply')).toEqual([]);
-    expect(await listIds('/expert/questions?group=closed')).toEqual([question.id]);
+
+    expect(await listMatchingGroups()).toEqual(['closed']);
   });
 
   it('pages from the most recently changed', async () => {

@@ -24,15 +24,22 @@ describe('POST /questions/:id/photos', () => {
     expect(body.photos).toEqual([`/questions/${question.id}/photos/${id}`]);
   });
 
-  it('stores the photo upright and without metadata', async () => {
-    const bytes = await createImage(40, 30)
-      .withExif({ IFD3: { GPSLatitudeRef: 'N' } })
-      .withMetadata({ orientation: 6 })
-      .jpeg()
-      .toBuffer();
+  async function getStoredMetadata(image) {
+    const bytes = await image.jpeg().toBuffer();
     const { photos } = (await postPhoto(farmer, question, { bytes })).body;
-    const { width, height, exif } = await sharp((await farmer.get(photos[0])).body).metadata();
-    expect({ width, height, exif }).toEqual({ width: 30, height: 40, exif: undefined });
+    return sharp((await expert.get(photos[0])).body).metadata();
+  }
+
+  it('applies the EXIF orientation', async () => {
+    const image = createImage(40, 30).withMetadata({ orientation: 6 });
+
+    expect(await getStoredMetadata(image)).toMatchObject({ width: 30, height: 40 });
+  });
+
+  it('removes the EXIF data', async () => {
+    const image = createImage().withExif({ IFD3: { GPSLatitudeRef: 'N' } });
+
+    expect((await getStoredMetadata(image)).exif).toBeUndefined();
   });
 
   it('keeps one readable file when an id is sent concurrently', async () => {

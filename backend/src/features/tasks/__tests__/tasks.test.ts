@@ -93,9 +93,9 @@ describe("a user's task", () => {
     await farmer.delete(`/tasks/${task.id}`);
     expect(await listTasks()).toEqual(initialTasks);
   });
-});
 
-it("names a field that the user's own task lacks", async () => {
-  const task = await createTask(farmer, plot.id);
-  expect((await editTask(task, { title: undefined })).body.message).toMatch(/^title: /);
+  it('is refused without a title', async () => {
+    const task = await createTask(farmer, plot.id);
+    expect((await editTask(task, { title: undefined })).body.message).toMatch(/^title: /);
+  });
 });
