@@ -1,4 +1,4 @@
-export type { AlertReason, CalculationStep, ThreatDescription } from './alertWording';
+export type { AlertReason, ThreatDescription } from './alertWording';
 export * from './describeAlert';
 export * from './notificationTexts';
 export { describeNutrientDose } from './nutritionWording';

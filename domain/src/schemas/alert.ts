@@ -21,7 +21,6 @@ export const alertSeveritySchema = z.enum(['info', 'warn', 'critical']);
 export type AlertSeverity = z.infer<typeof alertSeveritySchema>;
 
 export const alertDataSourceSchema = z.enum(['sensor', 'forecast', 'calendar']);
-export type AlertDataSource = z.infer<typeof alertDataSourceSchema>;
 
 export const alertSchema = z.object({
   id: uuidSchema,

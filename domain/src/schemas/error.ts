@@ -42,4 +42,3 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
 
 export const errorResponseSchema = z.object({ code: z.string(), message: z.string() });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;

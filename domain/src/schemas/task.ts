@@ -18,7 +18,6 @@ export const taskInputSchema = z.object({
   done: z.boolean().default(false),
   updatedAt: timestampInputSchema.optional(),
 });
-export type TaskInput = z.infer<typeof taskInputSchema>;
 
 /** The body of `PUT /tasks/:id`. A template task needs, and applies, only `done`. */
 export const taskBodySchema = taskInputSchema.partial({ plotId: true, title: true, dueDate: true });

@@ -7,4 +7,4 @@ export * from './forecastGrid';
 export { formatHourTime } from './hourlyValues';
 export * from './parseForecast';
 export { DAYTIME_HOURS, getHourlyCondition } from './skyCondition';
-export { getSprayOutlook, listSprayAdvisoryReasons, type SprayOutlook } from './sprayAdvisory';
+export { getSprayOutlook } from './sprayAdvisory';

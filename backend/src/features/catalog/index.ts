@@ -3,13 +3,6 @@ import { registerRoutes } from './routes';
 
 export { deleteCatalogCrop, upsertCatalogCrop } from './repository';
 export { seedCatalog } from './seedCatalog';
-export {
-  type Catalog,
-  getCrop,
-  loadCatalog,
-  loadCatalogVersion,
-  requireCrop,
-  runCatalogEdit,
-} from './service';
+export { getCrop, loadCatalog, loadCatalogVersion, requireCrop, runCatalogEdit } from './service';
 
 export const catalogFeature: Feature = { registerRoutes };

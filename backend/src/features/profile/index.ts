@@ -1,7 +1,7 @@
 import type { Feature } from '../../common/feature';
 import { registerRoutes } from './routes';
 
-export { findUserByPhone, getUser, insertUser, toUser } from './repository';
+export { findUserByPhone, insertUser, toUser } from './repository';
 export { appointUser, assertNotLastAdmin, requirePhone } from './service';
 
 export const profileFeature: Feature = { registerRoutes };
