@@ -19,6 +19,16 @@ describe('runJobIfDue', () => {
     expect(job.run).toHaveBeenCalledTimes(1);
   });
 
+  it('does not run a job again before its interval', async () => {
+    const { job, clock, pollJob } = await createHourlyJob();
+    await pollJob();
+
+    clock.advanceTime(HOUR_MS - 1);
+    await pollJob();
+
+    expect(job.run).toHaveBeenCalledTimes(1);
+  });
+
   it('runs a job again after its interval', async () => {
     const { job, clock, pollJob } = await createHourlyJob();
     await pollJob();

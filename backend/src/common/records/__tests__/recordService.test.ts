@@ -64,6 +64,12 @@ describe('deletion', () => {
     expect((await farmer.put(path, FARM_BODY)).status).toBe(410);
   });
 
+  it("returns 404 to another user's write of the deleted id", async () => {
+    const otherFarmer = await api.createUser();
+
+    expect((await otherFarmer.put(path, FARM_BODY)).status).toBe(404);
+  });
+
   it('accepts a repeated deletion', async () => {
     expect((await farmer.delete(path)).status).toBe(204);
   });

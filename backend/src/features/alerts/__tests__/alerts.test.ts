@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { buildAlertActivity, getAlertActivityId } from '@ritumitra/domain';
 import { describe, expect, it } from 'vitest';
 import { createPlot, listItems } from '../../../__tests__/support';
@@ -13,6 +14,19 @@ async function createIrrigationAlert() {
   const [alert] = await api.listAlerts();
   return { ...api, alert, setState: (state) => api.farmer.patch(`/alerts/${alert.id}`, { state }) };
 }
+
+describe('the alerts table', () => {
+  it('refuses a second alert of one plot, type and day', async () => {
+    const { database } = await createIrrigationAlert();
+    const row = await database.selectFrom('alerts').selectAll().executeTakeFirst();
+    const secondRow = { ...row, id: randomUUID(), calculationInputs: '{}', causes: '[]' };
+
+    await expect(database.insertInto('alerts').values(secondRow).execute()).rejects.toHaveProperty(
+      'code',
+      'ER_DUP_ENTRY',
+    );
+  });
+});
 
 describe('GET /alerts', () => {
   it("words an existing alert in the user's current language", async () => {

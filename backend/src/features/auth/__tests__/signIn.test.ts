@@ -112,6 +112,14 @@ describe('POST /auth/verify', () => {
     expect((await verifyCode()).body.code).toBe('too_many_code_attempts');
   });
 
+  it('resets the attempt count for a new code', async () => {
+    await Promise.all(times(5, () => verifyCode({ code: '0' })));
+
+    await requestCode();
+
+    expect((await verifyCode()).status).toBe(200);
+  });
+
   it('stores the code as a hash', async () => {
     const { codeHash } = await api.database
       .selectFrom('signInCodes')

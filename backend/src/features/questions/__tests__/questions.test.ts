@@ -93,6 +93,18 @@ describe('a stored question', () => {
     expect(await getThread(farmer, body)).toMatchObject({ state: 'open', plotId: null });
   });
 
+  it('syncs again when its plot is deleted', async () => {
+    const plot = await createPlot(farmer);
+    await postQuestion(farmer, { plotId: plot.id });
+    const { cursor } = (await farmer.get('/sync')).body;
+
+    await farmer.delete(`/plots/${plot.id}`);
+
+    expect((await farmer.get(`/sync?cursor=${cursor}`)).body.questions).toMatchObject([
+      { plotId: null },
+    ]);
+  });
+
   it('is unchanged by a repeated close', async () => {
     const { body } = await postAction(farmer, question, 'close');
     expect((await postAction(farmer, question, 'close')).body).toEqual({
