@@ -9,7 +9,7 @@ import { TodayTasks } from '../../calendar';
 import { useFarmAdvice } from '../../irrigation';
 import { NotificationPrompt } from '../../notifications';
 import { StationTile } from '../../station';
-import { WeatherSummaryCard } from '../../weather';
+import { useFarmWeather, WeatherSummaryCard } from '../../weather';
 import { NewestAlerts } from './NewestAlerts';
 import { WateringOverview } from './WateringOverview';
 
