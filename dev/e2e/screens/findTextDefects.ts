@@ -43,12 +43,15 @@ export function findTextDefects(translationSections: string[]): string[] {
     if (UNFORMATTED_TEXT.test(text)) return `unformatted text: ${text}`;
 
     const container = findContainer(element);
+    // A station key is one random token, longer than a line.
+    const mayBreakWord = element.matches('[data-testid=station-key]');
     const range = document.createRange();
     for (const { 0: word, index } of text.matchAll(WORD)) {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
       const rects = [...range.getClientRects()].filter(({ width }) => width > 0);
-      if (new Set(rects.map(({ top }) => top)).size > 1) return `broken word: ${word}`;
+      if (!mayBreakWord && new Set(rects.map(({ top }) => top)).size > 1)
+        return `broken word: ${word}`;
       if (rects.some((rect) => isOutside(rect, container))) return `overflowing text: ${text}`;
     }
     return undefined;

@@ -20,7 +20,7 @@ export function StationKeyPanel({ serial, stationKey }: StationCredentials) {
     <Panel tone="caution">
       <SectionHeading tone="caution" icon="key-variant" title={t('admin.station.key')} />
       <Panel>
-        <ThemedText selectable bold>
+        <ThemedText selectable bold testID="station-key">
           {stationKey}
         </ThemedText>
       </Panel>
