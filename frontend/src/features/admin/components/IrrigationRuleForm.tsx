@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { NumberField, useSchemaForm } from '../../../components/forms';
 import { toLocalizedInput } from '../forms/localizedInput';
 import { irrigationFormSchema } from '../forms/ruleFormSchemas';
+import { AdviceTextField } from './AdviceTextField';
 import { FormulaField } from './FormulaField';
-import { LocalizedTextField } from './LocalizedTextField';
 import { RuleEditor } from './RuleEditor';
 
 export function IrrigationRuleForm({ crop, rule }: { crop: CatalogCrop; rule: IrrigationRule }) {
@@ -49,13 +49,7 @@ export function IrrigationRuleForm({ crop, rule }: { crop: CatalogCrop; rule: Ir
         hint={t('admin.rule.rainThresholdHint')}
         unit={t('units.millimetre')}
       />
-      <LocalizedTextField
-        multiline
-        control={control}
-        name="actionText"
-        icon="lightbulb-on-outline"
-        label={t('admin.rule.advice')}
-      />
+      <AdviceTextField control={control} name="actionText" />
       <FormulaField control={control} name="quantityFormula" ruleType="irrigation" />
     </RuleEditor>
   );

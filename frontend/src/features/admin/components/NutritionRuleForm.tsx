@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { LabeledField, NumberField, useSchemaForm } from '../../../components/forms';
 import { toLocalizedInput } from '../forms/localizedInput';
 import { nutritionFormSchema } from '../forms/ruleFormSchemas';
+import { AdviceTextField } from './AdviceTextField';
 import { FieldRow } from './FieldRow';
 import { FormulaField } from './FormulaField';
-import { LocalizedTextField } from './LocalizedTextField';
 import { RuleEditor } from './RuleEditor';
 
 const NUTRIENTS = [
@@ -53,13 +53,7 @@ export function NutritionRuleForm({ crop, rule }: { crop: CatalogCrop; rule: Nut
           </FieldRow>
         </LabeledField>
       ))}
-      <LocalizedTextField
-        multiline
-        control={control}
-        name="actionText"
-        icon="lightbulb-on-outline"
-        label={t('admin.rule.advice')}
-      />
+      <AdviceTextField control={control} name="actionText" />
       <FormulaField control={control} name="quantityFormula" ruleType="nutrition" />
     </RuleEditor>
   );

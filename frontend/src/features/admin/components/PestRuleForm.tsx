@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { NumberField, useSchemaForm } from '../../../components/forms';
 import { toLocalizedInput } from '../forms/localizedInput';
 import { diseaseLimitsSchema, pestFormSchema } from '../forms/ruleFormSchemas';
+import { AdviceTextField } from './AdviceTextField';
 import { LocalizedTextField } from './LocalizedTextField';
 import { RuleEditor } from './RuleEditor';
 
@@ -67,13 +68,7 @@ export function PestRuleForm({ crop, rule }: { crop: CatalogCrop; rule: PestRule
         icon="magnify"
         label={t('alerts.whatToLookFor')}
       />
-      <LocalizedTextField
-        multiline
-        control={control}
-        name="actionText"
-        icon="lightbulb-on-outline"
-        label={t('admin.rule.advice')}
-      />
+      <AdviceTextField control={control} name="actionText" />
     </RuleEditor>
   );
 }
