@@ -26,9 +26,6 @@ import { loadPlotScopes, omitCoveredPestRules } from './plotScopes';
 /** Bounds the memory of a run, and the time for which its users' own writes wait. */
 const FARMS_PER_TRANSACTION = 50;
 
-/** A transaction mostly waits for MySQL, so a run overlaps a few. */
-const CONCURRENT_TRANSACTIONS = 3;
-
 /** Far fewer than the forecast store caches, so a run reads and decodes each cell once. */
 const CELLS_PER_QUERY = 100;
 
@@ -104,10 +101,10 @@ export async function evaluateCells(
   let farmCount = 0;
   for (const batchCellIds of chunk(sortBy(cellIds), CELLS_PER_QUERY)) {
     const farmIds = await findFarmIdsInCells(context.database, batchCellIds);
-    for (const batches of chunk(chunk(farmIds, FARMS_PER_TRANSACTION), CONCURRENT_TRANSACTIONS)) {
+    for (const batchFarmIds of chunk(farmIds, FARMS_PER_TRANSACTION)) {
       if (signal?.aborted) return farmCount;
-      await Promise.all(batches.map((batchFarmIds) => evaluateFarms(context, batchFarmIds)));
-      farmCount += batches.flat().length;
+      await evaluateFarms(context, batchFarmIds);
+      farmCount += batchFarmIds.length;
     }
   }
   return farmCount;
