@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@ritumitra/domain';
 import { type SelectQueryBuilder, sql } from 'kysely';
-import { buildPage, formatKeysetCursor, parseKeysetCursor } from './keysetCursor';
+import { formatKeysetCursor, parseKeysetCursor } from './keysetCursor';
 
 interface TimeOrder<TableName, TimeColumn> {
   tableName: TableName;
@@ -61,4 +61,18 @@ export async function fetchPageByTime<
   return buildPage(rows, limit, toItem, (row) =>
     formatKeysetCursor(Number(row[timeColumn]), row.id),
   );
+}
+
+/** Returns the page of a query that asked for `limit + 1` rows. */
+export function buildPage<RowType, Item>(
+  rows: RowType[],
+  limit: number,
+  toItem: (row: RowType) => Item,
+  toCursor: (row: RowType) => string,
+): Page<Item> {
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map(toItem),
+    nextCursor: lastRow === undefined ? null : toCursor(lastRow),
+  };
 }

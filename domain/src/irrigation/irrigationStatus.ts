@@ -59,7 +59,7 @@ export function buildIrrigationStatus(
   };
 }
 
-export function sortByUrgency(statuses: IrrigationStatus[]): IrrigationStatus[] {
+export function sortStatusesByUrgency(statuses: IrrigationStatus[]): IrrigationStatus[] {
   return sortBy(
     statuses,
     ({ status }) => IRRIGATION_STATUSES.indexOf(status),

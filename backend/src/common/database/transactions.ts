@@ -1,3 +1,5 @@
+import type { SyncedEntity } from '@ritumitra/domain';
+import { sql } from 'kysely';
 import pRetry from 'p-retry';
 import { ApiError } from '../apiError';
 import { isDeadlockError } from './databaseErrors';
@@ -64,4 +66,9 @@ export async function incrementRevisions(transaction: Database, userIds: string[
     .set((eb) => ({ latestRevision: eb('latestRevision', '+', 1) }))
     .where('id', 'in', userIds)
     .execute();
+}
+
+/** Returns the subquery for the revision of a row's owner. Use it after `incrementRevisions`. */
+export function selectOwnerRevision(tableName: SyncedEntity) {
+  return sql<number>`(select latest_revision from users where users.id = ${sql.table(tableName)}.user_id)`;
 }

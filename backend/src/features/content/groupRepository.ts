@@ -1,7 +1,8 @@
 import { type ContentGroup, type ContentGroupQuery, LANGUAGES, type Page } from '@ritumitra/domain';
 import difference from 'lodash/difference.js';
 import type { Database } from '../../common/database';
-import { buildPage, formatKeysetCursor, parseKeysetCursor } from '../../common/keysetCursor';
+import { formatKeysetCursor, parseKeysetCursor } from '../../common/keysetCursor';
+import { buildPage } from '../../common/pagination';
 import { filterContent, findTranslations } from './repository';
 
 /** Returns the translation groups that hold a matching item, newest first, drafts included. */

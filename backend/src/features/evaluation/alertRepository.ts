@@ -7,9 +7,8 @@ import {
   type IsoDate,
   type TrackedAlert,
 } from '@ritumitra/domain';
-import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
-import { assignInsertedValues, type Database } from '../../common/database';
+import { assignInsertedValues, type Database, selectOwnerRevision } from '../../common/database';
 
 /** Keeps one statement far below MySQL's `max_allowed_packet`. */
 const MAX_ROWS_PER_INSERT = 200;
@@ -143,8 +142,4 @@ export async function setLastFieldCapacityDate(
       plots.map(({ id }) => id),
     )
     .execute();
-}
-
-function selectOwnerRevision(tableName: 'alerts' | 'plots') {
-  return sql<number>`(select latest_revision from users where users.id = ${sql.table(tableName)}.user_id)`;
 }

@@ -3,7 +3,7 @@ import {
   buildIrrigationStatus,
   type FarmIrrigationStatus,
   OUTLOOK_PAST_DAYS,
-  sortByUrgency,
+  sortStatusesByUrgency,
   toIndiaDate,
   type User,
 } from '@ritumitra/domain';
@@ -37,7 +37,7 @@ export async function getFarmIrrigationStatus(
     buildIrrigationStatus(conditions, probeMeans, now),
   );
   return {
-    items: sortByUrgency(statuses),
+    items: sortStatusesByUrgency(statuses),
     nextCursor: null,
     calculatedAt: now.toISOString(),
     syncCursor: String(latestRevision),

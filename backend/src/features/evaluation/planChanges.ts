@@ -16,8 +16,8 @@ import type { AlertNotification } from '../notifications';
 import type { AlertToSave, OwnedRecord } from './alertRepository';
 import type { PlotEvaluation } from './loadConditions';
 
-/** After this many plots the event loop gets a turn, so that the API keeps answering. */
-const PLOTS_PER_TURN = 200;
+/** A run yields to the event loop after this many plots, so that it does not block requests. */
+const PLOTS_PER_YIELD = 200;
 
 export interface EvaluationChanges {
   alerts: AlertToSave[];
@@ -61,7 +61,7 @@ export async function planChanges(
         logger.error({ err: error, plotId: plot.id, type }, 'rule evaluation failed');
       }
     }
-    if ((index + 1) % PLOTS_PER_TURN === 0) await setImmediate();
+    if ((index + 1) % PLOTS_PER_YIELD === 0) await setImmediate();
   }
   return changes;
 }

@@ -5,7 +5,7 @@ import type {
   PlotContext,
   QueueQuery,
 } from '@ritumitra/domain';
-import type { Database, Row } from '../../common/database';
+import { type Database, type Row, selectOwnerRevision } from '../../common/database';
 import { fetchPageByTime } from '../../common/pagination';
 import { toQuestion } from './questionRepository';
 
@@ -109,24 +109,12 @@ export async function clearExpertReferences(
 ): Promise<void> {
   await transaction
     .updateTable('questions')
-    .set((eb) => ({
-      expertId: null,
-      revision: eb
-        .selectFrom('users')
-        .select('latestRevision')
-        .whereRef('users.id', '=', 'questions.userId'),
-    }))
+    .set({ expertId: null, revision: selectOwnerRevision('questions') })
     .where('expertId', '=', expertId)
     .execute();
   await transaction
     .updateTable('messages')
-    .set((eb) => ({
-      senderId: null,
-      revision: eb
-        .selectFrom('users')
-        .select('latestRevision')
-        .whereRef('users.id', '=', 'messages.userId'),
-    }))
+    .set({ senderId: null, revision: selectOwnerRevision('messages') })
     .where('senderId', '=', expertId)
     .execute();
 }

@@ -1,6 +1,7 @@
 import type { Page, PageQuery, QuestionMessage } from '@ritumitra/domain';
 import type { Database, Row, UserWrite } from '../../common/database';
-import { buildPage, formatKeysetCursor, parseKeysetCursor } from '../../common/keysetCursor';
+import { formatKeysetCursor, parseKeysetCursor } from '../../common/keysetCursor';
+import { buildPage } from '../../common/pagination';
 
 function selectMessageRows(database: Database) {
   return database

@@ -15,7 +15,7 @@ import {
   getStation,
   listStations,
   registerStation,
-  releaseStation,
+  unlinkStationBySerial,
   rotateStationKey,
 } from './registry';
 
@@ -59,7 +59,7 @@ export function registerAdminRoutes(server: ApiServer, context: ServerContext): 
     '/admin/stations/:serial/link',
     { config, schema: { params: stationSerialSchema } },
     async ({ params }, reply) => {
-      await releaseStation(context, params.serial);
+      await unlinkStationBySerial(context, params.serial);
       return reply.status(204).send();
     },
   );

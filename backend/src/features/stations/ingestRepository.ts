@@ -50,7 +50,7 @@ export async function insertReadings(transaction: Database, rows: ReadingRow[]):
   }
 }
 
-/** Leaves a value that a repeated reading reports again as it is. */
+/** Ignores a row whose station, `ts` and field are already stored. */
 export async function insertDiscardedValues(
   transaction: Database,
   rows: Insertable<Tables['discardedValues']>[],

@@ -11,7 +11,8 @@ import {
 } from '@ritumitra/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../common/database';
-import { buildPage, formatKeysetCursor, parseKeysetCursor } from '../../common/keysetCursor';
+import { formatKeysetCursor, parseKeysetCursor } from '../../common/keysetCursor';
+import { buildPage } from '../../common/pagination';
 import type { StationRow } from './stationRepository';
 
 function selectVisibleReadings(database: Database, station: StationRow, fromMs = 0) {

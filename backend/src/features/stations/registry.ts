@@ -10,7 +10,7 @@ import {
 } from '@ritumitra/domain';
 import type { ServerContext } from '../../common/context';
 import type { Database } from '../../common/database';
-import { buildPage } from '../../common/keysetCursor';
+import { buildPage } from '../../common/pagination';
 import { generateSecret, hashSecret } from '../../common/secrets';
 import { createUnknownStationError, unlinkStation } from './farmStation';
 import { deleteDiscardedValuesBefore, listDiscardedValues } from './readingRepository';
@@ -62,7 +62,7 @@ export async function getStation(
   return toRegisteredStation(await requireStation(database, serial), clock.now());
 }
 
-export async function releaseStation(context: ServerContext, serial: string): Promise<void> {
+export async function unlinkStationBySerial(context: ServerContext, serial: string): Promise<void> {
   const { userId, farmId } = await requireStation(context.database, serial);
   if (userId !== null && farmId !== null) await unlinkStation(context, userId, farmId);
 }

@@ -148,8 +148,8 @@ function toEvaluatedFarm(
   )
     return null;
 
-  // After a silence every rule runs, since the sensors now replace the forecast.
-  const wasSilent = now.getTime() - previousLastSeenMs >= READING_MAX_AGE_MS;
+  // After a gap in the readings every rule runs, since the sensors now replace the forecast.
+  const hadNoFreshReading = now.getTime() - previousLastSeenMs >= READING_MAX_AGE_MS;
   const { visibleFromMs, lastSeenMs, latestVwcPct, latestVwcMs } = station;
   return {
     id: farmId,
@@ -162,7 +162,7 @@ function toEvaluatedFarm(
     lastSeenMs,
     latestVwcPct,
     latestVwcMs,
-    newReadings: wasSilent ? undefined : newReadings,
+    newReadings: hadNoFreshReading ? undefined : newReadings,
     peakProbeValue:
       newReadings.length > 1 ? findPeakProbeValue(newReadings, visibleFromMs, now) : undefined,
   };

@@ -3,7 +3,7 @@ import {
   buildIrrigationStatus,
   calculateDrumFlowLpm,
   classifySoilMoisture,
-  sortByUrgency,
+  sortStatusesByUrgency,
 } from '..';
 import { NOW, TODAY, buildConditions, buildIrrigation } from './fixtures';
 
@@ -213,9 +213,9 @@ describe('outlook', () => {
   });
 });
 
-describe('sortByUrgency', () => {
+describe('sortStatusesByUrgency', () => {
   it('puts the driest plot that needs water first', () => {
     const statuses = [35, 20, 24, 12].map((vwcPct) => getStatus({ vwcPct }));
-    expect(sortByUrgency(statuses).map(({ vwcPct }) => vwcPct)).toEqual([12, 20, 24, 35]);
+    expect(sortStatusesByUrgency(statuses).map(({ vwcPct }) => vwcPct)).toEqual([12, 20, 24, 35]);
   });
 });

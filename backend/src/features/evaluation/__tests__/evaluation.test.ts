@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from '@ritumitra/domain';
 import { describe, expect, it } from 'vitest';
 import {
   connectSocket,
+  countStatuses,
   createActivity,
   createPlot,
   FARM_BODY,
@@ -18,11 +19,12 @@ const DRY_READING = { soilMoistureVwc: 18 };
 const NEVER_WATERED = { plot: { lastIrrigationDate: null } };
 
 describe('a reading', () => {
-  it('at 18% with no rain ahead raises one alert of 206,397 L, and a second run adds none', async () => {
-    const { postReadings, listAlerts, clock, runJob } = await createStationFarm();
+  it('at 18% with no rain ahead raises one alert of 206,397 L', async () => {
+    const { postReadings, listAlerts } = await createStationFarm();
+
     await postReadings(DRY_READING);
-    const alerts = await listAlerts();
-    expect(alerts).toMatchObject([
+
+    expect(await listAlerts()).toMatchObject([
       {
         quantity: 206_397,
         unit: 'L',
@@ -30,11 +32,18 @@ describe('a reading', () => {
         calculationInputs: { rainNext48hMm: 0 },
       },
     ]);
+  });
+
+  it('that is repeated an hour later changes no alert', async () => {
+    const { postReadings, listAlerts, clock, runJob } = await createStationFarm();
+    await postReadings(DRY_READING);
+    const [expectedAlert] = await listAlerts();
 
     clock.advanceTime(HOUR_MS);
     await postReadings(DRY_READING);
     await runJob('evaluate-farms');
-    expect(await listAlerts()).toEqual(alerts);
+
+    expect(await listAlerts()).toEqual([expectedAlert]);
   });
 
   it('raises no alert when 5 mm of rain is forecast', async () => {
@@ -59,13 +68,14 @@ describe('a reading', () => {
 
   it('sent 50 times at once makes one alert and one notification', async () => {
     const { postReadings, listAlerts, listPushes } = await createStationFarm();
-    const readings = Array.from({ length: 50 }, (_, index) => ({
-      ...DRY_READING,
-      ts: getTimeAt(-index / 60),
-    }));
-    const responses = await Promise.all(readings.map((reading) => postReadings(reading)));
-    expect(responses.map(({ status }) => status)).toEqual(Array(50).fill(200));
-    expect([(await listAlerts()).length, listPushes().length]).toEqual([1, 1]);
+
+    const statusCounts = await countStatuses(50, (index) =>
+      postReadings({ ...DRY_READING, ts: getTimeAt(-index / 60) }),
+    );
+
+    expect(statusCounts).toEqual({ 200: 50 });
+    expect(await listAlerts()).toHaveLength(1);
+    expect(listPushes()).toHaveLength(1);
   });
 
   it('at 30% resolves the alert, which still shows 18% and its time', async () => {

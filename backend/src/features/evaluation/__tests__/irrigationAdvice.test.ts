@@ -28,7 +28,7 @@ describe('irrigation advice', () => {
     expect(await listAlerts()).toMatchObject([{ calculationInputs: { kind: 'soil_sensor' } }]);
   });
 
-  it('does not doubt the probe until it has reported since the irrigation', async () => {
+  it('raises no probe check from a reading before the irrigation', async () => {
     const { farmer, plot, postReadings, listAlerts } = await createStationFarm();
     await postReadings({ ts: getTimeAt(-0.25), soilMoistureVwc: 18 });
     await createActivity(farmer, plot.id, IRRIGATION);

@@ -14,13 +14,20 @@ describe('POST /stations/:serial/readings', () => {
     });
   });
 
-  it('discards and logs impossible rain, and still alerts on the VWC', async () => {
-    const { postReadings, listAlerts, logLines } = await createStationFarm();
-    const response = await postReadings({ rainMm: 1400, soilMoistureVwc: 18 });
-    expect(response.body.discardedValues).toEqual([
-      { ts: getTimeAt(0), field: 'rainMm', value: 1400 },
-    ]);
+  it('logs a discarded value', async () => {
+    const { postReadings, logLines } = await createStationFarm();
+
+    await postReadings({ rainMm: 1400 });
+
     expect(logLines.join()).toContain('"value":1400');
+  });
+
+  it('evaluates the valid values of a reading with a discarded one', async () => {
+    const { postReadings, listAlerts } = await createStationFarm();
+
+    const { body } = await postReadings({ rainMm: 1400, soilMoistureVwc: 18 });
+
+    expect(body.discardedValues).toEqual([{ ts: getTimeAt(0), field: 'rainMm', value: 1400 }]);
     expect(await listAlerts()).toHaveLength(1);
   });
 

@@ -7,7 +7,6 @@ import {
   listItems,
   START_TIME,
 } from '../../../__tests__/support';
-import { refreshDueForecasts } from '../refreshForecasts';
 
 async function createFeedServer() {
   const api = await createTestServer();
@@ -17,7 +16,7 @@ async function createFeedServer() {
     farmer,
     fetchFixedForecasts: api.forecastFeed.fetchForecasts.bind(api.forecastFeed),
     fetchSpy: vi.spyOn(api.forecastFeed, 'fetchForecasts'),
-    runRefresh: () => refreshDueForecasts(api.context, new AbortController().signal),
+    runRefresh: () => api.runJob('refresh-forecasts'),
     getWeather: (farm) => farmer.get(`/farms/${farm.id}/weather`),
   };
 }
