@@ -25,8 +25,9 @@ export async function createApiClient(
         body,
         headers: { authorization: `Bearer ${token}` },
       });
-      if (response.statusCode >= 400)
+      if (response.statusCode >= 400) {
         throw new Error(`${method} ${url} returned ${response.statusCode}: ${response.body}`);
+      }
       return JSON.parse(response.body || 'null') as Reply;
     },
   };

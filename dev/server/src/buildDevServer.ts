@@ -52,8 +52,9 @@ export async function buildDevServer(
     '/dev/users/:id/replay-notifications',
     { schema: { params: idParamsSchema } },
     async ({ params }, reply) => {
-      if (context.pushSender instanceof RecordingPushSender)
+      if (context.pushSender instanceof RecordingPushSender) {
         await context.pushSender.replay(params.id);
+      }
       return reply.status(204).send();
     },
   );

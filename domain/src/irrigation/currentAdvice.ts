@@ -61,8 +61,9 @@ export function resolveCurrentAdvice(inputs: AdviceInputs, today: IsoDate): Curr
   const isNewWatering = status?.lastWatering
     ? watering.date > status.lastWatering.date
     : watering.date === today;
-  if (watering.source === 'irrigation' && isNewWatering)
+  if (watering.source === 'irrigation' && isNewWatering) {
     return buildAdvice('watered', watering.date);
+  }
 
   if (status?.date === today) return interpretFreshStatus(status, inputs);
   if (alertDose) return buildAdvice('water_now', today, alertDose);

@@ -25,8 +25,9 @@ export function listCalculationSteps(
       ? explainSensorDepth(inputs, areaM2, formatDepth)
       : explainBalanceDepth(inputs, formatDepth);
   const depth = formatDepth(refillMm + pondingMm);
-  if (pondingMm > 0)
+  if (pondingMm > 0) {
     steps.push(['stepPonding', `${formatDepth(refillMm)} + ${formatDepth(pondingMm)}`, depth]);
+  }
   steps.push(['stepArea', `${depth} × ${formatNumber(areaM2, 2)}`, litres]);
 
   const efficiency = IRRIGATION_EFFICIENCIES[inputs.irrigation];

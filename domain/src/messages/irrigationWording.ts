@@ -83,8 +83,9 @@ function describeBalance(inputs: WaterBalanceInputs, language: Language): SoilWo
       text: formatMessage(language, LAST_WATERING_KEYS[inputs.lastWatering.source], { date }),
     },
   ];
-  if (inputs.hasProbeFault)
+  if (inputs.hasProbeFault) {
     reasons.push({ topic: 'probe', text: formatMessage(language, 'probeFault', {}) });
+  }
   return { summary: formatMessage(language, 'balanceSummary', {}), reasons };
 }
 
@@ -104,7 +105,8 @@ function listWateringActions(
     );
   }
   // `actionText` assumes an irrigated plot.
-  if (actionText !== null && irrigation !== 'rainfed')
+  if (actionText !== null && irrigation !== 'rainfed') {
     actions.push(localizeText(actionText, language));
+  }
   return actions;
 }

@@ -42,11 +42,13 @@ export function describeNutrition(inputs: NutritionInputs, language: Language): 
     { topic: 'stage', text: formatMessage(language, 'stageReason', { stage }) },
     { topic: 'nutrients', text: nutrientText },
   ];
-  if (inputs.hasSoilRatings)
+  if (inputs.hasSoilRatings) {
     reasons.push({ topic: 'soil', text: formatMessage(language, 'soilCardReason', {}) });
+  }
   const actions = [...productTexts, localizeText(inputs.actionText, language)];
-  if (inputs.isHeavyRainAhead)
+  if (inputs.isHeavyRainAhead) {
     actions.unshift(formatMessage(language, 'delayFertiliserAction', {}));
+  }
   return { title: formatTitle(inputs, language), summary: stage, reasons, actions };
 }
 

@@ -46,8 +46,9 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (isDuplicateKeyError(error)) {
     return new ApiError('already_exists', 'a record with this key already exists');
   }
-  if (isConnectionError(error))
+  if (isConnectionError(error)) {
     return new ApiError('service_unavailable', 'the database is unreachable');
+  }
   return new ApiError('internal_error', 'the request failed on the server');
 }
 

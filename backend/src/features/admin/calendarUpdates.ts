@@ -84,7 +84,8 @@ async function updatePlots(
       if (hasChanged) changedRevisions.set(userId, revision);
     }
   }
-  if (changedRevisions.size > 0)
+  if (changedRevisions.size > 0) {
     await incrementRevisions(transaction, [...changedRevisions.keys()]);
+  }
   return changedRevisions;
 }

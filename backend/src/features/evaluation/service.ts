@@ -143,8 +143,9 @@ async function saveChanges(
   const changedRevisions = new Map(
     changedRecords.map(({ userId }) => [userId, getRevision(userId)]),
   );
-  if (changedRevisions.size > 0)
+  if (changedRevisions.size > 0) {
     await incrementRevisions(transaction, [...changedRevisions.keys()]);
+  }
 
   await upsertAlerts(
     transaction,

@@ -43,8 +43,9 @@ export const plotService = createRecordService<PlotInput, Plot>({
     else await insertPlot(write, plot);
     if (previous && !isSameFarm) await raiseAlertRevisions(write, plot.id);
 
-    if (needsCalendarRebuild(plot, previous))
+    if (needsCalendarRebuild(plot, previous)) {
       await rebuildCalendar(write, plot, crop, user.language);
+    }
     return plot;
   },
 

@@ -54,8 +54,9 @@ export async function postMessage(
 
   if (result.isNew) {
     context.sockets.emitToUser(question.userId, 'message:new', result.message);
-    if (question.expertId)
+    if (question.expertId) {
       context.sockets.emitToUser(question.expertId, 'message:new', result.message);
+    }
     if (user.id !== question.userId) await deliverNotifications(context, [question.userId]);
   }
   return result.message;

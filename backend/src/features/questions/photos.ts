@@ -22,8 +22,9 @@ export async function addPhoto(
 
   // `attachPhoto` repeats both checks under the lock. Here they avoid decoding the image.
   const storedFiles = await findPhotoFiles(database, questionId);
-  if (storedFiles.some((file) => file.id === id))
+  if (storedFiles.some((file) => file.id === id)) {
     return requireVisibleQuestion(database, user, questionId);
+  }
   assertBelowPhotoLimit(storedFiles);
 
   // Each attempt has its own key, so deleting its file cannot affect a concurrent attempt.

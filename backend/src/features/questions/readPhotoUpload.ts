@@ -45,8 +45,9 @@ async function readParts(request: FastifyRequest): Promise<Map<string, unknown>>
     }
   } catch (error) {
     if (error instanceof ApiError) throw error;
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError)
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
       throw createTooLargeError();
+    }
     throw new ApiError(
       'validation_failed',
       'body: expected a complete form with "id" and one "photo"',

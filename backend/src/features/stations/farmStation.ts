@@ -106,8 +106,9 @@ async function attemptLink(
 ): Promise<ApiError | null> {
   const station = await lockStation(write.transaction, serial);
   if (!station) return createUnknownStationError(serial);
-  if (station.farmId !== null && station.farmId !== farmId)
+  if (station.farmId !== null && station.farmId !== farmId) {
     return new ApiError('station_in_use', 'Station already in use');
+  }
 
   await clearFarmLink(write, farmId);
   const hasMoved = station.lastLinkedFarmId !== null && station.lastLinkedFarmId !== farmId;

@@ -145,8 +145,9 @@ function toEvaluatedFarm(
     lat === null ||
     lon === null ||
     rainExclusionDates === null
-  )
+  ) {
     return null;
+  }
 
   // After a gap in the readings every rule runs, since the sensors now replace the forecast.
   const hadNoFreshReading = now.getTime() - previousLastSeenMs >= READING_MAX_AGE_MS;

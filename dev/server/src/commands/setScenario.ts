@@ -3,8 +3,9 @@ import { API_PORT } from '../devSettings';
 import { scenarioNameSchema } from '../simulator';
 
 const name = scenarioNameSchema.safeParse(process.argv[2]);
-if (!name.success)
+if (!name.success) {
   exitWithError(`Usage: npm run dev:scenario -- ${scenarioNameSchema.options.join('|')}`);
+}
 
 const response = await fetch(`http://127.0.0.1:${API_PORT}/dev/scenario`, {
   method: 'POST',

@@ -30,13 +30,15 @@ export async function loadDemoData(api: BuiltServer, mediaBaseUrl: string): Prom
   const farmer = await createApiClient(api, DEMO_ACCOUNTS.farmer);
   const expert = await createApiClient(api, DEMO_ACCOUNTS.expert);
   const admin = await createApiClient(api, DEMO_ACCOUNTS.admin);
-  for (const client of [farmer, expert, admin])
+  for (const client of [farmer, expert, admin]) {
     await client.request('PATCH', '/me', { district: 'Nashik' });
+  }
 
   await admin.request('PUT', '/admin/config', { customerCareNumber: '1800 000 0000' });
   for (const item of contentItems) await admin.request('POST', '/admin/content', item);
-  for (const serial of Object.values(DEMO_SERIALS))
+  for (const serial of Object.values(DEMO_SERIALS)) {
     await admin.request('POST', '/admin/stations', { serial });
+  }
 
   const cottonPlot = await createDemoSeason(farmer, toIndiaDate(clock.now()));
   await farmer.request('PUT', `/farms/${cottonPlot.farmId}/station`, {

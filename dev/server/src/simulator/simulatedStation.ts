@@ -107,7 +107,8 @@ export class SimulatedStation {
       body: JSON.stringify(readings),
     });
     const body = await response.text();
-    if (!response.ok)
+    if (!response.ok) {
       throw new Error(`station ${serial} received status ${response.status}: ${body}`);
+    }
   }
 }

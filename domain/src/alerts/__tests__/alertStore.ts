@@ -21,8 +21,9 @@ export function createAlertStore(type, defaultOptions = {}) {
   function saveAlert(candidate, now) {
     const { deliverAt, lastNotifiedDate } = planNotification(candidate, alerts, now);
     if (deliverAt) deliveryTimes.push(deliverAt);
-    if (!alerts.some(({ id }) => id === candidate.date))
+    if (!alerts.some(({ id }) => id === candidate.date)) {
       alerts.push({ id: candidate.date, state: 'new' });
+    }
     Object.assign(
       alerts.find(({ id }) => id === candidate.date),
       candidate,

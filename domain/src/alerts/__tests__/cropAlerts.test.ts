@@ -124,8 +124,9 @@ describe('nutrition alerts', () => {
 
   it("does not repeat the stage's alert when its dose changes", () => {
     const { alerts, deliveryTimes, runRules } = createStore();
-    for (const dayCount of [0, 1, 5])
+    for (const dayCount of [0, 1, 5]) {
       runRules({ now: addDaysToNow(dayCount), plot: { areaAcres: 1 + dayCount } });
+    }
     expect(alerts).toHaveLength(1);
     expect(deliveryTimes).toEqual([NOW]);
   });

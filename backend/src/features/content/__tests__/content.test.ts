@@ -49,8 +49,9 @@ describe('GET /content', () => {
   });
 
   it('returns the items of the listed crops and those for every crop', async () => {
-    for (const cropId of ['cotton', 'wheat', 'rice'])
+    for (const cropId of ['cotton', 'wheat', 'rice']) {
       await postArticle({ title: cropId, cropIds: [cropId] });
+    }
     await postArticle({ title: 'all', cropIds: [] });
     expect((await listTitles('cropId=cotton,wheat')).sort()).toEqual(['all', 'cotton', 'wheat']);
   });
