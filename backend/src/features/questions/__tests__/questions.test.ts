@@ -8,10 +8,10 @@ import {
   postQuestion,
 } from '../../../__tests__/support/questions';
 
-let api, farmer, expert, question;
+let farmer, expert, question;
 
 beforeEach(async () => {
-  ({ api, farmer, expert, question } = await createQuestionServer());
+  ({ farmer, expert, question } = await createQuestionServer());
 });
 
 describe('POST /questions', () => {
