@@ -3,6 +3,13 @@ import { registerRoutes } from './routes';
 
 export { deleteCatalogCrop, upsertCatalogCrop } from './repository';
 export { seedCatalog } from './seedCatalog';
-export { getCrop, loadCatalog, loadCatalogVersion, requireCrop, runCatalogEdit } from './service';
+export {
+  type Catalog,
+  getCrop,
+  loadCatalog,
+  loadCatalogVersion,
+  requireCrop,
+  runCatalogEdit,
+} from './service';
 
 export const catalogFeature: Feature = { registerRoutes };

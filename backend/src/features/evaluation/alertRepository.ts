@@ -37,12 +37,13 @@ export type AlertToSave = AlertCandidate &
 
 export async function findTrackedAlerts(
   database: Database,
-  getPlotIds: (type: AlertType) => string[],
+  plotRules: { plotId: string; type: AlertType }[],
   now: Date,
 ): Promise<TrackedAlert[]> {
-  const scopes = ALERT_TYPES.map((type) => ({ type, plotIds: getPlotIds(type) })).filter(
-    ({ plotIds }) => plotIds.length > 0,
-  );
+  const scopes = ALERT_TYPES.map((type) => ({
+    type,
+    plotIds: plotRules.filter((rule) => rule.type === type).map(({ plotId }) => plotId),
+  })).filter(({ plotIds }) => plotIds.length > 0);
   if (scopes.length === 0) return [];
   const rows = await database
     .selectFrom('alerts')

@@ -26,6 +26,8 @@ export type EvaluatedFarm = Pick<
     newReadings?: SensorReading[];
     /** The highest fresh VWC of several readings that arrived together. */
     peakProbeValue?: ProbeValue;
+    /** When set, the farm's records are cached under this revision of its owner. */
+    cacheRevision?: number;
   };
 
 export function findEvaluatedFarms(
@@ -56,23 +58,12 @@ export async function findOwnerIds(database: Database, farmIds: string[]): Promi
   return rows.map((row) => row.userId);
 }
 
-/** Each row carries the catalogue's version, which saves every evaluation a query. */
-export function findActivePlots(
-  database: Database,
-  farmIds: string[],
-): Promise<(AdvisedPlot & { catalogVersion: string | null })[]> {
+export function findActivePlots(database: Database, farmIds: string[]): Promise<AdvisedPlot[]> {
   return database
     .selectFrom('plots')
     .select(['id', 'farmId', 'cropId', 'sowingDate', 'areaAcres', 'irrigation', 'status'])
     .select(['soilType', 'soilRatings', 'wettedAreaPct', 'pumpFlowLpm', 'usesSoilMoistureSensor'])
     .select(['lastIrrigationDate', 'lastFieldCapacityDate'])
-    .select((eb) =>
-      eb
-        .selectFrom('configValues')
-        .select('value')
-        .where('configValues.name', '=', 'catalogVersion')
-        .as('catalogVersion'),
-    )
     .where('farmId', 'in', farmIds)
     .where('status', '=', 'active')
     .execute();

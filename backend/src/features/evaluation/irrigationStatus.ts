@@ -9,6 +9,7 @@ import {
 } from '@ritumitra/domain';
 import type { ServerContext } from '../../common/context';
 import { createNotFoundError } from '../../common/records';
+import { loadCatalog } from '../catalog';
 import { findDailyProbeMeans, findEvaluatedFarms } from './inputRepository';
 import { loadConditions } from './loadConditions';
 import { loadPlotScopes } from './plotScopes';
@@ -24,7 +25,8 @@ export async function getFarmIrrigationStatus(
   const now = clock.now();
   const today = toIndiaDate(now);
   const outlookStartDate = addDays(today, -OUTLOOK_PAST_DAYS);
-  const scopes = (await loadPlotScopes(database, [farm], now)).map((scope) => ({
+  const catalog = await loadCatalog(database);
+  const scopes = (await loadPlotScopes(database, catalog, [farm], now)).map((scope) => ({
     ...scope,
     alertTypes: [],
     needsForecast: true,

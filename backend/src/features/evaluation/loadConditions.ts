@@ -15,8 +15,13 @@ import type { Database } from '../../common/database';
 import { findCanopyReadings, findIrrigations, findProbeValues } from './inputRepository';
 import { loadFarmWeather, loadPastWeather } from './loadFarmWeather';
 import type { PlotScope } from './plotScopes';
+import { createRevisionCache } from './revisionCache';
 
 const NO_WEATHER_DAYS = new Map<never, never>();
+
+const loadCachedIrrigations = createRevisionCache<LoggedIrrigation & { plotId: string }>(
+  (irrigation) => irrigation.plotId,
+);
 
 export interface PlotEvaluation {
   scope: PlotScope;
@@ -63,9 +68,21 @@ export async function loadConditions(
 }
 
 async function loadIrrigations(database: Database, scopes: PlotScope[]) {
-  const plotIds = scopes.filter((scope) => scope.irrigationsFromDate).map(({ plot }) => plot.id);
-  const fromDate = min(scopes.map((scope) => scope.irrigationsFromDate));
-  return groupBy(fromDate ? await findIrrigations(database, plotIds, fromDate) : [], 'plotId');
+  const requests = scopes.flatMap(({ farm, plot, irrigationsFromDate }) =>
+    irrigationsFromDate
+      ? { key: plot.id, revision: farm.cacheRevision, variant: irrigationsFromDate }
+      : [],
+  );
+  const fromDate = min(requests.map(({ variant }) => variant));
+  if (!fromDate) return {};
+  const irrigations = await loadCachedIrrigations(requests, (uncachedRequests) =>
+    findIrrigations(
+      database,
+      uncachedRequests.map(({ key }) => key),
+      fromDate,
+    ),
+  );
+  return groupBy(irrigations, 'plotId');
 }
 
 /** Queries only for a plot whose probe reads dry after a recent irrigation. */

@@ -14,8 +14,11 @@ import {
   type TrackedAlert,
 } from '@ritumitra/domain';
 import type { Database } from '../../common/database';
-import { loadCatalogVersion } from '../catalog';
+import type { Catalog } from '../catalog';
 import { type EvaluatedFarm, findActivePlots } from './inputRepository';
+import { createRevisionCache } from './revisionCache';
+
+const loadCachedPlots = createRevisionCache<AdvisedPlot>((plot) => plot.farmId);
 
 /** One plot, the rules to run on it, and what those rules will read. */
 export interface PlotScope {
@@ -33,13 +36,19 @@ export interface PlotScope {
 
 export async function loadPlotScopes(
   database: Database,
+  { cropsById }: Catalog,
   farms: EvaluatedFarm[],
   now: Date,
 ): Promise<PlotScope[]> {
   const farmsById = new Map(farms.map((farm) => [farm.id, farm]));
-  const plots = await findActivePlots(database, [...farmsById.keys()]);
-  if (!plots[0]) return [];
-  const { cropsById } = await loadCatalogVersion(database, plots[0].catalogVersion);
+  const plots = await loadCachedPlots(
+    farms.map((farm) => ({ key: farm.id, revision: farm.cacheRevision })),
+    (requests) =>
+      findActivePlots(
+        database,
+        requests.map(({ key }) => key),
+      ),
+  );
   const today = toIndiaDate(now);
   return plots.flatMap((plot) => {
     const farm = farmsById.get(plot.farmId);

@@ -9,17 +9,18 @@ import {
   lockUsers,
   runTransaction,
 } from '../../common/database';
+import { type Catalog, loadCatalog } from '../catalog';
 import { findFarmCellIds, findFarmIdsInCells } from '../forecasts';
 import { deliverNotifications, queueAlertNotifications } from '../notifications';
 import {
   findActiveAlertsOfHarvestedPlots,
-  findTrackedAlerts,
   resolveAlerts,
   setLastFieldCapacityDate,
   upsertAlerts,
 } from './alertRepository';
 import { type EvaluatedFarm, findEvaluatedFarms, findOwnerIds } from './inputRepository';
 import { loadConditions } from './loadConditions';
+import { loadStoredAlerts } from './loadStoredAlerts';
 import { type EvaluationChanges, planChanges } from './planChanges';
 import { loadPlotScopes, omitCoveredPestRules } from './plotScopes';
 
@@ -46,18 +47,14 @@ export interface EvaluationOutcome {
 export async function evaluateBatch(
   { clock, logger }: ServerContext,
   write: BatchWrite,
+  catalog: Catalog,
   farms: EvaluatedFarm[],
 ): Promise<EvaluationOutcome> {
   if (farms.length === 0) return { changedRevisions: new Map(), notifiedUserIds: [] };
   const { transaction } = write;
   const now = clock.now();
-  const scopes = await loadPlotScopes(transaction, farms, now);
-  const storedAlerts = await findTrackedAlerts(
-    transaction,
-    (type) =>
-      scopes.filter(({ alertTypes }) => alertTypes.includes(type)).map(({ plot }) => plot.id),
-    now,
-  );
+  const scopes = await loadPlotScopes(transaction, catalog, farms, now);
+  const storedAlerts = await loadStoredAlerts(transaction, scopes, now);
   const neededScopes = omitCoveredPestRules(scopes, storedAlerts, toIndiaDate(now));
   const evaluations = await loadConditions(transaction, neededScopes, now);
   const changes = await planChanges(evaluations, storedAlerts, now, logger);
@@ -122,6 +119,7 @@ async function commitEvaluation(context: ServerContext, farmIds: string[]): Prom
     return evaluateBatch(
       context,
       { transaction, revisions },
+      await loadCatalog(transaction),
       await findEvaluatedFarms(transaction, farmIds),
     );
   });

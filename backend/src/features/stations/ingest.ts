@@ -9,6 +9,7 @@ import { ApiError } from '../../common/apiError';
 import type { ServerContext } from '../../common/context';
 import { isConnectionError } from '../../common/database';
 import { hashSecret } from '../../common/secrets';
+import { loadCatalogVersion } from '../catalog';
 import { createGroupCommit } from './groupCommit';
 import { findStationKeys } from './ingestRepository';
 import { storeUploads } from './storeReadings';
@@ -92,6 +93,9 @@ async function commitRequests(
       ? { stationId: station.id, userId: station.userId, readings, discardedValues }
       : null;
   });
-  if (uploads.some(Boolean)) await storeUploads(context, compact(uploads));
+  if (stations[0] && uploads.some(Boolean)) {
+    const catalog = await loadCatalogVersion(context.database, stations[0].catalogVersion);
+    await storeUploads(context, catalog, compact(uploads));
+  }
   return uploads.map(Boolean);
 }

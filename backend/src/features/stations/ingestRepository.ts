@@ -6,11 +6,19 @@ const MAX_ROWS_PER_INSERT = 2500;
 
 export type ReadingRow = Row<'readings'>;
 
+/** Each row carries the catalogue's version, which saves every commit a query. */
 export function findStationKeys(database: Database, serials: string[]) {
   return database
     .selectFrom('stations')
     .leftJoin('farms', 'farms.id', 'stations.farmId')
     .select(['stations.id', 'serial', 'keyHash', 'farms.userId'])
+    .select((eb) =>
+      eb
+        .selectFrom('configValues')
+        .select('value')
+        .where('configValues.name', '=', 'catalogVersion')
+        .as('catalogVersion'),
+    )
     .where('serial', 'in', serials)
     .execute();
 }

@@ -9,6 +9,7 @@ import maxBy from 'lodash/maxBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import type { ServerContext } from '../../common/context';
 import { type Database, lockUsers, runTransaction } from '../../common/database';
+import type { Catalog } from '../catalog';
 import { evaluateBatch, type EvaluatedFarm, publishEvaluation } from '../evaluation';
 import {
   findStoredTimes,
@@ -36,7 +37,11 @@ interface StationUpdate {
 }
 
 /** Commits `uploads` and the alerts that they raise in one transaction, then announces both. */
-export async function storeUploads(context: ServerContext, uploads: Upload[]): Promise<void> {
+export async function storeUploads(
+  context: ServerContext,
+  catalog: Catalog,
+  uploads: Upload[],
+): Promise<void> {
   const userIds = compact(uploads.map(({ userId }) => userId));
   const receivedAt = context.clock.now();
   const { updates, outcome } = await runTransaction(context.database, async (transaction) => {
@@ -56,8 +61,11 @@ export async function storeUploads(context: ServerContext, uploads: Upload[]): P
       uploads.flatMap((upload) => toDiscardedRows(upload, receivedAt)),
     );
 
-    const farms = compact(updates.map((update) => toEvaluatedFarm(update, receivedAt)));
-    return { updates, outcome: await evaluateBatch(context, { transaction, revisions }, farms) };
+    const farms = compact(updates.map((update) => toEvaluatedFarm(update, revisions, receivedAt)));
+    return {
+      updates,
+      outcome: await evaluateBatch(context, { transaction, revisions }, catalog, farms),
+    };
   });
 
   for (const update of updates) emitLatestReading(context, update);
@@ -136,6 +144,7 @@ function toDiscardedRows({ stationId, discardedValues }: Upload, receivedAt: Dat
 
 function toEvaluatedFarm(
   { station, previousLastSeenMs, newReadings }: StationUpdate,
+  revisions: Map<string, number>,
   now: Date,
 ): EvaluatedFarm | null {
   const { id: stationId, farmId, userId, lat, lon, rainExclusionDates } = station;
@@ -163,6 +172,7 @@ function toEvaluatedFarm(
     lastSeenMs,
     latestVwcPct,
     latestVwcMs,
+    cacheRevision: revisions.get(userId),
     newReadings: hadNoFreshReading ? undefined : newReadings,
     peakProbeValue:
       newReadings.length > 1 ? findPeakProbeValue(newReadings, visibleFromMs, now) : undefined,
