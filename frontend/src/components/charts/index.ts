@@ -1,4 +1,3 @@
 export * from './CategoryBarChart';
-export type { ChartPoint } from './chartLayout';
 export * from './TimeBarChart';
 export * from './TimeLineChart';

@@ -20,6 +20,8 @@ interface FormScreenProps<Values extends FieldValues, Output> extends ScreenHead
   submitIcon?: IconName;
   /** Blocks the submit button while a value is still being prepared. */
   isBusy?: boolean;
+  /** True from the moment that the record is being deleted, when its changes no longer matter. */
+  isDeleting?: boolean;
   /** A rejection is shown above the button, and the form keeps its values. */
   onSubmit: (values: Output) => Promise<unknown>;
   /** Leaves the screen after a successful submit. The default goes back. */
@@ -33,6 +35,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   submitLabel,
   submitIcon = 'check-bold',
   isBusy = false,
+  isDeleting = false,
   onSubmit,
   onSaved,
   children,
@@ -71,7 +74,7 @@ export function FormScreen<Values extends FieldValues, Output>({
       }
     >
       <FormContent submitCount={submitCount}>{children}</FormContent>
-      <DiscardGuard hasChanges={isDirty && !isSaved} />
+      <DiscardGuard hasChanges={isDirty && !isSaved && !isDeleting} />
     </ScreenFrame>
   );
 }

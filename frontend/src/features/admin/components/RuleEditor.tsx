@@ -39,7 +39,7 @@ export function RuleEditor<Values extends FieldValues, Output extends Rule>({
   const language = useLanguage();
   const navigation = useNavigation();
   const [saveRule] = catalogAdminApi.useSaveRuleMutation();
-  const [deleteRule] = catalogAdminApi.useDeleteRuleMutation();
+  const [deleteRule, deletion] = catalogAdminApi.useDeleteRuleMutation();
   const now = useNow();
   const { data: editedRule } = schema.safeParse(useWatch({ control: form.control }));
   const alert = editedRule && buildSampleAlert(editedRule, crop, now);
@@ -57,6 +57,7 @@ export function RuleEditor<Values extends FieldValues, Output extends Rule>({
     <AdminForm
       title={getRuleName(rule, language, t)}
       form={form}
+      isDeleting={deletion.isLoading || deletion.isSuccess}
       onSubmit={(values) => saveRule(values).unwrap()}
     >
       <StageHero crop={crop} stageKey={rule.stageKey}>

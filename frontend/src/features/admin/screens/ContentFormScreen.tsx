@@ -23,7 +23,7 @@ export function ContentFormScreen({ navigation, route }: ScreenProps<'ContentFor
   const { content, groupItems } = route.params;
   const { t } = useTranslation();
   const [saveContent] = contentAdminApi.useSaveContentMutation();
-  const [deleteContent] = contentAdminApi.useDeleteContentMutation();
+  const [deleteContent, deletion] = contentAdminApi.useDeleteContentMutation();
   const [isPreviewSelected, setIsPreviewSelected] = useState(false);
   const form = useSchemaForm(contentFormSchema, toContentFormValues(content));
   const { control } = form;
@@ -54,6 +54,7 @@ export function ContentFormScreen({ navigation, route }: ScreenProps<'ContentFor
     <AdminForm
       title={isNewGroup ? t(`admin.content.add.${content.kind}`) : t(`languages.${content.lang}`)}
       form={form}
+      isDeleting={deletion.isLoading || deletion.isSuccess}
       submitLabel={t(`admin.content.${isPublished ? 'publish' : unpublishedAction}`)}
       onSubmit={submitContent}
       onSaved={() => navigation.popTo('ContentGroup', { groupId: content.translationGroupId })}

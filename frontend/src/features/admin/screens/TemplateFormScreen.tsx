@@ -53,7 +53,7 @@ export function TemplateFormScreen({ navigation, route }: ScreenProps<'TemplateF
   const { crop, stage, template } = route.params;
   const { t } = useTranslation();
   const [saveTemplate] = catalogAdminApi.useSaveTemplateMutation();
-  const [deleteTemplate] = catalogAdminApi.useDeleteTemplateMutation();
+  const [deleteTemplate, deletion] = catalogAdminApi.useDeleteTemplateMutation();
   const guidanceOptions = useGuidanceOptions(crop.id);
   const form = useSchemaForm(createTemplateFormSchema(stage), {
     id: createUuid(),
@@ -76,6 +76,7 @@ export function TemplateFormScreen({ navigation, route }: ScreenProps<'TemplateF
     <AdminForm
       title={template ? t('admin.template.edit') : t('admin.template.add')}
       form={form}
+      isDeleting={deletion.isLoading || deletion.isSuccess}
       submitLabel={t('admin.content.publish')}
       onSubmit={(values) => saveTemplate(values).unwrap()}
     >
