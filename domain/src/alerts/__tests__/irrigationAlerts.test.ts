@@ -21,7 +21,7 @@ describe('irrigation alerts', () => {
   it.each([
     [15.6, 'warn'],
     [15.5, 'critical'],
-  ])('rates %d%% as %s', (vwcPct, expected) => {
+  ])('rates VWC %d as %s', (vwcPct, expected) => {
     expect(runRules({ vwcPct }).severity).toBe(expected);
   });
 
@@ -34,7 +34,7 @@ describe('irrigation alerts', () => {
   it.each([
     [17.2, 18],
     [17.1, 17.1],
-  ])('after a further reading of %d%% shows %d%%', (vwcPct, expected) => {
+  ])('after a further reading of VWC %d shows VWC %d', (vwcPct, expected) => {
     runRules({ vwcPct: 18 });
     expect(runRules({ vwcPct }).calculationInputs.vwcPct).toBe(expected);
   });
@@ -93,7 +93,7 @@ describe('irrigation alerts', () => {
   it.each([
     [23.9, false],
     [24, true],
-  ])('at %d%% is resolved: %s', (vwcPct, expected) => {
+  ])('at VWC %d is resolved: %s', (vwcPct, expected) => {
     runRules({ vwcPct: 18 });
     expect(runRules({ vwcPct }).isResolved).toBe(expected);
   });

@@ -26,7 +26,7 @@ describe('with a probe', () => {
   it.each([
     [21.9, 'water_now'],
     [22, 'next_watering'],
-  ])('at %d%% says %s', (vwcPct, expected) => {
+  ])('at VWC %d says %s', (vwcPct, expected) => {
     expect(getStatus({ vwcPct }).status).toBe(expected);
   });
 
@@ -57,7 +57,7 @@ describe('with a probe', () => {
   it.each([
     [1.9, true, 'forecast'],
     [2, false, 'sensor'],
-  ])('at %d%% reports a fault: %s', (vwcPct, hasProbeFault, dataSource) => {
+  ])('at VWC %d reports a fault: %s', (vwcPct, hasProbeFault, dataSource) => {
     expect(getStatus({ vwcPct })).toMatchObject({ hasProbeFault, dataSource });
   });
 
@@ -100,7 +100,7 @@ describe('with a probe', () => {
   it.each([
     [31.9, 'moist'],
     [32, 'at_field_capacity'],
-  ])('classifies %d%% as %s', (vwcPct, expected) => {
+  ])('classifies VWC %d as %s', (vwcPct, expected) => {
     expect(classifySoilMoisture(buildConditions({ vwcPct }), TODAY, NOW)).toBe(expected);
   });
 
