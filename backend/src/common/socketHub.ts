@@ -21,7 +21,10 @@ interface SocketSession {
 export class SocketHub {
   private readonly io: Server;
 
-  constructor(httpServer: HttpServer, redis?: RedisConnections) {
+  constructor(
+    httpServer: HttpServer,
+    private readonly redis?: RedisConnections,
+  ) {
     this.io = new Server(httpServer, {
       serveClient: false,
       maxHttpBufferSize: MAX_CLIENT_PACKET_BYTES,
@@ -55,7 +58,10 @@ export class SocketHub {
     eventName: Name,
     payload: SocketEventPayloads[Name],
   ): void {
-    this.io.to(`user:${userId}`).emit<string>(eventName, payload);
+    const room = `user:${userId}`;
+    // Most readings arrive while the farmer's app is closed, and need not be encoded.
+    if (!this.redis && !this.io.sockets.adapter.rooms.has(room)) return;
+    this.io.to(room).emit<string>(eventName, payload);
   }
 
   emitToRole<Name extends SocketEventName>(
