@@ -2,7 +2,6 @@ import {
   type AdvisedPlot,
   type CanopyReading,
   DAY_MS,
-  DISEASE_WINDOW_MS,
   getIndiaDayStart,
   type IsoDate,
   type LoggedIrrigation,
@@ -28,6 +27,8 @@ export type EvaluatedFarm = Pick<
     peakProbeValue?: ProbeValue;
     /** When set, the farm's records are cached under this revision of its owner. */
     cacheRevision?: number;
+    /** The readings before this time do not change unless `cacheRevision` does. */
+    settledBeforeMs?: number;
   };
 
 export function findEvaluatedFarms(
@@ -85,15 +86,19 @@ export function findIrrigations(
 
 export async function findCanopyReadings(
   database: Database,
-  stationIds: number[],
-  now: Date,
+  ranges: { stationId: number; fromMs: number; beforeMs?: number }[],
 ): Promise<(CanopyReading & { stationId: number })[]> {
-  if (stationIds.length === 0) return [];
+  if (ranges.length === 0) return [];
   return database
     .selectFrom('readings')
     .select(['stationId', 'timeMs', 'leafWetness', 'airTempC'])
-    .where('stationId', 'in', stationIds)
-    .where('timeMs', '>=', now.getTime() - DISEASE_WINDOW_MS)
+    .where((eb) =>
+      eb.or(
+        ranges.map(({ stationId, fromMs, beforeMs = Number.MAX_SAFE_INTEGER }) =>
+          eb('stationId', '=', stationId).and('timeMs', '>=', fromMs).and('timeMs', '<', beforeMs),
+        ),
+      ),
+    )
     .orderBy('stationId')
     .orderBy('timeMs')
     .execute();

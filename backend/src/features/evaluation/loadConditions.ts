@@ -4,15 +4,14 @@ import {
   findRecentIrrigation,
   type LoggedIrrigation,
   type PlotConditions,
-  READING_MAX_AGE_MS,
   toIndiaDate,
 } from '@ritumitra/domain';
-import compact from 'lodash/compact.js';
 import groupBy from 'lodash/groupBy.js';
 import min from 'lodash/min.js';
 import uniq from 'lodash/uniq.js';
 import type { Database } from '../../common/database';
-import { findCanopyReadings, findIrrigations, findProbeValues } from './inputRepository';
+import { findIrrigations, findProbeValues } from './inputRepository';
+import { loadCanopyReadings } from './loadCanopyReadings';
 import { loadFarmWeather, loadPastWeather } from './loadFarmWeather';
 import type { PlotScope } from './plotScopes';
 import { createRevisionCache } from './revisionCache';
@@ -98,24 +97,4 @@ async function loadProbeValues(
     .filter((scope) => classifySoilMoisture(scope, today, now) === 'dry')
     .map(({ farm }) => farm.id);
   return groupBy(await findProbeValues(database, farmIds, addDays(today, -1)), 'farmId');
-}
-
-async function loadCanopyReadings(database: Database, scopes: PlotScope[], now: Date) {
-  const farms = uniq(
-    scopes.filter(({ alertTypes }) => alertTypes.includes('pest')).map(({ farm }) => farm),
-  ).filter(({ lastSeenMs }) => now.getTime() - (lastSeenMs ?? 0) < READING_MAX_AGE_MS);
-  const readings = await findCanopyReadings(
-    database,
-    compact(farms.map(({ stationId }) => stationId)),
-    now,
-  );
-  const readingsByStationId = groupBy(readings, 'stationId');
-  return new Map(
-    farms.map(({ id, stationId, visibleFromMs }) => [
-      id,
-      readingsByStationId[String(stationId)]?.filter(
-        ({ timeMs }) => timeMs >= (visibleFromMs ?? 0),
-      ),
-    ]),
-  );
 }

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import { LRUCache } from 'lru-cache';
 
-const MAX_CACHED_KEYS = 30_000;
+const MAX_CACHED_ROWS = 60_000;
 
 export interface RowRequest {
   key: string;
@@ -18,7 +18,8 @@ export interface RowRequest {
  */
 export function createRevisionCache<Row>(getRowKey: (row: Row) => string) {
   const cache = new LRUCache<string, Omit<RowRequest, 'key'> & { rows: Row[] }>({
-    max: MAX_CACHED_KEYS,
+    maxSize: MAX_CACHED_ROWS,
+    sizeCalculation: ({ rows }) => rows.length + 1,
   });
 
   return async function loadRows<Request extends RowRequest>(

@@ -1,5 +1,6 @@
 import {
   type CleanedReadings,
+  HOUR_MS,
   type ProbeValue,
   READING_MAX_AGE_MS,
   type SensorReading,
@@ -8,7 +9,12 @@ import compact from 'lodash/compact.js';
 import maxBy from 'lodash/maxBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import type { ServerContext } from '../../common/context';
-import { type Database, lockUsers, runTransaction } from '../../common/database';
+import {
+  type Database,
+  incrementRevisions,
+  lockUsers,
+  runTransaction,
+} from '../../common/database';
 import type { Catalog } from '../catalog';
 import { evaluateBatch, type EvaluatedFarm, publishEvaluation } from '../evaluation';
 import {
@@ -32,6 +38,8 @@ interface StationUpdate {
   /** With the latest values that follow from `newReadings`. */
   station: LockedStation;
   previousLastSeenMs: number;
+  /** True when a new reading is older than a stored one. */
+  isBackfill: boolean;
   newReadings: SensorReading[];
   newRows: ReadingRow[];
 }
@@ -60,6 +68,12 @@ export async function storeUploads(
       transaction,
       uploads.flatMap((upload) => toDiscardedRows(upload, receivedAt)),
     );
+
+    // Backfill changes history that servers have cached under the owner's revision.
+    const backfilledUserIds = compact(
+      updates.map(({ isBackfill, station }) => isBackfill && station.userId),
+    );
+    if (backfilledUserIds.length > 0) await incrementRevisions(transaction, backfilledUserIds);
 
     const farms = compact(updates.map((update) => toEvaluatedFarm(update, revisions, receivedAt)));
     return {
@@ -126,6 +140,7 @@ function buildUpdate(station: LockedStation, newReadings: SensorReading[]): Stat
       latestVwcMs: vwcRow?.timeMs ?? station.latestVwcMs,
     },
     previousLastSeenMs,
+    isBackfill: newRows.some(({ timeMs }) => timeMs < previousLastSeenMs),
     newReadings,
     newRows,
   };
@@ -143,7 +158,7 @@ function toDiscardedRows({ stationId, discardedValues }: Upload, receivedAt: Dat
 }
 
 function toEvaluatedFarm(
-  { station, previousLastSeenMs, newReadings }: StationUpdate,
+  { station, previousLastSeenMs, isBackfill, newReadings }: StationUpdate,
   revisions: Map<string, number>,
   now: Date,
 ): EvaluatedFarm | null {
@@ -172,7 +187,8 @@ function toEvaluatedFarm(
     lastSeenMs,
     latestVwcPct,
     latestVwcMs,
-    cacheRevision: revisions.get(userId),
+    cacheRevision: isBackfill ? undefined : revisions.get(userId),
+    settledBeforeMs: previousLastSeenMs - (previousLastSeenMs % HOUR_MS),
     newReadings: hadNoFreshReading ? undefined : newReadings,
     peakProbeValue:
       newReadings.length > 1 ? findPeakProbeValue(newReadings, visibleFromMs, now) : undefined,
