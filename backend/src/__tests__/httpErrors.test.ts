@@ -50,6 +50,20 @@ describe('response headers', () => {
     expect((await farmer.get('/sync')).headers['cache-control']).toBe('no-store');
   });
 
+  it.each(['/health', '/me', '/unknown'])('keep a browser from running %s', async (path) => {
+    const { anonymous } = await createTestServer();
+    expect((await anonymous.get(path)).headers).toMatchObject({
+      'content-security-policy': expect.stringContaining("default-src 'none'"),
+      'x-content-type-options': 'nosniff',
+    });
+  });
+
+  it('let the API reference load its own scripts', async () => {
+    const { anonymous } = await createTestServer();
+    const { headers } = await anonymous.get('/docs');
+    expect(headers['content-security-policy']).toContain("script-src 'self'");
+  });
+
   it('let the phone cache the crop catalogue', async () => {
     const farmer = await (await createTestServer()).createUser();
     expect((await farmer.get('/crops')).headers['cache-control']).toBe('private, no-cache');

@@ -1,6 +1,6 @@
 import compress from '@fastify/compress';
 import fastify, { type FastifyBaseLogger, LogController } from 'fastify';
-import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { RedisConnections } from '../socketHub';
 import type { ApiServer } from './apiServer';
 import { registerBodyParsers } from './bodyParsers';
@@ -8,7 +8,7 @@ import { registerErrorHandlers, sendError } from './errorHandler';
 import { registerOpenApi } from './openApi';
 import { registerRateLimits } from './rateLimits';
 import { registerSecurityHeaders } from './securityHeaders';
-import { compileValidator } from './validation';
+import { compileSerializer, compileValidator } from './validation';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
 
@@ -34,6 +34,8 @@ export async function createHttpServer({
   const server = fastify({
     loggerInstance: logger,
     logController: new LogController({ disableRequestLogging: true }),
+    // Requests are not logged, so they need no logger that carries a request id.
+    childLoggerFactory: (serverLogger) => serverLogger,
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendError,
@@ -48,7 +50,7 @@ export async function createHttpServer({
   });
 
   server.setValidatorCompiler(compileValidator);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(compileSerializer);
   registerBodyParsers(server);
   registerSecurityHeaders(server);
   await server.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });

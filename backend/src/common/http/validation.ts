@@ -1,8 +1,12 @@
-import type { FastifySchemaCompiler } from 'fastify';
+import type { FastifySchemaCompiler, FastifySerializerCompiler } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import get from 'lodash/get.js';
+import memoize from 'lodash/memoize.js';
 import unset from 'lodash/unset.js';
-import type { z } from 'zod';
+import { z } from 'zod';
+
+/** Compiles a schema on its first use, so that the server starts without compiling them all. */
+const getCompiledSchema = memoize((schema: z.ZodType) => z.compile(schema));
 
 /** Validates with Zod. A null field or an empty query parameter that the schema refuses is absent. */
 export const compileValidator: FastifySchemaCompiler<z.ZodType> = (route) => {
@@ -10,7 +14,7 @@ export const compileValidator: FastifySchemaCompiler<z.ZodType> = (route) => {
   const emptyValue = route.httpPart === 'querystring' ? '' : null;
 
   return (data: unknown) => {
-    const result = route.schema.safeParse(data);
+    const result = getCompiledSchema(route.schema).safeParse(data);
     if (result.success) return { value: result.data };
 
     for (const { path } of result.error.issues) {
@@ -18,4 +22,9 @@ export const compileValidator: FastifySchemaCompiler<z.ZodType> = (route) => {
     }
     return validate(data);
   };
+};
+
+/** Sends only the fields of the response schema, and fails a reply that does not match it. */
+export const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({ schema }) => {
+  return (data: unknown) => JSON.stringify(getCompiledSchema(schema).parse(data));
 };
