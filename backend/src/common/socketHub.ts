@@ -53,15 +53,17 @@ export class SocketHub {
     });
   }
 
+  /** False when no socket can receive an event for `userId`. With Redis, another server's may. */
+  mayHaveListener(userId: string): boolean {
+    return this.redis !== undefined || this.io.sockets.adapter.rooms.has(`user:${userId}`);
+  }
+
   emitToUser<Name extends SocketEventName>(
     userId: string,
     eventName: Name,
     payload: SocketEventPayloads[Name],
   ): void {
-    const room = `user:${userId}`;
-    // Most readings arrive while the farmer's app is closed, and need not be encoded.
-    if (!this.redis && !this.io.sockets.adapter.rooms.has(room)) return;
-    this.io.to(room).emit<string>(eventName, payload);
+    if (this.mayHaveListener(userId)) this.io.to(`user:${userId}`).emit<string>(eventName, payload);
   }
 
   emitToRole<Name extends SocketEventName>(

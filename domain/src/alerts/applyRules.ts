@@ -1,7 +1,7 @@
 import { findStage } from '../crops';
 import { countDaysBetween } from '../dates';
 import type { AlertType } from '../schemas/alert';
-import type { SensorReading } from '../schemas/station';
+import type { CleanedReading } from '../stations';
 import { applyIrrigationRule } from './rules/irrigationRule';
 import { applyNutritionRule } from './rules/nutritionRule';
 import { applyPestRules } from './rules/pestRule';
@@ -52,7 +52,7 @@ export function applyRules({ type, conditions, history, today, now }: RuleEvalua
 /** Returns the types of alert that `readings` can raise or change on a plot. */
 export function listAffectedAlertTypes(
   { plot, crop }: Pick<PlotConditions, 'plot' | 'crop'>,
-  readings: SensorReading[],
+  readings: CleanedReading[],
 ): AlertType[] {
   const hasVwc = readings.some(({ soilMoistureVwc }) => soilMoistureVwc !== null);
   const maxLeafWetness = Math.max(...readings.map(({ leafWetness }) => leafWetness ?? 0));

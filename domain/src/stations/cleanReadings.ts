@@ -2,7 +2,7 @@ import isNil from 'lodash/isNil.js';
 import isObject from 'lodash/isObject.js';
 import { MINUTE_MS } from '../dates';
 import { timestampInputSchema } from '../schemas/common';
-import type { DiscardedValue, ReadingInput, SensorField, SensorReading } from '../schemas/station';
+import type { DiscardedValue, ReadingInput, SensorField } from '../schemas/station';
 
 const TEMPERATURE_RANGE = { min: -30, max: 70 };
 
@@ -26,14 +26,16 @@ const RAIN_TOLERANCE_MM = 1e-5;
 
 const MAX_DISCARDED_TEXT_LENGTH = 40;
 
+export type CleanedReading = Record<SensorField, number | null> & { timeMs: number };
+
 export interface CleanedReadings {
-  readings: SensorReading[];
+  readings: CleanedReading[];
   discardedValues: DiscardedValue[];
 }
 
 /** Replaces each malformed or impossible value with null, and drops each reading with such a time. */
 export function cleanReadings(inputs: ReadingInput[], now: Date): CleanedReadings {
-  const readings: SensorReading[] = [];
+  const readings: CleanedReading[] = [];
   const discardedValues: DiscardedValue[] = [];
 
   for (const input of inputs) {
@@ -44,23 +46,23 @@ export function cleanReadings(inputs: ReadingInput[], now: Date): CleanedReading
       discardedValues.push({ ts: now.toISOString(), field: 'ts', value: describeValue(input.ts) });
       continue;
     }
-    const time = new Date(inputTs);
-    if (!isPossibleTime(time, now)) {
+    const timeMs = Date.parse(inputTs);
+    if (!isPossibleTime(timeMs, now)) {
       discardedValues.push({ ts: inputTs, field: 'ts', value: inputTs });
       continue;
     }
 
-    const ts = time.toISOString();
     const cleanValue = (field: SensorField): number | null => {
       const value = input[field] ?? null;
       const { min, max } = SENSOR_RANGES[field];
       if (value === null) return null;
       if (typeof value === 'number' && value >= min && value <= max) return value;
+      const ts = new Date(timeMs).toISOString();
       discardedValues.push({ ts, field, value: describeValue(value) });
       return null;
     };
     readings.push({
-      ts,
+      timeMs,
       soilMoistureVwc: cleanValue('soilMoistureVwc'),
       soilTempC: cleanValue('soilTempC'),
       leafWetness: cleanValue('leafWetness'),
@@ -78,10 +80,8 @@ function describeValue(value: unknown): DiscardedValue['value'] {
   return isObject(value) ? typeof value : String(value).slice(0, MAX_DISCARDED_TEXT_LENGTH);
 }
 
-function isPossibleTime(time: Date, now: Date): boolean {
-  return (
-    time.getTime() >= MIN_READING_TIME_MS && time.getTime() <= now.getTime() + MAX_CLOCK_SKEW_MS
-  );
+function isPossibleTime(timeMs: number, now: Date): boolean {
+  return timeMs >= MIN_READING_TIME_MS && timeMs <= now.getTime() + MAX_CLOCK_SKEW_MS;
 }
 
 function floorRain(rainMm: number | null): number | null {

@@ -4,7 +4,13 @@ import { registerRoutes } from './routes';
 import { evaluateAllFarms } from './service';
 
 export type { EvaluatedFarm } from './inputRepository';
-export { evaluateBatch, evaluateCells, evaluateFarms, publishEvaluation } from './service';
+export {
+  evaluateBatch,
+  evaluateCells,
+  evaluateFarms,
+  type EvaluationOutcome,
+  publishEvaluation,
+} from './service';
 
 export const evaluationFeature: Feature = {
   registerRoutes,

@@ -7,11 +7,12 @@ import {
   type LoggedIrrigation,
   MIN_PLAUSIBLE_VWC_PCT,
   type ProbeValue,
-  type SensorReading,
+  type CleanedReading,
   toIndiaDate,
 } from '@ritumitra/domain';
 import { type NotNull, sql } from 'kysely';
 import type { Database, Row } from '../../common/database';
+import { selectFarmCellVersion } from '../forecasts';
 
 /** A farm with the state of its station; the station's columns are null when it has none. */
 export type EvaluatedFarm = Pick<
@@ -21,19 +22,21 @@ export type EvaluatedFarm = Pick<
   Pick<Row<'stations'>, 'lastSeenMs' | 'latestVwcPct' | 'latestVwcMs'> & {
     stationId: number | null;
     visibleFromMs: number | null;
-    /** When set, only the rules that these readings can affect are run. */
-    newReadings?: SensorReading[];
+    cellVersion: string | null;
+    /** Ascending. When set, only the rules that these readings can affect are run. */
+    newReadings?: CleanedReading[];
     /** The highest fresh VWC of several readings that arrived together. */
     peakProbeValue?: ProbeValue;
     /** When set, the farm's records are cached under this revision of its owner. */
     cacheRevision?: number;
-    /** The readings before this time do not change unless `cacheRevision` does. */
-    settledBeforeMs?: number;
+    /** The station's `lastSeenMs` before `newReadings`. */
+    previousLastSeenMs?: number;
   };
 
 export function findEvaluatedFarms(
   database: Database,
   farmIds: string[],
+  now: Date,
 ): Promise<EvaluatedFarm[]> {
   return database
     .selectFrom('farms')
@@ -46,6 +49,7 @@ export function findEvaluatedFarms(
       'latestVwcPct',
       'latestVwcMs',
     ])
+    .select(selectFarmCellVersion(now).as('cellVersion'))
     .where('farms.id', 'in', farmIds)
     .execute();
 }
@@ -86,7 +90,7 @@ export function findIrrigations(
 
 export async function findCanopyReadings(
   database: Database,
-  ranges: { stationId: number; fromMs: number; beforeMs?: number }[],
+  ranges: { stationId: number; fromMs: number }[],
 ): Promise<(CanopyReading & { stationId: number })[]> {
   if (ranges.length === 0) return [];
   return database
@@ -94,8 +98,8 @@ export async function findCanopyReadings(
     .select(['stationId', 'timeMs', 'leafWetness', 'airTempC'])
     .where((eb) =>
       eb.or(
-        ranges.map(({ stationId, fromMs, beforeMs = Number.MAX_SAFE_INTEGER }) =>
-          eb('stationId', '=', stationId).and('timeMs', '>=', fromMs).and('timeMs', '<', beforeMs),
+        ranges.map(({ stationId, fromMs }) =>
+          eb('stationId', '=', stationId).and('timeMs', '>=', fromMs),
         ),
       ),
     )

@@ -19,10 +19,10 @@ export async function getFarmIrrigationStatus(
   { user, latestRevision }: { user: User; latestRevision: number },
   farmId: string,
 ): Promise<FarmIrrigationStatus> {
-  const [farm] = await findEvaluatedFarms(database, [farmId]);
+  const now = clock.now();
+  const [farm] = await findEvaluatedFarms(database, [farmId], now);
   if (farm?.userId !== user.id) throw createNotFoundError('farms', farmId);
 
-  const now = clock.now();
   const today = toIndiaDate(now);
   const outlookStartDate = addDays(today, -OUTLOOK_PAST_DAYS);
   const catalog = await loadCatalog(database);

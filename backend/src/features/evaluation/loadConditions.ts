@@ -12,7 +12,7 @@ import uniq from 'lodash/uniq.js';
 import type { Database } from '../../common/database';
 import { findIrrigations, findProbeValues } from './inputRepository';
 import { loadCanopyReadings } from './loadCanopyReadings';
-import { loadFarmWeather, loadPastWeather } from './loadFarmWeather';
+import { loadForecastDigests, loadWeatherDays } from './loadFarmWeather';
 import type { PlotScope } from './plotScopes';
 import { createRevisionCache } from './revisionCache';
 
@@ -33,24 +33,19 @@ export async function loadConditions(
   scopes: PlotScope[],
   now: Date,
 ): Promise<PlotEvaluation[]> {
-  const weatherByFarmId = await loadFarmWeather(
-    database,
-    uniq(scopes.filter(({ needsForecast }) => needsForecast).map(({ farm }) => farm)),
-    now,
-  );
-  const pastWeatherByFarmId = await loadPastWeather(
-    database,
-    scopes
-      .filter(({ needsBalance, farm }) => needsBalance && !weatherByFarmId.has(farm.id))
-      .map(({ farm }) => farm),
-    now,
-  );
+  const listFarms = (isNeeded: (scope: PlotScope) => boolean) =>
+    uniq(scopes.filter(isNeeded).map(({ farm }) => farm));
+  const forecastFarms = listFarms(({ needsForecast }) => needsForecast);
+  const balanceFarms = listFarms(({ needsBalance }) => needsBalance);
+  const pestFarms = listFarms(({ alertTypes }) => alertTypes.includes('pest'));
+
+  const digestsByFarmId = await loadForecastDigests(database, forecastFarms, now);
+  const daysByFarmId = await loadWeatherDays(database, balanceFarms, now);
   const irrigationsByPlotId = await loadIrrigations(database, scopes);
   const probeValuesByFarmId = await loadProbeValues(database, scopes, irrigationsByPlotId, now);
-  const readingsByFarmId = await loadCanopyReadings(database, scopes, now);
+  const readingsByFarmId = await loadCanopyReadings(database, pestFarms, now);
   return scopes.map((scope) => {
     const { farm, plot, crop, latestProbeValue } = scope;
-    const weather = weatherByFarmId.get(farm.id) ?? pastWeatherByFarmId.get(farm.id);
     const conditions = {
       plot,
       crop,
@@ -58,8 +53,8 @@ export async function loadConditions(
       recentProbeValues: probeValuesByFarmId[farm.id],
       irrigations: irrigationsByPlotId[plot.id] ?? [],
       rainExclusionDates: farm.rainExclusionDates,
-      forecast: weather?.forecast ?? null,
-      weatherDays: weather?.weatherDays ?? NO_WEATHER_DAYS,
+      forecast: digestsByFarmId.get(farm.id) ?? null,
+      weatherDays: daysByFarmId.get(farm.id) ?? NO_WEATHER_DAYS,
       canopyReadings: readingsByFarmId.get(farm.id) ?? [],
     };
     return { scope, conditions };

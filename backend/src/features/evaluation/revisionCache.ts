@@ -1,7 +1,8 @@
 import groupBy from 'lodash/groupBy.js';
 import { LRUCache } from 'lru-cache';
 
-const MAX_CACHED_ROWS = 60_000;
+/** Holds the plots of 50,000 stations. A row takes up to about 500 bytes. */
+const MAX_CACHED_ROWS = 150_000;
 
 export interface RowRequest {
   key: string;

@@ -1,6 +1,7 @@
 import { toIndiaDate } from '@ritumitra/domain';
 import chunk from 'lodash/chunk.js';
 import sortBy from 'lodash/sortBy.js';
+import pMap from 'p-map';
 import type { ServerContext } from '../../common/context';
 import {
   type Database,
@@ -26,6 +27,9 @@ import { loadPlotScopes, omitCoveredPestRules } from './plotScopes';
 
 /** Bounds the memory of a run, and the time for which its users' own writes wait. */
 const FARMS_PER_TRANSACTION = 50;
+
+/** The rules of one transaction run while the others wait for MySQL and its disk. */
+const CONCURRENT_TRANSACTIONS = 3;
 
 /** Far fewer than the forecast store caches, so a run reads and decodes each cell once. */
 const CELLS_PER_QUERY = 100;
@@ -96,13 +100,18 @@ export async function evaluateCells(
   signal?: AbortSignal,
 ): Promise<number> {
   let farmCount = 0;
+  async function evaluateUnlessAborted(farmIds: string[]): Promise<void> {
+    if (signal?.aborted) return;
+    await evaluateFarms(context, farmIds);
+    farmCount += farmIds.length;
+  }
+
   for (const batchCellIds of chunk(sortBy(cellIds), CELLS_PER_QUERY)) {
+    if (signal?.aborted) break;
     const farmIds = await findFarmIdsInCells(context.database, batchCellIds);
-    for (const batchFarmIds of chunk(farmIds, FARMS_PER_TRANSACTION)) {
-      if (signal?.aborted) return farmCount;
-      await evaluateFarms(context, batchFarmIds);
-      farmCount += batchFarmIds.length;
-    }
+    await pMap(chunk(farmIds, FARMS_PER_TRANSACTION), evaluateUnlessAborted, {
+      concurrency: CONCURRENT_TRANSACTIONS,
+    });
   }
   return farmCount;
 }
@@ -120,7 +129,7 @@ async function commitEvaluation(context: ServerContext, farmIds: string[]): Prom
       context,
       { transaction, revisions },
       await loadCatalog(transaction),
-      await findEvaluatedFarms(transaction, farmIds),
+      await findEvaluatedFarms(transaction, farmIds, context.clock.now()),
     );
   });
   await publishEvaluation(context, outcome);

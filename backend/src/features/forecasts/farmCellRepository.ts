@@ -34,14 +34,18 @@ export async function findFarmIdsInCells(database: Database, cellIds: number[]):
   return rows.map(({ id }) => id);
 }
 
-/** Returns each farm's owner and location, with its own cell's version: null unless it is current. */
+/** Returns the subquery for the version of the cell of a row of `farms`: null unless it is current. */
+export function selectFarmCellVersion(now: Date) {
+  return sql<string | null>`(
+    select version from forecast_cells
+    where forecast_cells.id = ${FARM_CELL_ID} and covered_until > ${now})`;
+}
+
+/** Returns each farm's owner and location, with the version of its own cell. */
 export function findFarmCells(database: Database, farmIds: readonly string[], now: Date) {
   return database
     .selectFrom('farms')
-    .leftJoin('forecastCells', (join) =>
-      join.on('forecastCells.id', '=', FARM_CELL_ID).on('coveredUntil', '>', now),
-    )
-    .select(['farms.id', 'userId', 'lat', 'lon', 'version as cellVersion'])
-    .where('farms.id', 'in', farmIds)
+    .select(['id', 'userId', 'lat', 'lon', selectFarmCellVersion(now).as('cellVersion')])
+    .where('id', 'in', farmIds)
     .execute();
 }

@@ -11,6 +11,8 @@ const cellsByVersion = new LRUCache<string, ForecastCell>({ max: MAX_CACHED_CELL
 
 export interface FarmLocation extends GeoLocation {
   id: string;
+  /** The version of the farm's own cell, if the caller has just read it. It saves a query. */
+  cellVersion?: string | null;
 }
 
 /**
@@ -22,10 +24,22 @@ export async function findForecasts(
   farms: FarmLocation[],
   now: Date,
 ): Promise<Map<string, ForecastCell>> {
-  const ownCells = await findFirstCurrentCells(database, farms, (farm) => [getCellId(farm)], now);
-  const remainingFarms = farms.filter(({ id }) => !ownCells.has(id));
-  const nearbyCells = await findFirstCurrentCells(database, remainingFarms, listNearbyCellIds, now);
-  return new Map([...ownCells, ...nearbyCells]);
+  const cellsByFarmId = new Map<string, ForecastCell>();
+  for (const { id, cellVersion } of farms) {
+    const cell = cellVersion && cellsByVersion.get(cellVersion);
+    if (cell) cellsByFarmId.set(id, cell);
+  }
+  for (const listCandidateIds of [listOwnCellId, listNearbyCellIds]) {
+    const remainingFarms = farms.filter(({ id }) => !cellsByFarmId.has(id));
+    if (remainingFarms.length === 0) break;
+    const cells = await findFirstCurrentCells(database, remainingFarms, listCandidateIds, now);
+    for (const [farmId, cell] of cells) cellsByFarmId.set(farmId, cell);
+  }
+  return cellsByFarmId;
+}
+
+function listOwnCellId(farm: GeoLocation): number[] {
+  return [getCellId(farm)];
 }
 
 /** Returns the cells by id, reading only those whose version is not cached. */
@@ -56,7 +70,6 @@ async function findFirstCurrentCells(
   listCandidateIds: (farm: GeoLocation) => number[],
   now: Date,
 ): Promise<Map<string, ForecastCell>> {
-  if (farms.length === 0) return new Map();
   const searches = farms.map((farm) => ({ farmId: farm.id, cellIds: listCandidateIds(farm) }));
   const candidateIds = uniq(searches.flatMap(({ cellIds }) => cellIds));
   const versions = await findCurrentVersions(database, candidateIds, now);

@@ -1,25 +1,12 @@
-import {
-  type CleanedReadings,
-  cleanReadings,
-  type IngestResult,
-  type ReadingInput,
-} from '@ritumitra/domain';
-import compact from 'lodash/compact.js';
+import { cleanReadings, type IngestResult, type ReadingInput } from '@ritumitra/domain';
 import { ApiError } from '../../common/apiError';
 import type { ServerContext } from '../../common/context';
 import { isConnectionError } from '../../common/database';
 import { hashSecret } from '../../common/secrets';
-import { loadCatalogVersion } from '../catalog';
 import { createGroupCommit } from './groupCommit';
-import { findStationKeys } from './ingestRepository';
-import { storeUploads } from './storeReadings';
+import { storeUploads, type Upload } from './storeReadings';
 
 const MAX_LOGGED_VALUES = 10;
-
-interface IngestRequest extends CleanedReadings {
-  serial: string;
-  keyHash: string;
-}
 
 type IngestReadings = (
   serial: string,
@@ -29,13 +16,13 @@ type IngestReadings = (
 
 /** Returns the ingest use case. Requests that arrive together share one transaction. */
 export function createReadingIngest(context: ServerContext): IngestReadings {
-  const commitRequest = createGroupCommit<IngestRequest, boolean>((requests) =>
-    commitGroup(context, requests),
+  const commitUpload = createGroupCommit<Upload, boolean>((uploads) =>
+    commitGroup(context, uploads),
   );
 
   return async (serial, stationKey, inputs) => {
     const { readings, discardedValues } = cleanReadings(inputs, context.clock.now());
-    const isKeyValid = await commitRequest({
+    const isKeyValid = await commitUpload({
       serial,
       keyHash: hashSecret(stationKey),
       readings,
@@ -61,41 +48,18 @@ export function createInvalidKeyError(): ApiError {
 /** When the shared transaction fails, each request gets its own, so that one cannot fail the rest. */
 async function commitGroup(
   context: ServerContext,
-  requests: readonly IngestRequest[],
+  uploads: readonly Upload[],
 ): Promise<(boolean | Error)[]> {
   try {
-    return await commitRequests(context, requests);
+    return await storeUploads(context, uploads);
   } catch (error) {
     if (isConnectionError(error)) throw error;
-    context.logger.warn({ err: error, requestCount: requests.length }, 'group commit failed');
+    context.logger.warn({ err: error, requestCount: uploads.length }, 'group commit failed');
   }
 
   const results: (boolean | Error)[] = [];
-  for (const request of requests) {
-    results.push(...(await commitRequests(context, [request]).catch((error: Error) => [error])));
+  for (const upload of uploads) {
+    results.push(...(await storeUploads(context, [upload]).catch((error: Error) => [error])));
   }
   return results;
-}
-
-/** Stores the requests whose key is valid, and returns for each request whether it was. */
-async function commitRequests(
-  context: ServerContext,
-  requests: readonly IngestRequest[],
-): Promise<boolean[]> {
-  const stations = await findStationKeys(
-    context.database,
-    requests.map(({ serial }) => serial),
-  );
-  const stationsBySerial = new Map(stations.map((station) => [station.serial, station]));
-  const uploads = requests.map(({ serial, keyHash, readings, discardedValues }) => {
-    const station = stationsBySerial.get(serial);
-    return station?.keyHash === keyHash
-      ? { stationId: station.id, userId: station.userId, readings, discardedValues }
-      : null;
-  });
-  if (stations[0] && uploads.some(Boolean)) {
-    const catalog = await loadCatalogVersion(context.database, stations[0].catalogVersion);
-    await storeUploads(context, catalog, compact(uploads));
-  }
-  return uploads.map(Boolean);
 }

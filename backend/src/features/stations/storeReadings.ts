@@ -1,103 +1,89 @@
-import {
-  type CleanedReadings,
-  HOUR_MS,
-  type ProbeValue,
-  READING_MAX_AGE_MS,
-  type SensorReading,
-} from '@ritumitra/domain';
+import type { CleanedReading, CleanedReadings } from '@ritumitra/domain';
 import compact from 'lodash/compact.js';
 import maxBy from 'lodash/maxBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import type { ServerContext } from '../../common/context';
-import {
-  type Database,
-  incrementRevisions,
-  lockUsers,
-  runTransaction,
-} from '../../common/database';
-import type { Catalog } from '../catalog';
-import { evaluateBatch, type EvaluatedFarm, publishEvaluation } from '../evaluation';
+import { type Database, incrementRevisions, runTransaction } from '../../common/database';
+import { loadCatalogVersion } from '../catalog';
+import { evaluateBatch, type EvaluationOutcome, publishEvaluation } from '../evaluation';
 import {
   findStoredTimes,
   insertDiscardedValues,
   insertReadings,
   type LockedStation,
   lockStations,
-  type ReadingRow,
   saveLatestValues,
+  type StationKey,
 } from './ingestRepository';
+import { buildUpdate, type StationUpdate, toEvaluatedFarm } from './stationUpdate';
 
-/** The cleaned readings of one request whose station key was valid. */
-export interface Upload extends CleanedReadings {
-  stationId: number;
-  /** The station's owner when the key was checked. */
-  userId: string | null;
-}
+/** The cleaned readings of one request, with the key that it gave. */
+export type Upload = CleanedReadings & StationKey;
 
-interface StationUpdate {
-  /** With the latest values that follow from `newReadings`. */
+/** A station and the uploads that gave its key. */
+interface StationUploads {
   station: LockedStation;
-  previousLastSeenMs: number;
-  /** True when a new reading is older than a stored one. */
-  isBackfill: boolean;
-  newReadings: SensorReading[];
-  newRows: ReadingRow[];
+  uploads: Upload[];
 }
 
-/** Commits `uploads` and the alerts that they raise in one transaction, then announces both. */
+/**
+ * Commits `uploads` and the alerts that they raise in one transaction, then announces both.
+ * Returns for each upload whether its key was valid; nothing of the others is stored.
+ */
 export async function storeUploads(
   context: ServerContext,
-  catalog: Catalog,
-  uploads: Upload[],
-): Promise<void> {
-  const userIds = compact(uploads.map(({ userId }) => userId));
-  const receivedAt = context.clock.now();
-  const { updates, outcome } = await runTransaction(context.database, async (transaction) => {
-    const revisions =
-      userIds.length > 0 ? await lockUsers(transaction, userIds) : new Map<string, number>();
-    const updates = await planUpdates(transaction, uploads);
-    await insertReadings(
-      transaction,
-      updates.flatMap(({ newRows }) => newRows),
-    );
-    await saveLatestValues(
-      transaction,
-      updates.map(({ station }) => station),
-    );
-    await insertDiscardedValues(
-      transaction,
-      uploads.flatMap((upload) => toDiscardedRows(upload, receivedAt)),
-    );
-
-    // Backfill changes history that servers have cached under the owner's revision.
-    const backfilledUserIds = compact(
-      updates.map(({ isBackfill, station }) => isBackfill && station.userId),
-    );
-    if (backfilledUserIds.length > 0) await incrementRevisions(transaction, backfilledUserIds);
-
-    const farms = compact(updates.map((update) => toEvaluatedFarm(update, revisions, receivedAt)));
-    return {
-      updates,
-      outcome: await evaluateBatch(context, { transaction, revisions }, catalog, farms),
-    };
-  });
+  uploads: readonly Upload[],
+): Promise<boolean[]> {
+  const now = context.clock.now();
+  const { groups, updates, outcome } = await runTransaction(
+    context.database,
+    async (transaction) => {
+      const groups = groupByStation(uploads, await lockStations(transaction, uploads, now));
+      const updates = await planUpdates(transaction, groups);
+      await insertReadings(transaction, updates);
+      await saveLatestValues(
+        transaction,
+        updates.map(({ station }) => station),
+      );
+      await insertDiscardedValues(
+        transaction,
+        groups.flatMap((group) => toDiscardedRows(group, now)),
+      );
+      return {
+        groups,
+        updates,
+        outcome: await evaluateUpdates(context, transaction, updates, now),
+      };
+    },
+  );
 
   for (const update of updates) emitLatestReading(context, update);
-  await publishEvaluation(context, outcome);
+  if (outcome) await publishEvaluation(context, outcome);
+  const storedUploads = new Set(groups.flatMap((group) => group.uploads));
+  return uploads.map((upload) => storedUploads.has(upload));
 }
 
-/** Locks the stations, and returns an update for each one that has a reading not stored yet. */
-async function planUpdates(transaction: Database, uploads: Upload[]): Promise<StationUpdate[]> {
+function groupByStation(uploads: readonly Upload[], stations: LockedStation[]): StationUploads[] {
+  const groups = stations.map((station): StationUploads => ({ station, uploads: [] }));
+  const groupsBySerial = new Map(groups.map((group) => [group.station.serial, group]));
+  for (const upload of uploads) {
+    const group = groupsBySerial.get(upload.serial);
+    if (group?.station.keyHash === upload.keyHash) group.uploads.push(upload);
+  }
+  return groups;
+}
+
+/** Returns an update for each station that has a reading not stored yet. */
+async function planUpdates(
+  transaction: Database,
+  groups: StationUploads[],
+): Promise<StationUpdate[]> {
   const updates: StationUpdate[] = [];
-  for (const station of await lockStations(
-    transaction,
-    uploads.map(({ stationId }) => stationId),
-  )) {
-    const stationUploads = uploads.filter(({ stationId }) => stationId === station.id);
+  for (const { station, uploads } of groups) {
     const readings = uniqBy(
-      stationUploads.flatMap((upload) => upload.readings),
-      'ts',
-    );
+      uploads.flatMap((upload) => upload.readings),
+      ({ timeMs }) => timeMs,
+    ).sort((first, second) => first.timeMs - second.timeMs);
     const newReadings = await excludeRepeats(transaction, station, readings);
     if (newReadings.length > 0) updates.push(buildUpdate(station, newReadings));
   }
@@ -108,104 +94,52 @@ async function planUpdates(transaction: Database, uploads: Upload[]): Promise<St
 async function excludeRepeats(
   transaction: Database,
   station: LockedStation,
-  readings: SensorReading[],
-): Promise<SensorReading[]> {
+  readings: CleanedReading[],
+): Promise<CleanedReading[]> {
   const pastTimesMs = readings
-    .map(({ ts }) => Date.parse(ts))
+    .map(({ timeMs }) => timeMs)
     .filter((timeMs) => timeMs <= (station.lastSeenMs ?? 0));
   if (pastTimesMs.length === 0) return readings;
   const storedTimesMs = new Set(await findStoredTimes(transaction, station.id, pastTimesMs));
-  return readings.filter(({ ts }) => !storedTimesMs.has(Date.parse(ts)));
+  return readings.filter(({ timeMs }) => !storedTimesMs.has(timeMs));
 }
 
-function buildUpdate(station: LockedStation, newReadings: SensorReading[]): StationUpdate {
-  const newRows = newReadings.map(({ ts, ...values }) => ({
-    stationId: station.id,
-    timeMs: Date.parse(ts),
-    ...values,
-  }));
-  const previousLastSeenMs = station.lastSeenMs ?? 0;
-  const minVwcTimeMs = Math.max(station.latestVwcMs ?? 0, station.visibleFromMs);
-  const vwcRow = maxBy(
-    newRows.filter(
-      ({ soilMoistureVwc, timeMs }) => soilMoistureVwc !== null && timeMs >= minVwcTimeMs,
-    ),
-    'timeMs',
-  );
-  return {
-    station: {
-      ...station,
-      lastSeenMs: Math.max(previousLastSeenMs, maxBy(newRows, 'timeMs')?.timeMs ?? 0),
-      latestVwcPct: vwcRow?.soilMoistureVwc ?? station.latestVwcPct,
-      latestVwcMs: vwcRow?.timeMs ?? station.latestVwcMs,
-    },
-    previousLastSeenMs,
-    isBackfill: newRows.some(({ timeMs }) => timeMs < previousLastSeenMs),
-    newReadings,
-    newRows,
-  };
+function toDiscardedRows({ station, uploads }: StationUploads, receivedAt: Date) {
+  return uploads
+    .flatMap((upload) => upload.discardedValues)
+    .map(({ ts, field, value }) => ({
+      stationId: station.id,
+      ts,
+      field,
+      value: typeof value === 'number' ? value : null,
+      valueText: typeof value === 'string' ? value : null,
+      receivedAt,
+    }));
 }
 
-function toDiscardedRows({ stationId, discardedValues }: Upload, receivedAt: Date) {
-  return discardedValues.map(({ ts, field, value }) => ({
-    stationId,
-    ts,
-    field,
-    value: typeof value === 'number' ? value : null,
-    valueText: typeof value === 'string' ? value : null,
-    receivedAt,
-  }));
-}
-
-function toEvaluatedFarm(
-  { station, previousLastSeenMs, isBackfill, newReadings }: StationUpdate,
-  revisions: Map<string, number>,
+/** Runs the rules of the farms that `updates` belong to. Returns null for no update. */
+async function evaluateUpdates(
+  context: ServerContext,
+  transaction: Database,
+  updates: StationUpdate[],
   now: Date,
-): EvaluatedFarm | null {
-  const { id: stationId, farmId, userId, lat, lon, rainExclusionDates } = station;
-  if (
-    farmId === null ||
-    userId === null ||
-    lat === null ||
-    lon === null ||
-    rainExclusionDates === null
-  ) {
-    return null;
+): Promise<EvaluationOutcome | null> {
+  if (updates[0] === undefined) return null;
+  const catalog = await loadCatalogVersion(transaction, updates[0].station.catalogVersion);
+
+  const revisions = new Map<string, number>();
+  for (const { station } of updates) {
+    if (station.userId !== null) revisions.set(station.userId, station.latestRevision + 1);
   }
 
-  // After a gap in the readings every rule runs, since the sensors now replace the forecast.
-  const hadNoFreshReading = now.getTime() - previousLastSeenMs >= READING_MAX_AGE_MS;
-  const { visibleFromMs, lastSeenMs, latestVwcPct, latestVwcMs } = station;
-  return {
-    id: farmId,
-    userId,
-    lat,
-    lon,
-    rainExclusionDates,
-    stationId,
-    visibleFromMs,
-    lastSeenMs,
-    latestVwcPct,
-    latestVwcMs,
-    cacheRevision: isBackfill ? undefined : revisions.get(userId),
-    settledBeforeMs: previousLastSeenMs - (previousLastSeenMs % HOUR_MS),
-    newReadings: hadNoFreshReading ? undefined : newReadings,
-    peakProbeValue:
-      newReadings.length > 1 ? findPeakProbeValue(newReadings, visibleFromMs, now) : undefined,
-  };
-}
+  // Backfill changes history that servers have cached under the owner's revision.
+  const backfilledUserIds = compact(
+    updates.map(({ isBackfill, station }) => isBackfill && station.userId),
+  );
+  if (backfilledUserIds.length > 0) await incrementRevisions(transaction, backfilledUserIds);
 
-function findPeakProbeValue(
-  readings: SensorReading[],
-  visibleFromMs: number,
-  now: Date,
-): ProbeValue | undefined {
-  const freshValues = readings
-    .flatMap(({ ts, soilMoistureVwc: vwcPct }) =>
-      vwcPct === null ? [] : { vwcPct, timeMs: Date.parse(ts) },
-    )
-    .filter(({ timeMs }) => timeMs >= visibleFromMs && now.getTime() - timeMs < READING_MAX_AGE_MS);
-  return maxBy(freshValues, 'vwcPct');
+  const farms = compact(updates.map((update) => toEvaluatedFarm(update, now)));
+  return evaluateBatch(context, { transaction, revisions }, catalog, farms);
 }
 
 /** Backfill emits nothing, so a screen never replaces its latest reading with an older one. */
@@ -213,10 +147,11 @@ function emitLatestReading(
   { sockets }: ServerContext,
   { station, previousLastSeenMs, newReadings }: StationUpdate,
 ): void {
+  const latestReading = maxBy(newReadings, ({ timeMs }) => timeMs);
+  if (!latestReading || station.userId === null || !sockets.mayHaveListener(station.userId)) return;
   const { userId, farmId, serial, visibleFromMs } = station;
-  const reading = maxBy(newReadings, 'ts');
-  if (userId === null || farmId === null || reading === undefined) return;
-  if (Date.parse(reading.ts) >= Math.max(previousLastSeenMs, visibleFromMs)) {
-    sockets.emitToUser(userId, 'station:reading', { farmId, serial, reading });
-  }
+  const { timeMs, ...values } = latestReading;
+  if (timeMs < Math.max(previousLastSeenMs, visibleFromMs)) return;
+  const reading = { ts: new Date(timeMs).toISOString(), ...values };
+  sockets.emitToUser(userId, 'station:reading', { farmId, serial, reading });
 }

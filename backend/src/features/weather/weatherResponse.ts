@@ -1,15 +1,18 @@
 import { gzipSync } from 'node:zlib';
-import { buildFarmWeather, MAX_CELL_DISTANCE_KM, MINUTE_MS } from '@ritumitra/domain';
+import { buildFarmWeather, MAX_CELL_DISTANCE_KM } from '@ritumitra/domain';
 import DataLoader from 'dataloader';
 import keyBy from 'lodash/keyBy.js';
 import { LRUCache } from 'lru-cache';
 import { ApiError } from '../../common/apiError';
 import type { ServerContext } from '../../common/context';
 import { createNotFoundError } from '../../common/records';
-import { type FarmLocation, findFarmCells, findForecasts, type ForecastCell } from '../forecasts';
-
-/** The nearest hour, the rain so far and the day in India all change on a half hour. */
-const RESPONSE_PERIOD_MS = 30 * MINUTE_MS;
+import {
+  type FarmLocation,
+  findFarmCells,
+  findForecasts,
+  type ForecastCell,
+  getCellPeriodKey,
+} from '../forecasts';
 
 /** A response takes about 25 kB. */
 const MAX_CACHED_RESPONSES = 2000;
@@ -43,7 +46,7 @@ export function createWeatherReader({ database, clock }: ServerContext) {
 
     const now = clock.now();
     const ownCellResponse =
-      farm.cellVersion && responseCache.get(getCacheKey(farm.cellVersion, now));
+      farm.cellVersion && responseCache.get(getCellPeriodKey(farm.cellVersion, now));
     if (ownCellResponse) return ownCellResponse;
 
     const cell = await cellLoader.load(farm);
@@ -53,15 +56,11 @@ export function createWeatherReader({ database, clock }: ServerContext) {
         `no current forecast within ${MAX_CELL_DISTANCE_KM} km of farms/${farmId}`,
       );
     }
-    const cacheKey = getCacheKey(cell.version, now);
+    const cacheKey = getCellPeriodKey(cell.version, now);
     const response = responseCache.get(cacheKey) ?? buildResponse(cell, now);
     responseCache.set(cacheKey, response);
     return response;
   };
-}
-
-function getCacheKey(cellVersion: string, now: Date): string {
-  return `${cellVersion}/${Math.floor(now.getTime() / RESPONSE_PERIOD_MS)}`;
 }
 
 function buildResponse(cell: ForecastCell, now: Date): WeatherResponse {

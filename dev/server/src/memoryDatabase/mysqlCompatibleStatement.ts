@@ -8,7 +8,7 @@ export function prepareMysqlCompatibleStatement(
   connection: Libsql.Database,
   sql: string,
 ): SqliteStatement {
-  const statement = connection.prepare(sql);
+  const statement = connection.prepare(translateSql(sql));
   const columns = statement.columns();
 
   function readRows(parameters: readonly unknown[]): unknown[] {
@@ -32,6 +32,15 @@ export function prepareMysqlCompatibleStatement(
       }
     },
   };
+}
+
+/** Drops row locks with the other clauses that SQLite lacks: it runs one transaction at a time. */
+function translateSql(sql: string): string {
+  return sql
+    .replace(/default character set .*|straight_join|force index \(\w+\)/g, '')
+    .replace(/for update( skip locked)?/g, '')
+    .replace('on duplicate key update', 'on conflict do update set')
+    .replace(/values\(([\w"]+)\)/g, 'excluded.$1');
 }
 
 function encodeValue(value: unknown): unknown {

@@ -6,7 +6,7 @@ import { countDaysBetween, getIndiaDayStart } from '../../dates';
 import { findInfectionRisk, hasWetRunSince } from '../../disease';
 import type { PestThreat } from '../../schemas/calculationInputs';
 import type { PestRule } from '../../schemas/rule';
-import type { SensorReading } from '../../schemas/station';
+import type { CleanedReading } from '../../stations';
 import { isAlertAnswered } from '../alertState';
 import { isQuietHour } from '../notificationPolicy';
 import {
@@ -53,7 +53,7 @@ export function applyPestRules(context: RuleContext): RuleResult {
 export function coversReadings(
   alert: TrackedAlert,
   { plot, crop }: Pick<PlotConditions, 'plot' | 'crop'>,
-  readings: SensorReading[],
+  readings: CleanedReading[],
 ): boolean {
   if (alert.isResolved || alert.dataSource !== 'sensor') return false;
   const stage = findStage(crop, countDaysBetween(plot.sowingDate, alert.date));

@@ -6,7 +6,7 @@ const cleanReading = (input) => cleanReadings([input], NOW).readings[0];
 
 describe('cleanReadings', () => {
   it('defaults ts to now', () => {
-    expect(cleanReading({}).ts).toBe(NOW.toISOString());
+    expect(cleanReading({}).timeMs).toBe(NOW.getTime());
   });
 
   it('keeps a null VWC null', () => {
@@ -51,11 +51,13 @@ describe('cleanReadings', () => {
     '2026-07-15 09:30:00+05',
     '20260715T043000Z',
   ])('accepts the ts format %s', (ts) => {
-    expect(cleanReading({ ts }).ts).toBe('2026-07-15T04:30:00.000Z');
+    expect(cleanReading({ ts }).timeMs).toBe(Date.parse('2026-07-15T04:30Z'));
   });
 
   it('accepts a ts 5 minutes ahead, as UTC', () => {
-    expect(cleanReading({ ts: '2026-07-15T10:25:00+05:30' }).ts).toBe('2026-07-15T04:55:00.000Z');
+    expect(cleanReading({ ts: '2026-07-15T10:25:00+05:30' }).timeMs).toBe(
+      Date.parse('2026-07-15T04:55Z'),
+    );
   });
 
   it.each(['2026-07-15T10:25:01+05:30', '1970-01-01T00:10:00Z'])(

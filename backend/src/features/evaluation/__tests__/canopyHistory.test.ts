@@ -15,6 +15,15 @@ describe('six wet hours', () => {
     expect(await listAlerts('pest')).toHaveLength(1);
   });
 
+  it('raise no pest alert when a dry reading arrives among them', async () => {
+    const { clock, postReadings, listAlerts } = await createStationFarm();
+    for (let hourOffset = 0; hourOffset <= 7; hourOffset += 0.5) {
+      clock.setTime(getTimeAt(hourOffset));
+      await postReadings({ leafWetness: hourOffset === 3 ? 0 : 12, airTempC: 25 });
+    }
+    expect(await listAlerts('pest')).toEqual([]);
+  });
+
   it('raise no pest alert after backfill has interrupted them with a dry reading', async () => {
     const { clock, postReadings, listAlerts } = await createStationFarm();
     const wetValues = { leafWetness: 12, airTempC: 25 };

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@ritumitra/domain';
+import { DAY_MS, HOUR_MS, parseForecast } from '@ritumitra/domain';
 import { describe, expect, it } from 'vitest';
 import {
   connectSocket,
@@ -14,6 +14,7 @@ import {
   createStationFarm,
   getTimeAt,
 } from '../../../__tests__/support/stationFarm';
+import { storeForecasts } from '../../forecasts';
 
 const DRY_READING = { soilMoistureVwc: 18 };
 const NEVER_WATERED = { plot: { lastIrrigationDate: null } };
@@ -51,6 +52,20 @@ describe('a reading', () => {
       getRainMm: (hour) => (hour === 30.5 ? 5 : 0),
     });
     await postReadings(DRY_READING);
+    expect(await listAlerts()).toEqual([]);
+  });
+
+  it('uses a forecast that was stored after the previous reading', async () => {
+    let rainMm = 0;
+    const { postReadings, listAlerts, database, forecastFeed, farm, clock } =
+      await createStationFarm({ getRainMm: () => rainMm });
+    await postReadings({ ts: getTimeAt(-0.25), leafWetness: 12 });
+    rainMm = 1;
+    const forecasts = parseForecast(await forecastFeed.fetchForecasts([farm]));
+    await storeForecasts(database, forecasts, clock.now());
+
+    await postReadings({ soilMoistureVwc: 18 });
+
     expect(await listAlerts()).toEqual([]);
   });
 

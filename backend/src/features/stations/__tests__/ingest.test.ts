@@ -124,6 +124,30 @@ describe('POST /stations/:serial/readings', () => {
     expect(response.status).toBe(401);
   });
 
+  it("returns 401 to two stations that send each other's key at once", async () => {
+    const { admin, createClient } = await createStationFarm();
+    const first = (await admin.post('/admin/stations', { serial: 'RM-1' })).body;
+    const second = (await admin.post('/admin/stations', { serial: 'RM-2' })).body;
+
+    const responses = await Promise.all([
+      createClient(second.stationKey).post('/stations/RM-1/readings', { rhPct: 50 }),
+      createClient(first.stationKey).post('/stations/RM-2/readings', { rhPct: 50 }),
+    ]);
+
+    expect(responses.map(({ status }) => status)).toEqual([401, 401]);
+  });
+
+  it('stores nothing of a wrong key that arrives with the right one', async () => {
+    const { postReadings, createClient, listAlerts } = await createStationFarm();
+
+    await Promise.all([
+      createClient('wrong-key').post(`/stations/${SERIAL}/readings`, { soilMoistureVwc: 18 }),
+      postReadings({ ts: getTimeAt(-0.25), rhPct: 50 }),
+    ]);
+
+    expect(await listAlerts()).toEqual([]);
+  });
+
   it('accepts readings from a station that is not linked', async () => {
     const { registerStation } = await createStationFarm();
     const postReadings = await registerStation('RM-2');
@@ -137,7 +161,11 @@ describe('POST /stations/:serial/readings', () => {
       { ts: getTimeAt(0), rhPct: 61 },
       { ts: getTimeAt(-1), rhPct: 50 },
     ]);
-    expect(await event).toMatchObject({ farmId: farm.id, serial: SERIAL, reading: { rhPct: 61 } });
+    expect(await event).toMatchObject({
+      farmId: farm.id,
+      serial: SERIAL,
+      reading: { ts: getTimeAt(0), rhPct: 61 },
+    });
   });
 
   it('commits the other requests of a group when one cannot be stored', async () => {
