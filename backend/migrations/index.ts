@@ -8,6 +8,7 @@ import * as forecasts from './006_forecasts';
 import * as alerts from './007_alerts';
 import * as questions from './008_questions';
 import * as discardedText from './009_discarded_text';
+import * as searchTerms from './010_search_terms';
 
 /** Applied in key order. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -20,4 +21,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '007_alerts': alerts,
   '008_questions': questions,
   '009_discarded_text': discardedText,
+  '010_search_terms': searchTerms,
 };

@@ -13,6 +13,8 @@ export type * from './common/ports/forecastFeed';
 export type * from './common/ports/photoStore';
 export type * from './common/ports/pushSender';
 export type * from './common/ports/smsSender';
+export { indexRecords } from './common/searchIndex';
+export { toContentEntry, toStationEntry, toUserEntry } from './common/searchTerms';
 export { SCHEDULED_JOBS } from './features';
 export { createSession } from './features/auth';
 export { appointUser } from './features/profile';

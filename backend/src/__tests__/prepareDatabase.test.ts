@@ -1,19 +1,12 @@
-import { randomUUID } from 'node:crypto';
-import { buildDatabaseUrl, createMissingDatabase, dropDatabase } from '@ritumitra/dev-server';
-import { describe, expect, it, onTestFinished } from 'vitest';
-import { createMysqlDatabase, prepareDatabase } from '..';
+import { describe, expect, it } from 'vitest';
+import { prepareDatabase } from '..';
 import { SEED_CROPS } from '../../seeds';
-import { getTestDatabaseUrl } from './support';
+import { connectDatabase, createEmptyDatabase } from './support';
 
-describe.runIf(getTestDatabaseUrl())('prepareDatabase', () => {
+describe('prepareDatabase', () => {
   it('migrates and seeds once when two servers start together', async () => {
-    const databaseUrl = buildDatabaseUrl(`ritumitra_test_${randomUUID().slice(0, 8)}`);
-    await createMissingDatabase(databaseUrl);
-    const databases = [createMysqlDatabase(databaseUrl), createMysqlDatabase(databaseUrl)];
-    onTestFinished(async () => {
-      await Promise.all(databases.map((database) => database.destroy()));
-      await dropDatabase(databaseUrl);
-    });
+    const databaseUrl = await createEmptyDatabase();
+    const databases = [connectDatabase(databaseUrl), connectDatabase(databaseUrl)];
 
     await Promise.all(databases.map((database) => prepareDatabase(database, new Date())));
 

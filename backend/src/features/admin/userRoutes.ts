@@ -8,7 +8,7 @@ import type { ServerContext } from '../../common/context';
 import type { ApiServer } from '../../common/http/apiServer';
 import { appointUser } from '../profile';
 import { ADMIN_ACCESS as config } from './access';
-import { searchUsers } from './repository';
+import { searchUsers } from './userRepository';
 
 export function registerUserRoutes(server: ApiServer, context: ServerContext): void {
   server.get(

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { LANGUAGES } from '@ritumitra/domain';
 import { SEED_CROPS, SEED_GUIDANCE } from '../../../seeds';
 import { type Database, isDuplicateKeyError, runTransaction } from '../../common/database';
+import { indexRecords } from '../../common/searchIndex';
+import { toContentEntry } from '../../common/searchTerms';
 import { upsertCatalogCrop } from './repository';
 
 /** Loads the seeds once per database, so a restart never overwrites an admin's edits. */
@@ -28,13 +30,13 @@ async function insertFirstVersion(transaction: Database): Promise<boolean> {
 }
 
 async function insertGuidance(transaction: Database, publishedAt: Date): Promise<void> {
-  const rows = SEED_GUIDANCE.flatMap((guidance, index) =>
+  const items = SEED_GUIDANCE.flatMap((guidance, index) =>
     LANGUAGES.map((lang) => ({
       id: randomUUID(),
       kind: 'guidance' as const,
       translationGroupId: guidance.id,
       lang,
-      cropIds: JSON.stringify(guidance.cropIds),
+      cropIds: guidance.cropIds,
       title: guidance.titles[lang],
       body: guidance.bodies[lang],
       publishedAt,
@@ -42,5 +44,7 @@ async function insertGuidance(transaction: Database, publishedAt: Date): Promise
       createdAtMs: publishedAt.getTime() - index,
     })),
   );
+  const rows = items.map((item) => ({ ...item, cropIds: JSON.stringify(item.cropIds) }));
   await transaction.insertInto('contentItems').values(rows).execute();
+  await indexRecords(transaction, 'contentItems', items.map(toContentEntry));
 }

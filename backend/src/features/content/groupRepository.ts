@@ -3,6 +3,7 @@ import difference from 'lodash/difference.js';
 import type { Database } from '../../common/database';
 import { formatKeysetCursor, parseKeysetCursor } from '../../common/keysetCursor';
 import { buildPage } from '../../common/pagination';
+import { buildCandidateFilter } from '../../common/searchIndex';
 import { filterContent, findTranslations } from './repository';
 
 /** Returns the translation groups that hold a matching item, newest first, drafts included. */
@@ -28,15 +29,15 @@ export async function listContentGroups(
 }
 
 /** Returns the oldest matching item of each group. Unlike `group by`, this stops after a page. */
-function findGroupRows(
+async function findGroupRows(
   database: Database,
   { search, cursor, limit, ...filter }: ContentGroupQuery,
 ) {
   let matches = filterContent(database, filter);
   if (search) {
-    matches = matches.where((eb) =>
-      eb(eb.fn('instr', [eb.fn('lower', ['title']), eb.val(search)]), '>', 0),
-    );
+    matches = matches
+      .where(await buildCandidateFilter(database, 'contentItems', search))
+      .where((eb) => eb(eb.fn('instr', [eb.fn('lower', ['title']), eb.val(search)]), '>', 0));
   }
   const items = matches.select(['id', 'translationGroupId', 'createdAtMs']);
   let query = database

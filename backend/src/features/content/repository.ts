@@ -1,6 +1,8 @@
 import type { Content, ContentQuery, Language, Page } from '@ritumitra/domain';
 import type { Database, Row } from '../../common/database';
 import { fetchPageByTime } from '../../common/pagination';
+import { hasTerm, indexRecords } from '../../common/searchIndex';
+import { getCropTerm, toContentEntry } from '../../common/searchTerms';
 
 type ContentFilter = Pick<ContentQuery, 'kind' | 'cropId'>;
 
@@ -70,10 +72,12 @@ export async function findContent(database: Database, id: string): Promise<Conte
 
 /** Returns the items that name `cropId`. */
 export async function findCropContent(database: Database, cropId: string): Promise<Content[]> {
-  const rows = await filterContent(database, { cropId: [cropId] })
+  const rows = await database
+    .selectFrom('contentItems')
     .selectAll()
+    .where(hasTerm('contentItems', getCropTerm(cropId)))
     .execute();
-  return rows.filter((row) => row.cropIds.includes(cropId)).map(toContent);
+  return rows.map(toContent);
 }
 
 function toContentRow({ cropIds, publishedAt, ...fields }: Content) {
@@ -85,22 +89,24 @@ function toContentRow({ cropIds, publishedAt, ...fields }: Content) {
 }
 
 export async function insertContent(
-  database: Database,
+  transaction: Database,
   content: Content,
   now: Date,
 ): Promise<void> {
-  await database
+  await transaction
     .insertInto('contentItems')
     .values({ ...toContentRow(content), createdAtMs: now.getTime() })
     .execute();
+  await indexRecords(transaction, 'contentItems', [toContentEntry(content)]);
 }
 
-export async function updateContent(database: Database, content: Content): Promise<void> {
-  await database
+export async function updateContent(transaction: Database, content: Content): Promise<void> {
+  await transaction
     .updateTable('contentItems')
     .set(toContentRow(content))
     .where('id', '=', content.id)
     .execute();
+  await indexRecords(transaction, 'contentItems', [toContentEntry(content)]);
 }
 
 export async function deleteContent(database: Database, id: string): Promise<void> {

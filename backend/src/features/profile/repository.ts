@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { AlertToggles, User } from '@ritumitra/domain';
 import type { Database, Row, UserWrite } from '../../common/database';
+import { indexRecords } from '../../common/searchIndex';
+import { toUserEntry } from '../../common/searchTerms';
 
 const DEFAULT_ALERT_TOGGLES: AlertToggles = {
   irrigation: true,
@@ -36,17 +38,18 @@ export async function findUserByPhone(
 }
 
 export async function insertUser(
-  database: Database,
+  transaction: Database,
   fields: Pick<User, 'phone' | 'name' | 'language' | 'role'>,
   createdAt: Date,
 ): Promise<User> {
   const id = randomUUID();
   const alertToggles = JSON.stringify(DEFAULT_ALERT_TOGGLES);
-  await database
+  await transaction
     .insertInto('users')
     .values({ ...fields, id, alertToggles, createdAt, revision: 1, latestRevision: 1 })
     .execute();
-  return getUser(database, id);
+  await indexRecords(transaction, 'users', [toUserEntry({ ...fields, id })]);
+  return getUser(transaction, id);
 }
 
 export async function updateUser(
@@ -58,7 +61,9 @@ export async function updateUser(
     .set({ ...changes, alertToggles: alertToggles && JSON.stringify(alertToggles), revision })
     .where('id', '=', userId)
     .execute();
-  return getUser(transaction, userId);
+  const user = await getUser(transaction, userId);
+  if (changes.name !== undefined) await indexRecords(transaction, 'users', [toUserEntry(user)]);
+  return user;
 }
 
 /** The locks serialise concurrent demotions and deletions of admins. */

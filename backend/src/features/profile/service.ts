@@ -1,7 +1,7 @@
 import { parsePhoneInput, type ProfilePatch, type Role, type User } from '@ritumitra/domain';
 import { ApiError } from '../../common/apiError';
 import type { ServerContext } from '../../common/context';
-import { runUserWrite, type UserWrite } from '../../common/database';
+import { runTransaction, runUserWrite, type UserWrite } from '../../common/database';
 import { releaseExpertQuestions } from '../questions';
 import { findUserByPhone, getUser, insertUser, lockAdminIds, updateUser } from './repository';
 
@@ -37,7 +37,9 @@ export async function appointUser(
   const phone = requirePhone(appointment.phone);
   const storedUser = await findUserByPhone(database, phone);
   if (!storedUser) {
-    return insertUser(database, { phone, name: name ?? null, role, language: 'en' }, clock.now());
+    return runTransaction(database, (transaction) =>
+      insertUser(transaction, { phone, name: name ?? null, role, language: 'en' }, clock.now()),
+    );
   }
   const user = await runUserWrite(database, storedUser.id, async (write) => {
     if (role !== 'admin') await assertNotLastAdmin(write);

@@ -9,7 +9,7 @@ import {
   type StationQuery,
 } from '@ritumitra/domain';
 import type { ServerContext } from '../../common/context';
-import type { Database } from '../../common/database';
+import { type Database, runTransaction } from '../../common/database';
 import { buildPage } from '../../common/pagination';
 import { generateSecret, hashSecret } from '../../common/secrets';
 import { createUnknownStationError, unlinkStation } from './farmStation';
@@ -29,7 +29,9 @@ export async function registerStation(
   serial: string,
 ): Promise<StationCredentials> {
   const stationKey = generateSecret();
-  await insertStation(database, serial, hashSecret(stationKey));
+  await runTransaction(database, (transaction) =>
+    insertStation(transaction, serial, hashSecret(stationKey)),
+  );
   return { serial, stationKey };
 }
 

@@ -7,6 +7,8 @@ import {
   type Tables,
   type UserWrite,
 } from '../../common/database';
+import { buildCandidateFilter, indexRecords } from '../../common/searchIndex';
+import { toStationEntry } from '../../common/searchTerms';
 
 export type StationRow = Row<'stations'>;
 
@@ -34,9 +36,16 @@ export function findFarmStation(
 }
 
 /** Returns up to `limit + 1` stations in serial order. */
-export function searchStations(database: Database, { search, cursor = '', limit }: StationQuery) {
+export async function searchStations(
+  database: Database,
+  { search, cursor = '', limit }: StationQuery,
+) {
   let query = selectStations(database).where('serial', '>', cursor);
-  if (search) query = query.where((eb) => eb(eb.fn('instr', ['serial', eb.val(search)]), '>', 0));
+  if (search) {
+    query = query
+      .where(await buildCandidateFilter(database, 'stations', search))
+      .where((eb) => eb(eb.fn('instr', ['serial', eb.val(search)]), '>', 0));
+  }
   return query
     .orderBy('serial')
     .limit(limit + 1)
@@ -56,11 +65,15 @@ export function lockStation(
 }
 
 export async function insertStation(
-  database: Database,
+  transaction: Database,
   serial: string,
   keyHash: string,
 ): Promise<void> {
-  await database.insertInto('stations').values({ serial, keyHash }).execute();
+  const { insertId } = await transaction
+    .insertInto('stations')
+    .values({ serial, keyHash })
+    .executeTakeFirstOrThrow();
+  await indexRecords(transaction, 'stations', [toStationEntry({ id: Number(insertId), serial })]);
 }
 
 export async function updateStation(

@@ -39,6 +39,7 @@ function translateSql(sql: string): string {
   return sql
     .replace(/default character set .*|straight_join|force index \(\w+\)/g, '')
     .replace(/for update( skip locked)?/g, '')
+    .replaceAll('char_length(', 'length(')
     .replace('on duplicate key update', 'on conflict do update set')
     .replace(/values\(([\w"]+)\)/g, 'excluded.$1');
 }

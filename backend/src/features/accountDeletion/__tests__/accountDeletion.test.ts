@@ -51,6 +51,12 @@ describe('DELETE /me by a farmer', () => {
     }
   });
 
+  it('removes their name and number from the search index', async () => {
+    await farmer.delete('/me');
+    const terms = api.database.selectFrom('userTerms').where('recordId', '=', farmer.user.id);
+    expect(await terms.selectAll().execute()).toEqual([]);
+  });
+
   it("removes their photo files and no one else's", async () => {
     const otherFarmer = await api.createUser();
     await postPhoto(otherFarmer, (await postQuestion(otherFarmer)).body);
