@@ -9,6 +9,7 @@ import * as alerts from './007_alerts';
 import * as questions from './008_questions';
 import * as discardedText from './009_discarded_text';
 import * as searchTerms from './010_search_terms';
+import * as alertTexts from './011_alert_texts';
 
 /** Applied in key order. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -22,4 +23,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '008_questions': questions,
   '009_discarded_text': discardedText,
   '010_search_terms': searchTerms,
+  '011_alert_texts': alertTexts,
 };

@@ -9,6 +9,9 @@ import {
 } from '@ritumitra/domain';
 import type { Database, Row, UserWrite } from '../../common/database';
 import { fetchPageByTime } from '../../common/pagination';
+import { restoreAlertTexts } from '../alertTexts';
+
+type AlertRow = Row<'alerts'> & { farmId: string; language: Language };
 
 function selectAlerts(database: Database, userId: string) {
   return database
@@ -20,16 +23,18 @@ function selectAlerts(database: Database, userId: string) {
     .where('alerts.userId', '=', userId);
 }
 
-function toAlert(row: Row<'alerts'> & { farmId: string; language: Language }): Alert {
-  const { userId, language, causes, fingerprint, lastNotifiedDate, ...columns } = row;
-  const { reason, action } = describeAlert(row, language);
-  return {
-    ...columns,
-    reason,
-    action,
-    createdAt: row.createdAt.toISOString(),
-    resolvedAt: row.resolvedAt?.toISOString() ?? null,
-  };
+async function toAlerts(database: Database, rows: AlertRow[]): Promise<Alert[]> {
+  return (await restoreAlertTexts(database, rows)).map((row) => {
+    const { userId, language, causes, fingerprint, lastNotifiedDate, ...columns } = row;
+    const { reason, action } = describeAlert(row, language);
+    return {
+      ...columns,
+      reason,
+      action,
+      createdAt: row.createdAt.toISOString(),
+      resolvedAt: row.resolvedAt?.toISOString() ?? null,
+    };
+  });
 }
 
 export async function findAlerts(
@@ -38,7 +43,7 @@ export async function findAlerts(
   ids: string[],
 ): Promise<Alert[]> {
   const rows = await selectAlerts(database, userId).where('alerts.id', 'in', ids).execute();
-  return rows.map(toAlert);
+  return toAlerts(database, rows);
 }
 
 /** Returns the weather alerts of all plots on the farm and day of `alert`. */
@@ -52,11 +57,11 @@ export async function findWeatherAlertGroup(
     .where('type', '=', 'weather')
     .where('date', '=', alert.date)
     .execute();
-  return rows.map(toAlert);
+  return toAlerts(database, rows);
 }
 
 /** Lists the newest first. */
-export function listAlerts(
+export async function listAlerts(
   database: Database,
   userId: string,
   { plotId, type, ...page }: AlertQuery,
@@ -64,12 +69,13 @@ export function listAlerts(
   let query = selectAlerts(database, userId);
   if (plotId) query = query.where('plotId', '=', plotId);
   if (type) query = query.where('type', '=', type);
-  return fetchPageByTime(
+  const { items: rows, nextCursor } = await fetchPageByTime(
     query,
     { tableName: 'alerts', timeColumn: 'createdAt', direction: 'desc' },
     page,
-    toAlert,
+    (row) => row,
   );
+  return { items: await toAlerts(database, rows), nextCursor };
 }
 
 /** Returns whether the plot has an activity of `type` dated `date` or later. */

@@ -9,6 +9,7 @@ import {
 } from '@ritumitra/domain';
 import chunk from 'lodash/chunk.js';
 import { assignInsertedValues, type Database, selectOwnerRevision } from '../../common/database';
+import { storeAlertTexts } from '../alertTexts';
 
 /** Keeps one statement far below MySQL's `max_allowed_packet`. */
 const MAX_ROWS_PER_INSERT = 200;
@@ -93,9 +94,8 @@ export async function upsertAlerts(
   now: Date,
 ): Promise<void> {
   for (const alertChunk of chunk(alerts, MAX_ROWS_PER_INSERT)) {
-    const rows = alertChunk.map((alert) => ({
+    const rows = (await storeAlertTexts(transaction, alertChunk)).map((alert) => ({
       ...alert,
-      calculationInputs: JSON.stringify(alert.calculationInputs),
       causes: JSON.stringify(alert.causes),
       state: 'new' as const,
       createdAt: now,

@@ -29,7 +29,7 @@ import { loadPlotScopes, omitCoveredPestRules } from './plotScopes';
 const FARMS_PER_TRANSACTION = 50;
 
 /** The rules of one transaction run while the others wait for MySQL and its disk. */
-const CONCURRENT_TRANSACTIONS = 3;
+const CONCURRENT_TRANSACTIONS = 6;
 
 /** Far fewer than the forecast store caches, so a run reads and decodes each cell once. */
 const CELLS_PER_QUERY = 100;

@@ -1,6 +1,7 @@
 import type { IsoDate } from '@ritumitra/domain';
 import type { NotNull } from 'kysely';
 import { assignInsertedValues, type Database, type Row } from '../../common/database';
+import { restoreAlertTexts } from '../alertTexts';
 
 export type NotificationRow = Row<'notifications'>;
 export type QueuedNotification = Pick<
@@ -72,7 +73,8 @@ function selectTargetAlerts(database: Database) {
 
 export async function findTargetAlerts(database: Database, alertIds: string[]) {
   if (alertIds.length === 0) return [];
-  return selectTargetAlerts(database).where('alerts.id', 'in', alertIds).execute();
+  const rows = await selectTargetAlerts(database).where('alerts.id', 'in', alertIds).execute();
+  return restoreAlertTexts(database, rows);
 }
 export type TargetAlert = Awaited<ReturnType<typeof findTargetAlerts>>[number];
 
@@ -81,10 +83,11 @@ export async function findUnresolvedAlerts(
   farmIds: string[],
 ): Promise<TargetAlert[]> {
   if (farmIds.length === 0) return [];
-  return selectTargetAlerts(database)
+  const rows = await selectTargetAlerts(database)
     .where('farmId', 'in', farmIds)
     .where('resolvedAt', 'is', null)
     .execute();
+  return restoreAlertTexts(database, rows);
 }
 
 /** Replaces the due rows with those that were sent, so a dropped one can be queued again. */

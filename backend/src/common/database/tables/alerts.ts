@@ -1,4 +1,4 @@
-import type { Alert, AlertCause, CalculationInputs, IsoDate, PushPayload } from '@ritumitra/domain';
+import type { Alert, AlertCause, IsoDate, LocalizedText, PushPayload } from '@ritumitra/domain';
 import type { JsonColumn, SyncColumns } from './columns';
 
 type PlainAlertField =
@@ -7,13 +7,15 @@ type PlainAlertField =
 export interface AlertTables {
   alerts: SyncColumns &
     Pick<Alert, PlainAlertField> & {
-      calculationInputs: JsonColumn<CalculationInputs>;
+      /** Refers to `alertTexts`; `restoreAlertTexts` turns it into `CalculationInputs`. */
+      calculationInputs: JsonColumn<object>;
       causes: JsonColumn<AlertCause[]>;
       fingerprint: string;
       createdAt: Date;
       resolvedAt: Date | null;
       lastNotifiedDate: IsoDate | null;
     };
+  alertTexts: { id: string; translations: JsonColumn<LocalizedText> };
   notifications: {
     id: string;
     userId: string;

@@ -1,0 +1,1 @@
+export { restoreAlertTexts, storeAlertTexts } from './service';
