@@ -6,6 +6,7 @@ import { calculateDayStatistics } from './dailySummaries';
 import {
   groupHoursByDate,
   listKnownValues,
+  parseHourTime,
   selectHours,
   sumRain,
   sumRainSoFarToday,
@@ -47,7 +48,7 @@ export function isForecastShort({ daily }: FarmWeather): boolean {
 
 function buildCurrentWeather(hourly: HourlyWeather[], now: Date): CurrentWeather | null {
   const nearestHourMs = Math.round(now.getTime() / HOUR_MS) * HOUR_MS;
-  const nearestHour = hourly.find((hour) => Date.parse(hour.time) === nearestHourMs);
+  const nearestHour = hourly.find((hour) => parseHourTime(hour.time) === nearestHourMs);
   if (nearestHour === undefined) return null;
   const { precipMm, ...values } = nearestHour;
   return {

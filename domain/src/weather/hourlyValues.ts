@@ -19,7 +19,7 @@ export const REQUIRED_FIELDS = ['tempC', 'rhPct', 'precipMm', 'windKmh'] as cons
 export const formatHourTime = memoize((epochHour: number) =>
   new Date(epochHour * HOUR_MS).toISOString(),
 );
-const parseHourTime = memoize((time: string) => Date.parse(time));
+export const parseHourTime = memoize((time: string) => Date.parse(time));
 
 export function hasWeatherValue(hour: HourlyWeather): boolean {
   return REQUIRED_FIELDS.some((field) => hour[field] !== null);

@@ -2,7 +2,7 @@ import max from 'lodash/max.js';
 import mean from 'lodash/mean.js';
 import { toIndiaHour } from '../dates';
 import type { HourlyWeather, SkyCondition } from '../schemas/weather';
-import { listKnownValues, sumRain } from './hourlyValues';
+import { listKnownValues, parseHourTime, sumRain } from './hourlyValues';
 
 export const HEAVY_RAIN_MM_PER_DAY = 64.5;
 export const DAYTIME_HOURS = { start: 6, end: 18 };
@@ -15,7 +15,7 @@ const CLOUDY_PCT = 70;
 
 /** Returns whether `hour` is from 06:00 to before 18:00 in Asia/Kolkata. */
 export function isDaytime(hour: HourlyWeather): boolean {
-  const clockHour = toIndiaHour(new Date(hour.time));
+  const clockHour = toIndiaHour(new Date(parseHourTime(hour.time)));
   return clockHour >= DAYTIME_HOURS.start && clockHour < DAYTIME_HOURS.end;
 }
 

@@ -1,6 +1,6 @@
 import { HOUR_MS, INDIA_UTC_OFFSET_MINUTES, MINUTE_MS } from '../dates';
 import type { DailyWeather, HourlyWeather, SprayWindow } from '../schemas/weather';
-import { selectHours, sumRain } from './hourlyValues';
+import { parseHourTime, selectHours, sumRain } from './hourlyValues';
 import { isDaytime } from './skyCondition';
 
 const RAIN_PROBABILITY_LIMIT_PCT = 60;
@@ -26,7 +26,7 @@ export function listSprayAdvisoryReasons(
 export function findSprayWindows(hours: HourlyWeather[]): SprayWindow[] {
   const runs: { startMs: number; endMs: number }[] = [];
   for (const hour of hours.filter(isSuitableForSpraying)) {
-    const timeMs = Date.parse(hour.time);
+    const timeMs = parseHourTime(hour.time);
     const startMs = timeMs - ((timeMs + INDIA_UTC_OFFSET_MINUTES * MINUTE_MS) % HOUR_MS);
     const lastRun = runs.at(-1);
     if (lastRun?.endMs === startMs) lastRun.endMs += HOUR_MS;
@@ -58,7 +58,7 @@ function isSuitableForSpraying(hour: HourlyWeather, index: number, hours: Hourly
   if (!isDaytime(hour) || hour.precipProbPct === null || hour.windKmh === null) return false;
   if (listSprayAdvisoryReasons(hour.precipProbPct, hour.windKmh).length > 0) return false;
 
-  const timeMs = Date.parse(hour.time);
+  const timeMs = parseHourTime(hour.time);
   const nextHours = hours.slice(index + 1, index + 1 + DRYING_HOUR_COUNT);
   const rainMm = sumRain(selectHours(nextHours, timeMs, timeMs + DRYING_HOUR_COUNT * HOUR_MS));
   return rainMm !== null && rainMm < WASH_OFF_RAIN_MM;

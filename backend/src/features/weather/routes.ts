@@ -1,9 +1,10 @@
+import { gunzipSync } from 'node:zlib';
 import { farmWeatherSchema, forecastStatusSchema, idParamsSchema } from '@ritumitra/domain';
 import type { FastifyReply } from 'fastify';
 import type { ServerContext } from '../../common/context';
 import type { ApiServer } from '../../common/http/apiServer';
 import { getForecastStatus } from './forecastStatus';
-import { createWeatherReader, type WeatherResponse } from './weatherResponse';
+import { createWeatherReader } from './weatherResponse';
 
 export function registerRoutes(server: ApiServer, context: ServerContext): void {
   const getWeather = createWeatherReader(context);
@@ -22,9 +23,9 @@ export function registerRoutes(server: ApiServer, context: ServerContext): void 
   );
 }
 
-function sendWeather(reply: FastifyReply, { json, gzippedJson }: WeatherResponse): FastifyReply {
+function sendWeather(reply: FastifyReply, gzippedJson: Buffer): FastifyReply {
   reply.type('application/json; charset=utf-8').header('vary', 'accept-encoding');
   return reply.request.headers['accept-encoding']?.includes('gzip')
     ? reply.header('content-encoding', 'gzip').send(gzippedJson)
-    : reply.send(json);
+    : reply.send(gunzipSync(gzippedJson));
 }

@@ -14,21 +14,18 @@ import {
   getCellPeriodKey,
 } from '../forecasts';
 
-/** A response takes about 25 kB. */
-const MAX_CACHED_RESPONSES = 2000;
+/** A response takes about 3 kB. */
+const MAX_CACHED_RESPONSES = 20_000;
 
 /** The requests of one event loop iteration share their queries. */
 const BATCH_OPTIONS = { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate };
 
-/** A serialised `FarmWeather`, shared by every farm that uses its cell. */
-export interface WeatherResponse {
-  json: Buffer;
-  gzippedJson: Buffer;
-}
-
-/** Returns the function that answers a user's request for the weather of a farm. */
+/**
+ * Returns the function that answers a user's request for the weather of a farm, with the gzipped
+ * JSON of a `FarmWeather`. Every farm that uses a cell shares its response.
+ */
 export function createWeatherReader({ database, clock }: ServerContext) {
-  const responseCache = new LRUCache<string, WeatherResponse>({ max: MAX_CACHED_RESPONSES });
+  const responseCache = new LRUCache<string, Buffer>({ max: MAX_CACHED_RESPONSES });
 
   const farmLoader = new DataLoader(async (farmIds: readonly string[]) => {
     const farmsById = keyBy(await findFarmCells(database, farmIds, clock.now()), 'id');
@@ -40,7 +37,7 @@ export function createWeatherReader({ database, clock }: ServerContext) {
     return farms.map(({ id }) => cellsByFarmId.get(id));
   }, BATCH_OPTIONS);
 
-  return async function getWeather(userId: string, farmId: string): Promise<WeatherResponse> {
+  return async function getWeather(userId: string, farmId: string): Promise<Buffer> {
     const farm = await farmLoader.load(farmId);
     if (farm?.userId !== userId) throw createNotFoundError('farms', farmId);
 
@@ -63,8 +60,8 @@ export function createWeatherReader({ database, clock }: ServerContext) {
   };
 }
 
-function buildResponse(cell: ForecastCell, now: Date): WeatherResponse {
+function buildResponse(cell: ForecastCell, now: Date): Buffer {
   const weather = buildFarmWeather({ ...cell, fetchedAt: cell.fetchedAt.toISOString() }, now);
-  const json = Buffer.from(JSON.stringify(weather));
-  return { json, gzippedJson: gzipSync(json) };
+  // The copy releases the 16 kB chunk that zlib's result is a view of.
+  return Buffer.from(gzipSync(JSON.stringify(weather)));
 }
