@@ -10,6 +10,7 @@ import * as questions from './008_questions';
 import * as discardedText from './009_discarded_text';
 import * as searchTerms from './010_search_terms';
 import * as alertTexts from './011_alert_texts';
+import * as notificationTitle from './012_notification_title';
 
 /** Applied in key order. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -24,4 +25,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '009_discarded_text': discardedText,
   '010_search_terms': searchTerms,
   '011_alert_texts': alertTexts,
+  '012_notification_title': notificationTitle,
 };

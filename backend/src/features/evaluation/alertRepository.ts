@@ -7,12 +7,22 @@ import {
   type IsoDate,
   type TrackedAlert,
 } from '@ritumitra/domain';
+import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
-import { assignInsertedValues, type Database, selectOwnerRevision } from '../../common/database';
+import {
+  assignInsertedValues,
+  type Database,
+  type Row,
+  selectOwnerRevision,
+} from '../../common/database';
 import { storeAlertTexts } from '../alertTexts';
 
 /** Keeps one statement far below MySQL's `max_allowed_packet`. */
 const MAX_ROWS_PER_INSERT = 200;
+
+/** Without the hint, MySQL first probes every range in two indexes, which costs more than the read. */
+const ALERTS_BY_PLOT = sql<Row<'alerts'>>`(
+  select * from alerts force index (alerts_plot_id_type_resolved_at))`.as('alerts');
 
 const REWRITTEN_COLUMNS = [
   'severity',
@@ -47,7 +57,7 @@ export async function findTrackedAlerts(
   })).filter(({ plotIds }) => plotIds.length > 0);
   if (scopes.length === 0) return [];
   const rows = await database
-    .selectFrom('alerts')
+    .selectFrom(ALERTS_BY_PLOT)
     .select(['id', 'plotId', 'type', 'date', 'state', 'severity', 'dataSource', 'quantity'])
     .select(['causes', 'fingerprint', 'resolvedAt', 'lastNotifiedDate'])
     .where((eb) =>

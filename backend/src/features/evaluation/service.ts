@@ -31,7 +31,7 @@ const FARMS_PER_TRANSACTION = 50;
 /** The rules of one transaction run while the others wait for MySQL and its disk. */
 const CONCURRENT_TRANSACTIONS = 6;
 
-/** Far fewer than the forecast store caches, so a run reads and decodes each cell once. */
+/** Fewer than the forecast store caches, so a run reads and decodes each cell once. */
 const CELLS_PER_QUERY = 100;
 
 /** A transaction that holds the row locks of the farms' owners, with each one's next revision. */

@@ -21,6 +21,7 @@ export async function findFarmCellIds(database: Database): Promise<number[]> {
   return rows.map(({ cellId }) => cellId);
 }
 
+/** In the order of their owners, so that consecutive farms write to the same index pages. */
 export async function findFarmIdsInCells(database: Database, cellIds: number[]): Promise<string[]> {
   // The latitude range lets the query use the index on (lat, lon).
   const latitudes = cellIds.map((cellId) => getCellCenter(cellId).lat);
@@ -30,6 +31,7 @@ export async function findFarmIdsInCells(database: Database, cellIds: number[]):
     .where('lat', '>', Math.min(...latitudes) - 1 / cellsPerDegree)
     .where('lat', '<', Math.max(...latitudes) + 1 / cellsPerDegree)
     .where(FARM_CELL_ID, 'in', cellIds)
+    .orderBy('userId')
     .execute();
   return rows.map(({ id }) => id);
 }

@@ -5,7 +5,7 @@ import type { Database } from '../../common/database';
 import { type CellVersion, findCells, findCurrentVersions, type ForecastCell } from './repository';
 
 /** A decoded cell with a full history takes about 100 kB. */
-const MAX_CACHED_CELLS = 400;
+const MAX_CACHED_CELLS = 200;
 
 const cellsByVersion = new LRUCache<string, ForecastCell>({ max: MAX_CACHED_CELLS });
 

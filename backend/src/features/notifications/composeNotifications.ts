@@ -2,6 +2,7 @@ import {
   formatAlertNotification,
   formatExpertReplyNotification,
   isAlertAnswered,
+  type PushPayload,
   shouldDeliverAlert,
   type User,
 } from '@ritumitra/domain';
@@ -16,6 +17,8 @@ import {
 
 type Recipient = Pick<User, 'language' | 'alertToggles'>;
 
+export type Composed<Row> = Row & { text: Pick<PushPayload, 'title' | 'body'> };
+
 /**
  * Formats each row's text from the current state of its target. Omits a row whose alert is inactive
  * or muted, and all but the last of the rows with the same alert.
@@ -23,7 +26,7 @@ type Recipient = Pick<User, 'language' | 'alertToggles'>;
 export async function composeNotifications<Row extends NotificationRow & Recipient>(
   database: Database,
   rows: Row[],
-): Promise<Row[]> {
+): Promise<Composed<Row>[]> {
   const alertIds = rows.filter((row) => row.targetKind === 'alert').map((row) => row.targetId);
   const alertsByTargetId = await findCurrentAlerts(database, alertIds);
 
@@ -31,7 +34,7 @@ export async function composeNotifications<Row extends NotificationRow & Recipie
     if (row.targetKind === 'question') {
       return {
         key: row.id,
-        row: { ...row, ...formatExpertReplyNotification(row.body, row.language) },
+        row: { ...row, text: formatExpertReplyNotification(row.body, row.language) },
       };
     }
     const alert = alertsByTargetId.get(row.targetId);
@@ -39,7 +42,7 @@ export async function composeNotifications<Row extends NotificationRow & Recipie
     const text = formatAlertNotification(alert, alert, row.language);
     return {
       key: `${getSubject(alert)}:${alert.date}`,
-      row: { ...row, ...text, targetId: alert.id },
+      row: { ...row, text, targetId: alert.id },
     };
   });
   return uniqBy(entries.reverse(), 'key')

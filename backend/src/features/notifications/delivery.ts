@@ -1,4 +1,5 @@
 import { toIndiaDate } from '@ritumitra/domain';
+import differenceBy from 'lodash/differenceBy.js';
 import type { ServerContext } from '../../common/context';
 import {
   type Database,
@@ -6,12 +7,13 @@ import {
   lockUsers,
   runTransaction,
 } from '../../common/database';
-import { composeNotifications } from './composeNotifications';
+import { type Composed, composeNotifications } from './composeNotifications';
 import {
+  deleteNotifications,
   findDueNotifications,
   findDueUserIds,
   markAlertsNotified,
-  replaceNotifications,
+  markNotificationsSent,
   type SentNotification,
 } from './repository';
 import { toPushPayload } from './service';
@@ -65,7 +67,7 @@ async function markDueNotificationsSent(
   transaction: Database,
   userIds: string[],
   now: Date,
-): Promise<SentNotification[]> {
+): Promise<Composed<SentNotification>[]> {
   const revisions = await lockUsers(transaction, userIds);
   const dueRows = await findDueNotifications(transaction, userIds, now);
   if (dueRows.length === 0) return [];
@@ -76,10 +78,14 @@ async function markDueNotificationsSent(
     return sentRevision ? [{ ...row, sentAt: now, sentRevision }] : [];
   });
 
-  await replaceNotifications(
+  await markNotificationsSent(
     transaction,
-    dueRows.map(({ id }) => id),
-    sentRows,
+    sentRows.map(({ text, ...row }) => row),
+  );
+  // A dropped notification is deleted, so that it can be queued again.
+  await deleteNotifications(
+    transaction,
+    differenceBy(dueRows, sentRows, 'id').map(({ id }) => id),
   );
   await markAlertsNotified(
     transaction,

@@ -16,7 +16,7 @@ export async function insertNotifications(
 ): Promise<void> {
   await transaction
     .insertInto('notifications')
-    .values(notifications.map((notification) => ({ ...notification, title: '' })))
+    .values(notifications)
     .onDuplicateKeyUpdate(assignInsertedValues(['id']))
     .execute();
 }
@@ -90,14 +90,22 @@ export async function findUnresolvedAlerts(
   return restoreAlertTexts(database, rows);
 }
 
-/** Replaces the due rows with those that were sent, so a dropped one can be queued again. */
-export async function replaceNotifications(
+/** An upsert sets many rows in one statement. */
+export async function markNotificationsSent(
   transaction: Database,
-  dueIds: string[],
-  sentRows: NotificationRow[],
+  rows: SentNotification[],
 ): Promise<void> {
-  await transaction.deleteFrom('notifications').where('id', 'in', dueIds).execute();
-  if (sentRows.length > 0) await transaction.insertInto('notifications').values(sentRows).execute();
+  if (rows.length === 0) return;
+  await transaction
+    .insertInto('notifications')
+    .values(rows)
+    .onDuplicateKeyUpdate(assignInsertedValues(['targetId', 'sentAt', 'sentRevision']))
+    .execute();
+}
+
+export async function deleteNotifications(transaction: Database, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await transaction.deleteFrom('notifications').where('id', 'in', ids).execute();
 }
 
 export async function markAlertsNotified(

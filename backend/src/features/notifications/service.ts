@@ -8,7 +8,7 @@ import {
 import type { ServerContext } from '../../common/context';
 import type { Database } from '../../common/database';
 import { formatKeysetCursor, parseKeysetCursor } from '../../common/keysetCursor';
-import { composeNotifications } from './composeNotifications';
+import { type Composed, composeNotifications } from './composeNotifications';
 import {
   deleteNotificationsSentBefore,
   deleteUnsentNotifications,
@@ -101,16 +101,14 @@ export function pruneNotifications({ database, clock }: ServerContext): Promise<
 
 export function toPushPayload({
   id,
-  title,
-  body,
+  text,
   targetKind,
   targetId,
   sentAt,
-}: SentNotification): PushPayload {
+}: Composed<SentNotification>): PushPayload {
   return {
     id,
-    title,
-    body,
+    ...text,
     target: { kind: targetKind, id: targetId },
     sentAt: sentAt.toISOString(),
   };

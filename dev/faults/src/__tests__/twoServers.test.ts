@@ -67,7 +67,6 @@ describe('two servers on one MySQL and Redis', () => {
     const columns = {
       userId: farmer.user.id,
       targetKind: 'question',
-      title: '',
       body: 'Reply',
       deliverAt: new Date(),
     };

@@ -21,8 +21,7 @@ export interface AlertTables {
     userId: string;
     targetKind: PushPayload['target']['kind'];
     targetId: string;
-    /** Worded at delivery. Until then `title` is empty, and `body` holds only an expert's reply. */
-    title: string;
+    /** An expert's reply. A notification of an alert is worded from the alert. */
     body: string;
     deliverAt: Date;
     sentAt: Date | null;

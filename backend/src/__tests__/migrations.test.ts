@@ -1,8 +1,10 @@
+import { formatExpertReplyNotification } from '@ritumitra/domain';
 import { Migrator } from 'kysely';
 import uniq from 'lodash/uniq.js';
 import { describe, expect, it } from 'vitest';
 import { MIGRATIONS } from '../../migrations';
 import { toContentEntry, toStationEntry, toUserEntry } from '../common/searchTerms';
+import { listNotifications } from '../features/notifications/service';
 import { connectDatabase, createEmptyDatabase } from './support';
 
 const USER = { id: 'user', phone: '+919876543210', name: 'Dr. सुनीता PATIL 🌾' };
@@ -76,5 +78,24 @@ describe('the search terms migration', () => {
     const { results } = await migrator.migrateTo('010_search_terms');
 
     expect(results).toMatchObject([{ status: 'Success' }]);
+  });
+});
+
+describe('the notification title migration', () => {
+  it('leaves a sent notification readable with the same text', async () => {
+    const { database, migrator } = await createReleasedDatabase();
+    const text = formatExpertReplyNotification('Remove the affected leaves.', 'mr');
+    const target = { targetKind: 'question', targetId: 'question' };
+    const delivery = { deliverAt: new Date(), sentAt: new Date(), sentRevision: 1 };
+    await database
+      .insertInto('notifications')
+      .values({ id: 'reply', userId: USER.id, ...target, ...text, ...delivery })
+      .execute();
+
+    const { error } = await migrator.migrateToLatest();
+
+    expect(error).toBeUndefined();
+    const page = await listNotifications({ database }, { ...USER, language: 'mr' }, { limit: 10 });
+    expect(page.items).toMatchObject([text]);
   });
 });
