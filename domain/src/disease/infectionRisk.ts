@@ -1,4 +1,4 @@
-import mean from 'lodash/mean.js';
+import findLast from 'lodash/findLast.js';
 import round from 'lodash/round.js';
 import { DAY_MS, HOUR_MS } from '../dates';
 import type { PestThreat } from '../schemas/calculationInputs';
@@ -46,16 +46,16 @@ export function hasWetRunSince(
 ): boolean {
   const minRunMs = condition.minWetHours * HOUR_MS;
   const laterReadings = readings.filter(({ timeMs }) => timeMs >= time.getTime() - minRunMs);
-  return measureLongestWetRun(toWetnessSamples(condition, laterReadings), 0) >= minRunMs;
+  return measureLeafWetRun(condition, laterReadings) >= minRunMs;
 }
 
-function toWetnessSamples({ leafWetnessThreshold }: DiseaseCondition, readings: CanopyReading[]) {
-  return readings
-    .filter(({ leafWetness }) => leafWetness !== null)
-    .map(({ timeMs, leafWetness }) => ({
-      timeMs,
-      isWet: (leafWetness ?? 0) > leafWetnessThreshold,
-    }));
+function measureLeafWetRun(
+  { leafWetnessThreshold }: DiseaseCondition,
+  readings: CanopyReading[],
+): number {
+  const isWet = ({ leafWetness }: CanopyReading) =>
+    leafWetness === null ? null : leafWetness > leafWetnessThreshold;
+  return measureLongestWetRun(readings, isWet, 0);
 }
 
 function measureReadings(
@@ -66,47 +66,58 @@ function measureReadings(
   const recentReadings = readings.filter(
     ({ timeMs }) => now.getTime() - timeMs <= DISEASE_WINDOW_MS,
   );
-  const temperatures = recentReadings
-    .map(({ airTempC }) => airTempC)
-    .filter((value) => value !== null);
-  const samples = toWetnessSamples(condition, recentReadings);
-  const isFresh = samples.some(({ timeMs }) => now.getTime() - timeMs < READING_MAX_AGE_MS);
-  if (!isFresh || temperatures.length === 0) return null;
-  return {
-    source: 'sensor',
-    wetHours: measureLongestWetRun(samples, 0) / HOUR_MS,
-    meanTempC: round(mean(temperatures), 2),
-  };
+  const newestSample = findLast(recentReadings, ({ leafWetness }) => leafWetness !== null);
+  const isFresh = newestSample && now.getTime() - newestSample.timeMs < READING_MAX_AGE_MS;
+  const meanTempC = calculateMean(recentReadings.map(({ airTempC }) => airTempC));
+  if (!isFresh || meanTempC === null) return null;
+  const wetHours = measureLeafWetRun(condition, recentReadings) / HOUR_MS;
+  return { source: 'sensor', wetHours, meanTempC };
 }
 
 function measureForecast(hours: HourlyWeather[]): DiseaseEvidence | null {
-  const temperatures = hours.map(({ tempC }) => tempC).filter((value) => value !== null);
-  if (temperatures.length === 0) return null;
+  const meanTempC = calculateMean(hours.map(({ tempC }) => tempC));
+  if (meanTempC === null) return null;
   const samples = hours.map((hour) => ({
     timeMs: Date.parse(hour.time),
     isWet: (hour.rhPct ?? 0) >= WET_HUMIDITY_PCT || (hour.precipMm ?? 0) > 0,
   }));
-  return {
-    source: 'forecast',
-    wetHours: measureLongestWetRun(samples, HOUR_MS) / HOUR_MS,
-    meanTempC: round(mean(temperatures), 2),
-  };
+  const wetHours = measureLongestWetRun(samples, ({ isWet }) => isWet, HOUR_MS) / HOUR_MS;
+  return { source: 'forecast', wetHours, meanTempC };
 }
 
-/** Returns milliseconds. `sampleDurationMs` is 0 for a reading and one hour for a forecast value. */
-function measureLongestWetRun(
-  samples: { timeMs: number; isWet: boolean }[],
+/** Returns the mean of the known `values` to 0.01, or null when there is none. */
+function calculateMean(values: (number | null)[]): number | null {
+  let sum = 0;
+  let valueCount = 0;
+  for (const value of values) {
+    if (value === null) continue;
+    sum += value;
+    valueCount += 1;
+  }
+  return valueCount === 0 ? null : round(sum / valueCount, 2);
+}
+
+/**
+ * Returns milliseconds. `isWet` returns null for a sample without a value, which is skipped.
+ * `sampleDurationMs` is 0 for a reading and one hour for a forecast value.
+ */
+function measureLongestWetRun<Sample extends { timeMs: number }>(
+  samples: Sample[],
+  isWet: (sample: Sample) => boolean | null,
   sampleDurationMs: number,
 ): number {
   let longestMs = 0;
   let runStartMs = 0;
   let previousWetMs = -Infinity;
-  for (const { timeMs, isWet } of samples) {
-    if (isWet) {
+  for (const sample of samples) {
+    const { timeMs } = sample;
+    const isSampleWet = isWet(sample);
+    if (isSampleWet === null) continue;
+    if (isSampleWet) {
       if (timeMs - previousWetMs > MAX_SAMPLE_GAP_MS) runStartMs = timeMs;
       longestMs = Math.max(longestMs, timeMs - runStartMs + sampleDurationMs);
     }
-    previousWetMs = isWet ? timeMs : -Infinity;
+    previousWetMs = isSampleWet ? timeMs : -Infinity;
   }
   return longestMs;
 }
