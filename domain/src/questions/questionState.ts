@@ -57,6 +57,11 @@ export function findQuestionRefusal(
     : 'question_already_claimed';
 }
 
+/** The plot's records keep changing, so only an expert who can still reply may see them. */
+export function isPlotSharedWith({ state, expertId }: Question, userId: string): boolean {
+  return state === 'open' || (state !== 'closed' && expertId === userId);
+}
+
 /** Returns `question` after an `action` that `findQuestionRefusal` allows. */
 export function applyQuestionAction(
   question: Question,

@@ -58,6 +58,7 @@ export type PlotContext = z.infer<typeof plotContextSchema>;
 /** The result of `GET /expert/questions/:id`. */
 export const expertThreadSchema = expertQuestionSchema.extend({
   messages: z.array(questionMessageSchema),
+  /** Null when the question names no plot, or `isPlotSharedWith` is false. */
   plot: plotContextSchema.nullable(),
 });
 export type ExpertThread = z.infer<typeof expertThreadSchema>;

@@ -33,7 +33,7 @@ export function registerExpertRoutes(server: ApiServer, context: ServerContext):
   server.get(
     '/expert/questions/:id',
     { config, schema: { params: idParamsSchema, response: { 200: expertThreadSchema } } },
-    ({ params }) => getExpertThread(context, params.id),
+    ({ session, params }) => getExpertThread(context, session.user.id, params.id),
   );
 
   for (const action of ['claim', 'release'] as const) {

@@ -1,4 +1,9 @@
-import type { ExpertThread, PlotContext, Question } from '@ritumitra/domain';
+import {
+  type ExpertThread,
+  isPlotSharedWith,
+  type PlotContext,
+  type Question,
+} from '@ritumitra/domain';
 import type { ServerContext } from '../../common/context';
 import { createNotFoundError } from '../../common/records';
 import { listAlerts } from '../alerts';
@@ -10,13 +15,17 @@ import { findThreadMessages } from './messageRepository';
 const RECENT_ACTIVITY_COUNT = 10;
 const RECENT_ALERT_COUNT = 5;
 
-export async function getExpertThread(context: ServerContext, id: string): Promise<ExpertThread> {
+export async function getExpertThread(
+  context: ServerContext,
+  expertId: string,
+  id: string,
+): Promise<ExpertThread> {
   const question = await findExpertQuestion(context.database, id);
   if (!question) throw createNotFoundError('questions', id);
   return {
     ...question,
     messages: await findThreadMessages(context.database, id),
-    plot: await loadPlotContext(context, question),
+    plot: isPlotSharedWith(question, expertId) ? await loadPlotContext(context, question) : null,
   };
 }
 

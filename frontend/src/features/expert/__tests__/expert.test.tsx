@@ -111,6 +111,12 @@ describe("expert's thread", () => {
     expect(secondAttempt.body).toEqual(firstAttempt.body);
   });
 
+  it('offers no plot details when the server withholds them', async () => {
+    await renderThread({ state: 'closed', plotId: buildPlot(buildFarm()).id });
+    await screen.findByText(QUESTION_TEXT);
+    expect(screen.queryByText('Plot details')).toBeNull();
+  });
+
   it("shows the plot's stage, work and readings", async () => {
     const plot = buildPlot(buildFarm());
     const station = {

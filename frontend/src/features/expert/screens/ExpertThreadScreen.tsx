@@ -30,21 +30,25 @@ export function ExpertThreadScreen({ route }: ScreenProps<'ExpertThread'>) {
       </ScreenFrame>
     );
   }
+
+  const isPlotWithheld = thread.plotId !== null && thread.plot === null;
   return (
     <ScreenFrame
       title={t('questions.thread.title')}
       footer={<ExpertThreadFooter question={thread} />}
     >
-      <FixedTabs<Section>
-        label={t('questions.thread.title')}
-        options={[
-          { value: 'conversation', label: t('expert.thread.conversation'), icon: 'forum' },
-          { value: 'plot', label: t('expert.thread.plotDetails'), icon: 'sprout' },
-        ]}
-        value={section}
-        onChange={setSection}
-      />
-      {section === 'conversation' ? (
+      {!isPlotWithheld && (
+        <FixedTabs<Section>
+          label={t('questions.thread.title')}
+          options={[
+            { value: 'conversation', label: t('expert.thread.conversation'), icon: 'forum' },
+            { value: 'plot', label: t('expert.thread.plotDetails'), icon: 'sprout' },
+          ]}
+          value={section}
+          onChange={setSection}
+        />
+      )}
+      {section === 'conversation' || isPlotWithheld ? (
         <MessageList
           question={thread}
           messages={thread.messages}
