@@ -143,6 +143,7 @@ export const SCREEN_TABLE: Record<AccountName, Record<string, Step[]>> = {
     'queue-offline': [disableNetwork],
     'open-question': [/buds are dropping/],
     assignments: ['My questions'],
+    'closed-question': ['My questions', 'Closed', /picked cotton/],
     'assignments-failing': [failRequests(), 'My questions', 'Closed'],
     thread: CLAIMED_QUESTION,
     'plot-details': [...CLAIMED_QUESTION, 'Plot details'],

@@ -8,11 +8,9 @@ export async function createDemoQuestions(
   expert: ApiClient,
   cottonPlot: Plot,
 ): Promise<void> {
-  async function askQuestion(
-    text: string,
-    subject: object = { cropId: 'cotton', plotId: cottonPlot.id },
-  ): Promise<string> {
+  async function askQuestion(text: string): Promise<string> {
     const id = randomUUID();
+    const subject = { cropId: 'cotton', plotId: cottonPlot.id };
     await farmer.request('POST', '/questions', { id, text, ...subject });
     return id;
   }
@@ -22,10 +20,10 @@ export async function createDemoQuestions(
     await expert.request('POST', `/questions/${id}/messages`, { id: randomUUID(), text });
   }
 
-  const closedId = await askQuestion('How do I store my onions?', { cropId: 'onion' });
+  const closedId = await askQuestion('How do I store the picked cotton?');
   await answerQuestion(
     closedId,
-    'Dry them in the shade for two weeks, then keep them on airy racks.',
+    'Dry it on a clean sheet, then keep it in a dry room, off the floor.',
   );
   await farmer.request('POST', `/questions/${closedId}/close`);
 
