@@ -7,6 +7,8 @@ const sharedOptions = { isolate: false, testTimeout: 60_000, hookTimeout: 60_000
 
 export default defineConfig({
   test: {
+    // The default leaves one core free, which is half of a two-core machine.
+    maxWorkers: '100%',
     projects: [
       {
         test: { ...sharedOptions, name: 'unit', include: ['{domain,backend/seeds}/**/*.test.ts'] },
